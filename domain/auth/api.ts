@@ -1,0 +1,5 @@
+import type { CallableContracts } from '@/domain/contract';
+
+export const authContracts = {} satisfies CallableContracts;
+
+export interface AuthResponses {}

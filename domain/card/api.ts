@@ -1,0 +1,5 @@
+import type { CallableContracts } from '@/domain/contract';
+
+export const cardContracts = {} satisfies CallableContracts;
+
+export interface CardResponses {}

@@ -1,0 +1,5 @@
+import type { CallableContracts } from '@/domain/contract';
+
+export const employerContracts = {} satisfies CallableContracts;
+
+export interface EmployerResponses {}

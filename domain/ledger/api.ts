@@ -1,0 +1,5 @@
+import type { CallableContracts } from '@/domain/contract';
+
+export const ledgerContracts = {} satisfies CallableContracts;
+
+export interface LedgerResponses {}

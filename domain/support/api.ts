@@ -1,0 +1,5 @@
+import type { CallableContracts } from '@/domain/contract';
+
+export const supportContracts = {} satisfies CallableContracts;
+
+export interface SupportResponses {}

@@ -1,0 +1,32 @@
+import { z } from 'zod/v3';
+
+// Control characters, and unpaired surrogates, which cannot be encoded as UTF-8.
+const NON_PRINTABLE_PATTERN = /[\p{Cc}\p{Cs}]/u;
+
+/** Returns a schema for one trimmed, non-empty line of at most `maxLength` characters. */
+export function createLineSchema(maxLength: number): z.ZodEffects<z.ZodString> {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .refine((text) => !NON_PRINTABLE_PATTERN.test(text), 'Expected one line of printable text');
+}
+
+export const MAX_NAME_LENGTH = 80;
+export const nameSchema = createLineSchema(MAX_NAME_LENGTH);
+
+export const uuidSchema = z.string().uuid().toLowerCase();
+
+/** An identifier chosen by an employer or a provider. `buildDocumentId` makes it safe in a path. */
+export const externalIdSchema = createLineSchema(128);
+
+/** Removes accents, case and punctuation, so that "st johns" matches "St. John’s". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\p{M}.'’]/gu, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}

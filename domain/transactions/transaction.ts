@@ -1,0 +1,78 @@
+import { z } from 'zod/v3';
+import { calendarDateSchema } from '@/domain/calendar';
+import { categorySchema } from '@/domain/categories';
+import { defineCollection, timestampSchema } from '@/domain/collection';
+import { centsSchema } from '@/domain/money';
+
+const transactionTypeSchema = z.enum([
+  'card_purchase',
+  'atm',
+  'deposit',
+  'advance',
+  'p2p_in',
+  'p2p_out',
+  'etransfer_out',
+  'cashback',
+  'refund',
+  'shortfall_cover',
+  'shortfall_repayment',
+]);
+export type TransactionType = z.infer<typeof transactionTypeSchema>;
+
+export const employerDepositKindSchema = z.enum(['tip', 'bonus', 'commission']);
+
+export const declineReasonSchema = z.enum([
+  'insufficient_funds',
+  'card_inactive',
+  'card_locked',
+  'card_lost',
+  'card_replaced',
+]);
+
+const walletTransactionSchema = z.object({
+  id: z.string(),
+  walletId: z.string(),
+  memberId: z.string(),
+  type: transactionTypeSchema,
+  /** Positive for a credit to the wallet, negative for a debit. */
+  amountCents: centsSchema,
+  status: z.enum(['pending', 'posted', 'failed', 'reversed']),
+  category: categorySchema,
+  cashbackCents: centsSchema,
+  createdAt: timestampSchema,
+  /** The employer, sender or recipient. Card rows have `merchant` instead. */
+  counterpartyName: z.string().optional(),
+  /** `merchant` or `counterpartyName`, normalized for prefix search. */
+  searchName: z.string().optional(),
+  /** The purchase of a refund or of cash back, or the row that caused a shortfall row. */
+  relatedTransactionId: z.string().optional(),
+
+  // Deposits and advances
+  depositKind: z.enum([...employerDepositKindSchema.options, 'wages']).optional(),
+  payPeriodStart: calendarDateSchema.optional(),
+  payday: calendarDateSchema.optional(),
+
+  // Transfers
+  transferId: z.string().optional(),
+  note: z.string().optional(),
+
+  // Card
+  merchant: z.string().optional(),
+  merchantId: z.string().optional(),
+  cardLast4: z.string().optional(),
+  declineReason: declineReasonSchema.optional(),
+  /** The part of the amount that the balance did not cover. */
+  shortfallCents: centsSchema.optional(),
+});
+
+/** A row of a member's history. Variables name it `row`, because `transaction` is Firestore's. */
+export type WalletTransaction = z.infer<typeof walletTransactionSchema>;
+
+export const transactions = defineCollection('transactions', walletTransactionSchema);
+
+/** Returns what `row` contributes to the balance: its amount while pending or posted, otherwise 0. */
+export function getBalanceEffectCents(
+  row: Pick<WalletTransaction, 'amountCents' | 'status'>,
+): number {
+  return row.status === 'pending' || row.status === 'posted' ? row.amountCents : 0;
+}
