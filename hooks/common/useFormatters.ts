@@ -1,0 +1,64 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addCalendarDays, getLocalDate, type CalendarDate } from '@/domain/calendar';
+import {
+  formatCalendarDate,
+  formatCalendarRange,
+  formatLocalTime,
+  type DateStyle,
+} from '@/domain/dateFormat';
+import { languageSchema, type Language } from '@/domain/language';
+import { formatCents, type AmountFormatOptions } from '@/domain/money';
+import { useNow } from './useNow';
+
+export interface Formatters {
+  language: Language;
+  /** The phone's current calendar day. */
+  today: CalendarDate;
+  formatMoney: (cents: number, options?: AmountFormatOptions) => string;
+  /** `style` defaults to `monthDay`: "Jan 15". */
+  formatDate: (date: CalendarDate, style?: DateStyle) => string;
+  formatDateRange: (startDate: CalendarDate, endDate: CalendarDate) => string;
+  /** "Today", "Yesterday", the date in `style`, or the date with its year if that is not this year. */
+  formatRelativeDate: (date: CalendarDate, style?: DateStyle) => string;
+  formatTime: (instant: Date) => string;
+  /** "Today at 9:41 p.m." or "Thu, Jan 7 at 12:14 p.m." */
+  formatDateTime: (instant: Date) => string;
+}
+
+function createFormatters(language: Language, today: CalendarDate, t: TFunction): Formatters {
+  function formatDate(date: CalendarDate, style: DateStyle = 'monthDay'): string {
+    return formatCalendarDate(date, style, language);
+  }
+
+  function formatRelativeDate(date: CalendarDate, style?: DateStyle): string {
+    if (date === today) return t('dates.today');
+    if (date === addCalendarDays(today, -1)) return t('dates.yesterday');
+    const isThisYear = date.startsWith(today.slice(0, 'YYYY'.length));
+    return formatDate(date, isThisYear ? style : 'monthDayYear');
+  }
+
+  return {
+    language,
+    today,
+    formatDate,
+    formatRelativeDate,
+    formatMoney: (cents, options) => formatCents(cents, language, options),
+    formatDateRange: (startDate, endDate) => formatCalendarRange(startDate, endDate, language),
+    formatTime: (instant) => formatLocalTime(instant, language),
+    formatDateTime: (instant) =>
+      t('dates.dayAndTime', {
+        day: formatRelativeDate(getLocalDate(instant), 'weekdayMonthDay'),
+        time: formatLocalTime(instant, language),
+      }),
+  };
+}
+
+/** Returns the money and date formatters of the current language. */
+export function useFormatters(): Formatters {
+  const { t, i18n } = useTranslation();
+  const language = languageSchema.parse(i18n.language);
+  const today = useNow(getLocalDate);
+  return useMemo(() => createFormatters(language, today, t), [language, today, t]);
+}

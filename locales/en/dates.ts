@@ -1,0 +1,5 @@
+export const dates = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayAndTime: '{{day}} at {{time}}',
+};

@@ -1,0 +1,4 @@
+import type { errors as english } from '@/locales/en/errors';
+import type { Translation } from '@/locales/translation';
+
+export const errors: Translation<typeof english> = {};
