@@ -1,0 +1,5 @@
+import type { Area } from '../definitions';
+
+export const atmArea = {
+  callables: {},
+} satisfies Area;

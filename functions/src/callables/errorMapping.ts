@@ -1,0 +1,36 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+import { RefusalError, type ErrorCode } from '@/domain/errors';
+
+const transientGrpcStatuses = new Set<unknown>([
+  GrpcStatus.ABORTED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAVAILABLE,
+]);
+
+/** Every other error code is a `failed-precondition`. */
+const statusByErrorCode: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
+  invalid_request: 'invalid-argument',
+  unauthenticated: 'unauthenticated',
+  permission_denied: 'permission-denied',
+  rate_limited: 'resource-exhausted',
+  provider_unavailable: 'unavailable',
+  unavailable: 'unavailable',
+};
+
+/** Returns `error` as a refusal, with Firestore contention as `unavailable`. Rethrows any other error. */
+export function toRefusal(error: unknown): RefusalError {
+  if (error instanceof RefusalError) return error;
+  if (transientGrpcStatuses.has((error as { code?: unknown } | null)?.code)) {
+    return new RefusalError('unavailable', 'Firestore is busy or unreachable; retry the request');
+  }
+  throw error;
+}
+
+export function toHttpsError({ errorCode, message, details }: RefusalError): HttpsError {
+  return new HttpsError(statusByErrorCode[errorCode] ?? 'failed-precondition', message, {
+    errorCode,
+    ...details,
+  });
+}

@@ -1,0 +1,43 @@
+import type { z } from 'zod/v3';
+import type { AccessOf, CallableName, RequestOf, ResponseOf } from '@/domain/api';
+import type { CallerByAccess } from './callables/caller';
+import type { Dependencies, ServerSettings } from './dependencies';
+
+export type CallableHandlers = {
+  [Name in CallableName]: (
+    dependencies: Dependencies,
+    caller: CallerByAccess[AccessOf<Name>],
+    request: RequestOf<Name>,
+  ) => Promise<ResponseOf<Name>>;
+};
+
+/** A paged, idempotent job. Two runs may overlap. */
+export interface ScheduledJob {
+  /** A Cloud Scheduler expression, in Toronto time. */
+  schedule: string;
+  run(dependencies: Dependencies): Promise<unknown>;
+}
+
+/** An endpoint for a provider's signed events. */
+export interface WebhookEndpoint<Event = unknown> {
+  /** Instances kept warm, for a provider whose timeout is shorter than a cold start. */
+  minInstances?: number;
+  getSecret(settings: ServerSettings): string;
+  eventSchema: z.ZodType<Event, z.ZodTypeDef, unknown>;
+  handleEvent(dependencies: Dependencies, eventId: string, event: Event): Promise<object>;
+}
+
+/** A kind of external call. Delivery is at least once, so `deliver` must be safe to repeat. */
+export interface OutboxTask<Payload = unknown> {
+  kind: string;
+  payloadSchema: z.ZodType<Payload, z.ZodTypeDef, unknown>;
+  deliver(dependencies: Dependencies, payload: Payload): Promise<void>;
+}
+
+/** What one feature area contributes to the deployed functions. Keys are function names. */
+export interface Area {
+  callables?: Partial<CallableHandlers>;
+  scheduledJobs?: Record<string, ScheduledJob>;
+  webhooks?: Record<string, WebhookEndpoint>;
+  outboxTasks?: OutboxTask[];
+}

@@ -1,0 +1,45 @@
+import type { Query } from 'firebase-admin/firestore';
+import type { StoredDocument } from '@/domain/collection';
+import { mapByKey } from '../database/mapByKey';
+import { iteratePages } from '../database/paging';
+import type { Dependencies } from '../dependencies';
+
+export interface JobResult {
+  processedCount: number;
+  failedCount: number;
+}
+
+interface DocumentJob<Document> {
+  /** Names the job in error logs. */
+  name: string;
+  /** Matches only unprocessed documents, so that a second run resumes the first. */
+  query: Query<Document>;
+  processDocument: (document: Document) => Promise<unknown>;
+}
+
+/** Processes every result of a query. A failing document is logged and does not stop the others. */
+export async function processDocuments<Document extends StoredDocument>(
+  { logger }: Dependencies,
+  { name, query, processDocument }: DocumentJob<Document>,
+): Promise<JobResult> {
+  const result: JobResult = { processedCount: 0, failedCount: 0 };
+
+  async function processAndCount(document: Document): Promise<void> {
+    try {
+      await processDocument(document);
+      result.processedCount += 1;
+    } catch (error) {
+      logger.error(`${name} failed for document ${document.id}`, error);
+      result.failedCount += 1;
+    }
+  }
+
+  for await (const page of iteratePages(query)) {
+    await mapByKey(page, getOwnerId, processAndCount);
+  }
+  return result;
+}
+
+function getOwnerId(document: StoredDocument & { memberId?: string }): string {
+  return document.memberId ?? document.id;
+}

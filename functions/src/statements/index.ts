@@ -1,0 +1,5 @@
+import type { Area } from '../definitions';
+
+export const statementArea = {
+  callables: {},
+} satisfies Area;

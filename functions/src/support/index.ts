@@ -1,0 +1,5 @@
+import type { Area } from '../definitions';
+
+export const supportArea = {
+  callables: {},
+} satisfies Area;
