@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import {
+  fontFamilies,
+  maxFontScales,
+  textVariants,
+  type FontWeight,
+  type TextVariant,
+} from '@/constants/fonts';
+import { getToneColor, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/common/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** Replaces the weight of `variant`. */
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'default',
+  weight,
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const variantStyle = textVariants[variant];
+  const isHeading = variantStyle.fontSize >= textVariants.heading.fontSize;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={isHeading ? maxFontScales.heading : maxFontScales.body}
+      style={[
+        variantStyle,
+        { color: getToneColor(colors, tone), textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

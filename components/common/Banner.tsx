@@ -1,0 +1,102 @@
+import type { LucideIcon } from 'lucide-react-native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radii, spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { createThemedStyles } from '@/hooks/common/useTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { statusIcons } from './statusIcons';
+import { getSurfaceStyle } from './surfaceStyle';
+import { TextLink, type Action } from './TextLink';
+
+const bannerVariants = {
+  info: { tone: 'muted', defaultIcon: statusIcons.muted, isAlert: false },
+  accent: { tone: 'accent', defaultIcon: statusIcons.accent, isAlert: false },
+  positive: { tone: 'positive', defaultIcon: statusIcons.positive, isAlert: false },
+  offline: { tone: 'warning', defaultIcon: WifiOff, isAlert: true },
+  warning: { tone: 'warning', defaultIcon: statusIcons.warning, isAlert: true },
+  negative: { tone: 'negative', defaultIcon: statusIcons.negative, isAlert: true },
+} as const;
+
+interface BannerProps {
+  variant?: keyof typeof bannerVariants;
+  title?: string;
+  message?: string;
+  icon?: LucideIcon;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A boxed notice; the `offline`, `warning` and `negative` variants are announced. */
+export function Banner({
+  variant = 'info',
+  title,
+  message,
+  icon,
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const styles = useStyles();
+  const { tone, defaultIcon, isAlert } = bannerVariants[variant];
+  useAnnouncement(isAlert ? (title ?? message) : null);
+
+  return (
+    <View style={[styles.banner, styles[variant], style]}>
+      <View accessible role={isAlert ? 'alert' : undefined} style={styles.content}>
+        <Icon icon={icon ?? defaultIcon} tone={tone} />
+        <View style={styles.text}>
+          {title ? (
+            <AppText variant={variant === 'accent' ? 'body' : 'label'} weight="medium">
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="caption" tone="muted">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+      {action && <TextLink {...action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    borderRadius: radii.field,
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  // The action wraps under the text when it would leave less than `flexBasis`.
+  content: {
+    alignItems: 'center',
+    flexBasis: 180,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1, gap: 1 },
+  info: { ...getSurfaceStyle(colors), borderRadius: radii.panel, paddingHorizontal: spacing.panel },
+  accent: {
+    backgroundColor: colors.accentTint,
+    borderRadius: radii.panel,
+    paddingHorizontal: spacing.panel,
+    paddingVertical: spacing.md,
+  },
+  positive: { backgroundColor: colors.positiveTint },
+  offline: { backgroundColor: colors.elevatedSurface },
+  warning: { backgroundColor: colors.warningTint },
+  negative: { backgroundColor: colors.negativeTint },
+}));

@@ -1,0 +1,112 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { ThemeColors } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/layout';
+import { getToneColor, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/common/useTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+
+type ButtonVariant =
+  'primary' | 'secondary' | 'inverse' | 'text' | 'destructive' | 'destructiveText';
+
+interface ButtonAppearance {
+  tone: Tone;
+  fill?: Exclude<keyof ThemeColors, 'category'>;
+}
+
+const enabledAppearances: Record<ButtonVariant, ButtonAppearance> = {
+  primary: { tone: 'onAccent', fill: 'accent' },
+  secondary: { tone: 'default', fill: 'elevatedSurface' },
+  inverse: { tone: 'onInverse', fill: 'inverse' },
+  text: { tone: 'default' },
+  destructive: { tone: 'negative', fill: 'negativeTint' },
+  destructiveText: { tone: 'negative' },
+};
+
+const disabledAppearances: Record<ButtonVariant, ButtonAppearance> = {
+  primary: { tone: 'disabled', fill: 'elevatedSurface' },
+  secondary: { tone: 'disabled', fill: 'elevatedSurface' },
+  inverse: { tone: 'onAccentDisabled', fill: 'onAccentTrack' },
+  text: { tone: 'disabled' },
+  destructive: { tone: 'disabled', fill: 'elevatedSurface' },
+  destructiveText: { tone: 'disabled' },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  size?: 'regular' | 'compact';
+  icon?: LucideIcon;
+  /** Shows a spinner and ignores presses. */
+  isPending?: boolean;
+  isDisabled?: boolean;
+  /** Shown above the button while `isDisabled` is true. */
+  disabledReason?: string | null;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isPending = false,
+  isDisabled = false,
+  disabledReason,
+  'aria-label': ariaLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { tone, fill } = (isDisabled ? disabledAppearances : enabledAppearances)[variant];
+
+  return (
+    <View style={[styles.container, style]}>
+      {isDisabled && disabledReason ? (
+        <AppText variant="label" tone="muted" align="center">
+          {disabledReason}
+        </AppText>
+      ) : null}
+      <PressableScale
+        aria-label={ariaLabel}
+        aria-busy={isPending}
+        disabled={isDisabled || isPending}
+        onPress={() => onPress()}
+        style={[
+          styles.button,
+          size === 'compact' && styles.compact,
+          fill && { backgroundColor: colors[fill] },
+        ]}
+      >
+        {isPending && <ActivityIndicator aria-hidden color={getToneColor(colors, tone)} />}
+        {!isPending && icon && <Icon icon={icon} tone={tone} />}
+        <AppText variant="button" tone={tone} align="center" style={styles.label}>
+          {label}
+        </AppText>
+      </PressableScale>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, maxWidth: '100%' },
+  button: {
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    justifyContent: 'center',
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.sm,
+  },
+  compact: { minHeight: 48, paddingHorizontal: 22 },
+  label: { flexShrink: 1 },
+});

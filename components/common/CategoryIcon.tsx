@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Pill from 'lucide-react-native/icons/pill';
+import Plane from 'lucide-react-native/icons/plane';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Shapes from 'lucide-react-native/icons/shapes';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ReactElement } from 'react';
+
+import type { Category } from '@/domain/categories';
+import { useTheme } from '@/hooks/common/useTheme';
+
+import { IconCircle } from './IconCircle';
+
+const iconByCategory: Record<Category, LucideIcon> = {
+  groceries: ShoppingBasket,
+  dining: Utensils,
+  transport: BusFront,
+  shopping: ShoppingBag,
+  bills: ReceiptText,
+  health: Pill,
+  entertainment: Clapperboard,
+  travel: Plane,
+  cash: Banknote,
+  other: Shapes,
+};
+
+interface CategoryIconProps {
+  category: Category;
+  size?: number;
+}
+
+export function CategoryIcon({ category, size }: CategoryIconProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <IconCircle icon={iconByCategory[category]} color={colors.category[category]} size={size} />
+  );
+}

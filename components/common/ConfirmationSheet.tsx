@@ -1,0 +1,88 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconCircle } from './IconCircle';
+import { InlineMessage } from './InlineMessage';
+import { Sheet } from './Sheet';
+
+interface ConfirmationSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onConfirm: () => void;
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Shows a spinner and keeps the sheet open. */
+  isPending?: boolean;
+  /** Disables the confirm button and says why. */
+  disabledReason?: string | null;
+  error?: string | null;
+  /** Details drawn between the message and the buttons. */
+  children?: ReactNode;
+}
+
+export function ConfirmationSheet({
+  isOpen,
+  onClose,
+  onConfirm,
+  title,
+  message,
+  icon,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isPending = false,
+  disabledReason,
+  error,
+  children,
+}: ConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} isDismissable={!isPending} aria-label={title}>
+      <View style={styles.summary}>
+        {icon && <IconCircle icon={icon} size={56} tone={isDestructive ? 'negative' : 'accent'} />}
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="detail" tone="muted" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+      <InlineMessage message={error} align="center" />
+      <View style={styles.buttons}>
+        <Button
+          label={confirmLabel}
+          onPress={onConfirm}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isPending={isPending}
+          isDisabled={Boolean(disabledReason)}
+          disabledReason={disabledReason}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={onClose}
+          variant="text"
+          isDisabled={isPending}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.xs },
+});

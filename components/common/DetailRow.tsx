@@ -1,0 +1,86 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/constants/layout';
+import type { Tone } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { RowContainer } from './RowContainer';
+
+interface DetailRowProps {
+  label: string;
+  /** Text, or an element such as a `Badge`. */
+  value: ReactNode;
+  valueTone?: Tone;
+  /** Drawn after the value, to show what `onPress` does. */
+  valueIcon?: LucideIcon;
+  /** Marks a total: a bright label and an accent value. */
+  isEmphasized?: boolean;
+  /** Draws a legend dot before the label. */
+  dotColor?: string;
+  onPress?: () => void;
+  'aria-label'?: string;
+}
+
+export function DetailRow({
+  label,
+  value,
+  isEmphasized = false,
+  valueTone = isEmphasized ? 'accent' : 'default',
+  valueIcon,
+  dotColor,
+  ...containerProps
+}: DetailRowProps): ReactElement {
+  return (
+    <RowContainer {...containerProps} style={styles.row}>
+      <View style={styles.cell}>
+        {dotColor ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
+        <AppText
+          variant="detail"
+          tone={isEmphasized ? 'default' : 'muted'}
+          weight={isEmphasized ? 'medium' : 'regular'}
+          style={styles.text}
+        >
+          {label}
+        </AppText>
+      </View>
+      <View style={[styles.cell, styles.valueCell]}>
+        {typeof value === 'string' || typeof value === 'number' ? (
+          <AppText
+            variant="detail"
+            tone={valueTone}
+            weight={isEmphasized ? 'semibold' : 'medium'}
+            align="right"
+            style={styles.text}
+          >
+            {value}
+          </AppText>
+        ) : (
+          value
+        )}
+        {valueIcon && (
+          <Icon icon={valueIcon} size={15} tone={valueTone === 'default' ? 'muted' : valueTone} />
+        )}
+      </View>
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    minHeight: 45,
+    paddingVertical: spacing.md,
+    rowGap: spacing.xxs,
+  },
+  cell: { alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%' },
+  valueCell: { flexGrow: 1, justifyContent: 'flex-end' },
+  text: { flexShrink: 1 },
+  dot: { borderRadius: radii.pill, height: 8, width: 8 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { SunIllustration } from './SunIllustration';
+import type { Action } from './TextLink';
+
+interface EmptyStateProps {
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  action?: Action;
+  /** Replaces the sun; null draws nothing. */
+  illustration?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EmptyState({
+  title,
+  message,
+  action,
+  illustration = <SunIllustration size="small" />,
+  style,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={[styles.container, style]}>
+      {illustration}
+      <View style={styles.text}>
+        <AppText role="heading" variant="section" align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="detail" tone="muted" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {action && <Button {...action} variant="secondary" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.xl,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xxl,
+  },
+  text: { gap: spacing.sm, maxWidth: 300, width: '100%' },
+});

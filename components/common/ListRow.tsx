@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { maxFontScales } from '@/constants/fonts';
+import { sizes, spacing } from '@/constants/layout';
+import type { Tone } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { RowContainer } from './RowContainer';
+import { RowText } from './RowText';
+
+interface ListRowProps {
+  /** An `IconCircle`, a `CategoryIcon` or an `Avatar`. */
+  leading?: ReactNode;
+  title: string;
+  subtitle?: string | null;
+  subtitleTone?: Tone;
+  /** A formatted amount. */
+  amount?: string;
+  amountTone?: Tone;
+  /** Strikes `amount` through, for money that did not move. */
+  isAmountStruck?: boolean;
+  caption?: string | null;
+  captionTone?: Tone;
+  /** An element at the end; it may be a control only when the row has no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  'aria-label'?: string;
+}
+
+/** A row of history; with large text the amount moves under the title. */
+export function ListRow({
+  leading,
+  title,
+  subtitle,
+  subtitleTone,
+  amount,
+  isAmountStruck = false,
+  amountTone = isAmountStruck ? 'muted' : 'default',
+  caption,
+  captionTone = 'muted',
+  trailing,
+  onPress,
+  'aria-label': ariaLabel,
+}: ListRowProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > maxFontScales.heading;
+
+  return (
+    <RowContainer
+      accessible={onPress !== undefined || !trailing}
+      aria-label={ariaLabel ?? [title, subtitle, amount, caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.row, isStacked && styles.stackedRow]}
+    >
+      {leading}
+      <RowText title={title} titleLineCount={2} subtitle={subtitle} subtitleTone={subtitleTone} />
+      {amount || caption ? (
+        <View style={isStacked ? styles.stackedValues : styles.values}>
+          {amount ? (
+            <AppText
+              weight="semibold"
+              tone={amountTone}
+              align="right"
+              style={isAmountStruck && styles.struck}
+            >
+              {amount}
+            </AppText>
+          ) : null}
+          {caption ? (
+            <AppText variant="caption" tone={captionTone} align="right">
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+      ) : null}
+      {trailing}
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    minHeight: sizes.listRow,
+    paddingVertical: spacing.sm,
+  },
+  stackedRow: { flexWrap: 'wrap' },
+  values: { gap: 1, maxWidth: '45%' },
+  stackedValues: { width: '100%' },
+  struck: { textDecorationLine: 'line-through' },
+});

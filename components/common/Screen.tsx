@@ -1,0 +1,106 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/common/useTheme';
+
+import { ScreenGlow } from './ScreenGlow';
+
+/** Space kept under the caret for the rest of the field and its error. */
+const FOCUSED_FIELD_CLEARANCE = 56;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays at the top: a `ScreenHeader` or a `TabHeader`. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  hasGlow?: boolean;
+  /** Pass false when `children` is a list; the body then fills the screen and has no padding. */
+  isScrollable?: boolean;
+  /** Leaves the bottom inset to the tab bar. */
+  isTabScreen?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** The frame of every route: safe areas, gutters, scrolling and keyboard avoidance. */
+export function Screen({
+  children,
+  header,
+  footer,
+  hasGlow = false,
+  isScrollable = true,
+  isTabScreen = false,
+  contentStyle,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = isTabScreen ? 0 : Math.max(insets.bottom, spacing.md);
+  // The keyboard covers the bottom inset, so the footer rises by that much less.
+  const keyboardOverlap = bottomInset - spacing.sm;
+
+  const footerView = footer ? (
+    <View
+      style={styles.footer}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingBottom: bottomInset, paddingTop: Math.max(insets.top, spacing.sm) },
+      ]}
+    >
+      {hasGlow && <ScreenGlow />}
+      {header}
+      {isScrollable ? (
+        <>
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
+            contentContainerStyle={[styles.scrollContent, contentStyle]}
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: keyboardOverlap }}>{footerView}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          <View style={[styles.body, contentStyle]}>{children}</View>
+          {footerView}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.background, flex: 1 },
+  body: { flex: 1 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  footer: {
+    backgroundColor: colors.background,
+    gap: spacing.sm,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+}));

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/common/useTheme';
+import { playHaptic } from '@/services/device/haptics';
+
+import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
+import { getSurfaceStyle } from './surfaceStyle';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+
+  function selectValue(nextValue: Value): void {
+    if (nextValue === value) return;
+    playHaptic('selection');
+    onChange(nextValue);
+  }
+
+  return (
+    <View role="tablist" style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            key={option.value}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            onPress={() => selectValue(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="detail"
+              tone={isSelected ? 'default' : 'muted'}
+              weight={isSelected ? 'semibold' : 'medium'}
+              align="center"
+            >
+              {option.label}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { ...getSurfaceStyle(colors), borderRadius: radii.pill, flexDirection: 'row', padding: 1 },
+  // The border is part of the touch target but looks like the track's padding.
+  segment: {
+    borderColor: colors.surface,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  selected: { backgroundColor: colors.selectedSurface },
+}));

@@ -1,0 +1,31 @@
+import { Portal } from '@gorhom/portal';
+import { useId, type ReactElement } from 'react';
+
+import { durationsMs } from '@/constants/motion';
+import { sheetThemes } from '@/constants/theme';
+import { useRetainedValue } from '@/hooks/common/useRetainedValue';
+import { ThemeContext, useTheme } from '@/hooks/common/useTheme';
+
+import { SheetFrame, type SheetProps } from './SheetFrame';
+
+/**
+ * A bottom sheet that sizes to its content, drawn by the nearest `SheetHost`.
+ *
+ * The content gets new props one render late and cannot read a context provided inside the host,
+ * so an input's state belongs in a component inside the sheet, or in a `FormTextField`.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const portalKey = useId();
+  const { scheme } = useTheme();
+  // The last open props stay on screen during the closing animation.
+  const visibleProps = useRetainedValue(props.isOpen ? props : null, durationsMs.medium);
+  if (!visibleProps) return null;
+
+  return (
+    <Portal>
+      <ThemeContext key={portalKey} value={sheetThemes[scheme]}>
+        <SheetFrame {...visibleProps} isOpen={props.isOpen} />
+      </ThemeContext>
+    </Portal>
+  );
+}

@@ -1,0 +1,147 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '@/constants/layout';
+import { timings } from '@/constants/motion';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { createThemedStyles } from '@/hooks/common/useTheme';
+
+import { AppText } from './AppText';
+import { RegisterSheetContext } from './SheetHost';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called on a swipe down, a backdrop press or Android back; it must set `isOpen` to false. */
+  onClose: () => void;
+  title?: string;
+  /** Names a sheet that has no `title`. */
+  'aria-label'?: string;
+  /** Pass false while a request is pending. */
+  isDismissable?: boolean;
+  children?: ReactNode;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+/** The mounted part of a `Sheet`: its backdrop, gestures, keyboard avoidance and back handling. */
+export function SheetFrame({
+  isOpen,
+  onClose,
+  title,
+  'aria-label': ariaLabel = title,
+  isDismissable = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const registerSheet = useContext(RegisterSheetContext);
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
+  useAnnouncement(ariaLabel);
+
+  function requestClose(): void {
+    if (isOpen && isDismissable) onClose();
+  }
+
+  useEffect(() => {
+    if (!isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.close();
+      return undefined;
+    }
+    // Reverses a closing animation; on mount the sheet opens by itself.
+    sheetRef.current?.expand();
+    return registerSheet?.();
+  }, [isOpen, registerSheet]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return isOpen;
+    });
+    return () => subscription.remove();
+  });
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={isOpen}
+      aria-label={ariaLabel}
+      onAccessibilityEscape={requestClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          disabled={!isDismissable}
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View style={styles.container}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityLabel={null}
+            accessibilityRole={null}
+            animatedIndex={animatedIndex}
+            animationConfigs={timings.medium}
+            backgroundComponent={null}
+            enablePanDownToClose={isDismissable}
+            handleComponent={SheetHandle}
+            onClose={requestClose}
+            style={styles.sheet}
+            topInset={insets.top + spacing.xxl}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={[
+                  styles.content,
+                  { paddingBottom: Math.max(insets.bottom, spacing.lg) + spacing.xs },
+                ]}
+              >
+                {title ? (
+                  <AppText role="heading" variant="heading" align="center">
+                    {title}
+                  </AppText>
+                ) : null}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: colors.scrim },
+  container: { flex: 1, pointerEvents: 'box-none' },
+  sheet: {
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    backgroundColor: colors.strongTrack,
+    borderRadius: radii.pill,
+    height: 4,
+    marginVertical: 10,
+    width: 40,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+}));

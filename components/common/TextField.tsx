@@ -1,0 +1,117 @@
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/common/useTheme';
+
+import { AppText } from './AppText';
+import { BareTextInput, type BareTextInputProps } from './BareTextInput';
+import { InlineMessage } from './InlineMessage';
+
+export interface TextFieldProps extends BareTextInputProps {
+  label: string;
+  /** A translated sentence, shown instead of `hint` and announced. */
+  error?: string | null;
+  hint?: string;
+  /** A `TextLink`, a plain `IconButton` or a unit, at the end of the field. */
+  trailing?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+/** A labelled input; with `multiline` and `maxLength` it also shows a length counter. */
+export function TextField({
+  label,
+  error,
+  hint,
+  trailing,
+  containerStyle,
+  ref,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const { multiline, maxLength, value = '' } = inputProps;
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+      >
+        <View style={styles.content}>
+          <AppText aria-hidden variant="caption" tone="muted">
+            {label}
+          </AppText>
+          <BareTextInput
+            ref={inputRef}
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, multiline && styles.multilineInput, style]}
+            {...inputProps}
+          />
+          {multiline && maxLength !== undefined && (
+            <AppText
+              variant="caption"
+              tone="muted"
+              align="right"
+              aria-label={t('common.characterCount', { length: value.length, maxLength })}
+            >
+              {value.length}/{maxLength}
+            </AppText>
+          )}
+        </View>
+        {trailing}
+      </Pressable>
+      <InlineMessage message={error} />
+      {hint && !error ? (
+        <AppText variant="caption" tone="muted" style={styles.hint}>
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { gap: spacing.sm },
+  frame: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.field,
+    borderWidth: sizes.border,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: 60,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  focused: { borderColor: colors.accentText },
+  invalid: { borderColor: colors.negative },
+  content: { flex: 1, paddingBottom: spacing.sm, paddingTop: 10 },
+  input: { minHeight: 24 },
+  multilineInput: {
+    marginTop: spacing.xs,
+    maxHeight: 200,
+    minHeight: 96,
+    textAlignVertical: 'top',
+  },
+  hint: { paddingHorizontal: spacing.xs },
+}));
