@@ -1,0 +1,21 @@
+const resolveReactNativeModule = require('@react-native/jest-preset/jest/resolver');
+const resolveWorkletsModule = require('react-native-worklets/jest/resolver');
+
+/** @type {import('jest-resolve').SyncResolver} */
+module.exports = function resolveAppModule(request, options) {
+  // lucide's React Native build is an ES module.
+  if (request.startsWith('lucide-react-native')) {
+    return options.defaultResolver(request, {
+      ...options,
+      conditions: ['require', 'default'],
+    });
+  }
+  return resolveWorkletsModule(request, {
+    ...options,
+    defaultResolver: (path, workletsOptions) =>
+      resolveReactNativeModule(path, {
+        ...workletsOptions,
+        defaultResolver: options.defaultResolver,
+      }),
+  });
+};

@@ -1,0 +1,3 @@
+import { emulatorEnvironment } from '@/dev/emulatorSettings';
+
+Object.assign(process.env, emulatorEnvironment);
