@@ -5,7 +5,7 @@ import type { CardIssuerGateway, IssuedCard } from '@/functions/src/gateways/car
 import type { Print } from './terminal';
 
 /** Derives the card from its ID, so that a repeated order returns the same card. */
-function deriveCard(cardId: string): IssuedCard {
+export function deriveCard(cardId: string): IssuedCard {
   const digest = createHash('sha256').update(cardId).digest();
   return {
     issuerCardRef: `card_${digest.toString('hex', 0, 8)}`,
