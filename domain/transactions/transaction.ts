@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { calendarDateSchema } from '@/domain/calendar';
 import { categorySchema } from '@/domain/categories';
 import { defineCollection, timestampSchema } from '@/domain/collection';
+import { disputeStatusSchema } from '@/domain/disputes/dispute';
 import { centsSchema } from '@/domain/money';
 
 const transactionTypeSchema = z.enum([
@@ -28,6 +29,7 @@ export const declineReasonSchema = z.enum([
   'card_lost',
   'card_replaced',
 ]);
+export type DeclineReason = z.infer<typeof declineReasonSchema>;
 
 const walletTransactionSchema = z.object({
   id: z.string(),
@@ -63,6 +65,26 @@ const walletTransactionSchema = z.object({
   declineReason: declineReasonSchema.optional(),
   /** The part of the amount that the balance did not cover. */
   shortfallCents: centsSchema.optional(),
+  /** The amount that the merchant first asked for, unsigned. A tip or a fuel hold changes it. */
+  authorizedCents: centsSchema.optional(),
+  /** Set while the row is pending: when the hold is released if no capture arrives. */
+  holdExpiresAt: timestampSchema.optional(),
+  /** Set while the row is reversed. */
+  releaseReason: z.enum(['merchant_reversal', 'hold_expired']).optional(),
+  /** What refunds and a dispute have returned of this purchase, unsigned. */
+  refundedCents: centsSchema.optional(),
+
+  // Cash back. A `cashback` row with a negative amount takes back the share of a refund.
+  /** The partner's rate on the day of purchase. `cashbackCents` is 0 until the purchase posts. */
+  cashbackRatePct: z.number().optional(),
+  /** Set until `cashbackCents` has been credited. */
+  cashbackDueAt: timestampSchema.optional(),
+
+  // Disputes
+  /** Set on a disputed purchase. The dispute has the ID of this row. */
+  disputeStatus: disputeStatusSchema.optional(),
+  /** Set on the `refund` row that credits a dispute, and on the negative one that offsets a later refund. */
+  disputeId: z.string().optional(),
 });
 
 /** A row of a member's history. Variables name it `row`, because `transaction` is Firestore's. */

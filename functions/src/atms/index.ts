@@ -1,5 +1,6 @@
 import type { Area } from '../definitions';
+import { importAtms } from './importAtms';
 
 export const atmArea = {
-  callables: {},
+  callables: { importAtms },
 } satisfies Area;

@@ -1,5 +1,6 @@
 import type { Area } from '../definitions';
+import { saveOffers } from './saveOffers';
 
 export const rewardArea = {
-  callables: {},
+  callables: { saveOffers },
 } satisfies Area;
