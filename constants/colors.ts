@@ -22,6 +22,8 @@ const darkCategoryColors: Record<Category, string> = {
   travel: '#B8E06A',
   cash: '#D9C7A0',
   other: '#A3A3A3',
+  income: '#FFE66C',
+  transfer: '#C9A2FF',
 };
 
 const lightCategoryColors: Record<Category, string> = {
@@ -35,6 +37,8 @@ const lightCategoryColors: Record<Category, string> = {
   travel: '#4F7010',
   cash: '#766032',
   other: '#67635A',
+  income: '#7A5C00',
+  transfer: '#7340C4',
 };
 
 export const darkColors = {
@@ -58,6 +62,8 @@ export const darkColors = {
   logo: '#FFE66C',
   accent: '#FFE66C',
   accentText: '#FFE66C',
+  /** For thin bars and dots, which `accent` leaves too faint in the light theme. */
+  accentIndicator: '#FFE66C',
   accentTint: '#FFE66C2A',
   onAccent: '#000000',
   onAccentDisabled: '#00000080',
@@ -98,6 +104,7 @@ export const lightColors: ThemeColors = {
   logo: '#F5A623',
   accent: '#FFD93D',
   accentText: '#7A5C00',
+  accentIndicator: '#C47D00',
   accentTint: '#FFF3C2',
   onAccent: '#000000',
   onAccentDisabled: '#00000080',

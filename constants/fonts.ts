@@ -29,7 +29,7 @@ export const textVariants = {
   detail: { fontFamily: regular, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
-  micro: { fontFamily: regular, fontSize: 10, lineHeight: 14 },
+  micro: { fontFamily: regular, fontSize: 10.5, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
@@ -40,4 +40,4 @@ export const maxFontScales = { body: 2, heading: 1.4 } as const;
 export const amountFontSizes = { large: 64, medium: 48, small: 36 } as const;
 
 export const AMOUNT_FRACTION_SCALE = 0.56;
-export const AMOUNT_LETTER_SPACING_EM = -0.04;
+export const AMOUNT_LETTER_SPACING_EM = -0.035;

@@ -81,7 +81,7 @@ export function Button({
         onPress={() => onPress()}
         style={[
           styles.button,
-          size === 'compact' && styles.compact,
+          (size === 'compact' || !fill) && styles.compact,
           fill && { backgroundColor: colors[fill] },
         ]}
       >

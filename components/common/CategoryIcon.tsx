@@ -2,9 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pill from 'lucide-react-native/icons/pill';
 import Plane from 'lucide-react-native/icons/plane';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Send from 'lucide-react-native/icons/send';
 import Shapes from 'lucide-react-native/icons/shapes';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -27,6 +29,8 @@ const iconByCategory: Record<Category, LucideIcon> = {
   travel: Plane,
   cash: Banknote,
   other: Shapes,
+  income: HandCoins,
+  transfer: Send,
 };
 
 interface CategoryIconProps {

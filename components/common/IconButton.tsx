@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   surface: getSurfaceStyle(colors),
   accent: { backgroundColor: colors.accent, borderColor: colors.accent },
   dot: {
-    backgroundColor: colors.accentText,
+    backgroundColor: colors.accentIndicator,
     borderColor: colors.surface,
     borderRadius: radii.pill,
     borderWidth: 2,

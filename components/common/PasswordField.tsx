@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
@@ -18,6 +19,7 @@ export function PasswordField(fieldProps: TextFieldProps): ReactElement {
       autoCorrect={false}
       {...fieldProps}
       secureTextEntry={!isVisible}
+      style={[fieldProps.style, !isVisible && Boolean(fieldProps.value) && styles.masked]}
       trailing={
         <IconButton
           icon={isVisible ? EyeOff : Eye}
@@ -30,3 +32,6 @@ export function PasswordField(fieldProps: TextFieldProps): ReactElement {
     />
   );
 }
+
+// Sora's bullet is square.
+const styles = StyleSheet.create({ masked: { fontFamily: 'System', letterSpacing: 2 } });

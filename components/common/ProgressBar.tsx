@@ -32,7 +32,7 @@ export function ProgressBar({ progress, label, color, style }: ProgressBarProps)
       <View
         style={[
           styles.fill,
-          { backgroundColor: color ?? colors.accentText, width: `${percentage}%` },
+          { backgroundColor: color ?? colors.accentIndicator, width: `${percentage}%` },
         ]}
       />
     </View>

@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import { useId, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { durationsMs } from '@/constants/motion';
 import { sheetThemes } from '@/constants/theme';
@@ -19,6 +20,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const { scheme } = useTheme();
   // The last open props stay on screen during the closing animation.
   const visibleProps = useRetainedValue(props.isOpen ? props : null, durationsMs.medium);
+
+  // This runs before the content mounts, so a field with `autoFocus` still gets the keyboard.
+  useEffect(() => {
+    if (props.isOpen) Keyboard.dismiss();
+  }, [props.isOpen]);
+
   if (!visibleProps) return null;
 
   return (

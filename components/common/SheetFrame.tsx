@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,9 +52,14 @@ export function SheetFrame({
     if (isOpen && isDismissable) onClose();
   }
 
+  // A request can become pending while a swipe is still closing the sheet.
+  function finishSwipeDown(): void {
+    if (isOpen && !isDismissable) sheetRef.current?.expand();
+    requestClose();
+  }
+
   useEffect(() => {
     if (!isOpen) {
-      Keyboard.dismiss();
       sheetRef.current?.close();
       return undefined;
     }
@@ -100,7 +105,7 @@ export function SheetFrame({
             backgroundComponent={null}
             enablePanDownToClose={isDismissable}
             handleComponent={SheetHandle}
-            onClose={requestClose}
+            onClose={finishSwipeDown}
             style={styles.sheet}
             topInset={insets.top + spacing.xxl}
           >

@@ -163,7 +163,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   thumb: {
     ...getCircleStyle(THUMB_SIZE),
     backgroundColor: colors.accent,
-    borderColor: colors.accentText,
+    borderColor: colors.accentIndicator,
     borderWidth: 1,
   },
   captions: {

@@ -35,5 +35,5 @@ export function StepProgress({ step, stepCount }: StepProgressProps): ReactEleme
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: 3 },
   segment: { backgroundColor: colors.track, borderRadius: radii.pill, height: 4, width: 31 },
-  reached: { backgroundColor: colors.accentText },
+  reached: { backgroundColor: colors.accentIndicator },
 }));

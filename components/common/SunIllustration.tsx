@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -13,6 +14,8 @@ import { durationsMs, timings } from '@/constants/motion';
 import { useTheme } from '@/hooks/common/useTheme';
 
 const widthBySize = { small: 180, medium: 258, large: 300, hero: 386 };
+/** On a short phone the sun shrinks, to leave this much for the text and buttons. */
+const RESERVED_SCREEN_HEIGHT = 400;
 
 // The drawing is 300 units wide, with its origin at the centre of the horizon.
 const HALOS = [
@@ -41,8 +44,9 @@ export function SunIllustration({
 }: SunIllustrationProps): ReactElement {
   const { scheme } = useTheme();
   const gradientId = useId();
-  const windowWidth = useWindowDimensions().width;
-  const width = Math.min(typeof size === 'number' ? size : widthBySize[size], windowWidth);
+  const window = useWindowDimensions();
+  const maxWidth = clamp(window.height - RESERVED_SCREEN_HEIGHT, widthBySize.small, window.width);
+  const width = Math.min(typeof size === 'number' ? size : widthBySize[size], maxWidth);
   const skyProps = { width, height: width / 2, viewBox: '-150 -150 300 150' };
 
   const riseProgress = useSharedValue(isRising ? 0 : 1);

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/common/useTheme';
@@ -9,6 +9,8 @@ import { createThemedStyles } from '@/hooks/common/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
@@ -26,6 +28,7 @@ export function TabBar({
   icons,
 }: TabBarProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   function selectTab(route: TabRoute, isSelected: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -66,6 +69,7 @@ export function TabBar({
                 align="center"
                 allowFontScaling={false}
                 numberOfLines={1}
+                style={isNarrow && styles.narrowLabel}
               >
                 {label}
               </AppText>
@@ -88,4 +92,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: { alignItems: 'center', flex: 1, gap: 3, minHeight: 49, paddingTop: 10 },
   // The longest label is wider than a fifth of a 320-point screen.
   label: { alignSelf: 'stretch', marginHorizontal: -spacing.sm },
+  narrowLabel: { fontSize: 10, letterSpacing: -0.3 },
 }));
