@@ -23,8 +23,10 @@ const payPeriodSchema = z.object({
   netPayCents: centsSchema.nullable(),
   /** The payday credit. 0 until the period is settled. */
   creditedCents: centsSchema,
-  /** Advances that the wages of this period did not cover. 0 until the period is settled. */
+  /** Advances that these wages did not cover and the next payday deducts. 0 until settled. */
   carryoverCents: centsSchema,
+  /** Replaces `carryoverCents` for an offboarded member: the amount stays with the employer. */
+  unrecoveredCents: centsSchema,
   settledAt: timestampSchema.nullable(),
 });
 
@@ -57,6 +59,7 @@ export function createEmptyPayPeriod(
     netPayCents: null,
     creditedCents: 0,
     carryoverCents: 0,
+    unrecoveredCents: 0,
     settledAt: null,
   };
 }

@@ -55,6 +55,11 @@ export function getPeriodContaining(schedule: PaySchedule, date: CalendarDate): 
   return { ...range, payday: addCalendarDays(range.endDate, schedule.paydayOffsetDays) };
 }
 
+/** Returns the earliest unsettled period. */
+export function getOpenPeriod(schedule: PaySchedule): PeriodDates {
+  return getPeriodContaining(schedule, schedule.openPeriodStart);
+}
+
 /** Returns the period that pays work done on `date`: its own, or the earliest unsettled one. */
 export function getPayablePeriod(schedule: PaySchedule, date: CalendarDate): PeriodDates {
   return getPeriodContaining(

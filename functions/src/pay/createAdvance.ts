@@ -7,6 +7,7 @@ import { createEmptyPayPeriod, getPayPeriodId, payPeriods } from '@/domain/pay/p
 import { getCurrentPeriod } from '@/domain/pay/paySchedule';
 import type { MemberCaller } from '../callables/caller';
 import type { Dependencies } from '../dependencies';
+import { assertAgreementActive } from '../employers/assertAgreementActive';
 import { runIdempotentTransaction } from '../requests/runIdempotentTransaction';
 import { grantAdvance } from './grantAdvance';
 
@@ -32,9 +33,7 @@ export function createAdvance(
     dependencies,
     { name: 'createAdvance', caller, request, ...reads },
     (transaction, { member, employer, wallet, storedPeriod }) => {
-      if (!employer.agreementActive) {
-        throw new RefusalError('agreement_inactive', `Employer ${employer.id} has no agreement`);
-      }
+      assertAgreementActive(employer);
       if (member.status !== 'active') {
         throw new RefusalError('member_inactive', `Member ${member.id} is ${member.status}`);
       }
@@ -71,6 +70,7 @@ export function createAdvance(
         payPeriod,
         amountCents,
         source: 'request',
+        consentedAt: transaction.now,
       });
       return { advanceId: advance.id, balanceCents: advance.balanceAfterCents };
     },

@@ -6,7 +6,7 @@ import type { DatabaseTransaction } from '../database/DatabaseTransaction';
 import { getEmployerAccount } from '../ledger/journal';
 import { postToWallet } from '../ledger/posting';
 
-interface AdvanceGrant extends Pick<Advance, 'amountCents' | 'source'> {
+interface AdvanceGrant extends Pick<Advance, 'amountCents' | 'source' | 'consentedAt'> {
   wallet: Wallet;
   payPeriod: PayPeriod;
 }
@@ -14,7 +14,7 @@ interface AdvanceGrant extends Pick<Advance, 'amountCents' | 'source'> {
 /** Credits an advance to the wallet and adds it to the period. The caller has checked the limits. */
 export function grantAdvance(
   transaction: DatabaseTransaction,
-  { wallet, payPeriod, amountCents, source }: AdvanceGrant,
+  { wallet, payPeriod, amountCents, source, consentedAt }: AdvanceGrant,
 ): Advance {
   const terms = {
     id: randomUUID(),
@@ -33,7 +33,7 @@ export function grantAdvance(
     status: 'settled_to_wallet',
     source,
     balanceAfterCents: balanceCents,
-    consentedAt: transaction.now,
+    consentedAt,
     createdAt: transaction.now,
   };
   transaction.create(advances, advance);
