@@ -20,9 +20,20 @@ export const workerRowSchema = z.object({
 });
 export type WorkerRow = z.infer<typeof workerRowSchema>;
 
+export interface InvitedWorker {
+  memberId: string;
+  /** Null for a reactivated member, who signs in as before. */
+  invitationCode: string | null;
+}
+
 /** The `reason` of an `account_not_empty` refusal. */
 export type AccountNotEmptyReason =
-  'balance' | 'shortfall' | 'pending_transactions' | 'unsettled_pay' | 'open_dispute';
+  | 'balance'
+  | 'shortfall'
+  | 'pending_transactions'
+  | 'unsettled_pay'
+  | 'open_dispute'
+  | 'pending_cashback';
 
 const signUpRequestSchema = z.object({ invitationCode: enteredCodeSchema, contact: contactSchema });
 
@@ -52,8 +63,7 @@ export const authContracts = {
 } satisfies CallableContracts;
 
 export interface AuthResponses {
-  /** `invitationCode` is null for a reactivated member, who signs in as before. */
-  inviteWorkers: BatchResponse<{ memberId: string; invitationCode: string | null }>;
+  inviteWorkers: BatchResponse<InvitedWorker>;
   validateInvitation: {
     employerName: string;
     maskedContact: string;

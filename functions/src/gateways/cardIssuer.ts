@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { activationCodeSchema } from '@/domain/card/activationCode';
 import { externalIdSchema } from '@/domain/text';
 import { postSignedRequest, type ProviderEndpoint } from './signedHttpClient';
 
@@ -14,7 +15,7 @@ const issuedCardSchema = z.object({
   issuerCardRef: externalIdSchema,
   last4: z.string().regex(/^\d{4}$/),
   /** Printed on the card as text and as a QR code. */
-  activationCode: z.string().regex(/^[A-Z0-9]{16}$/),
+  activationCode: activationCodeSchema,
 });
 export type IssuedCard = z.infer<typeof issuedCardSchema>;
 

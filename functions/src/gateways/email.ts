@@ -20,6 +20,12 @@ interface SmtpSettings {
   from: string;
 }
 
+interface SmtpFailure {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
 export function createSmtpEmailGateway({ url, from }: SmtpSettings): EmailGateway {
   const transport = createTransport({
     url,
@@ -29,7 +35,15 @@ export function createSmtpEmailGateway({ url, from }: SmtpSettings): EmailGatewa
   });
   return {
     async sendEmail({ to, subject, body, replyTo }) {
-      await transport.sendMail({ from, to, subject, text: body, replyTo });
+      try {
+        await transport.sendMail({ from, to, subject, text: body, replyTo });
+      } catch (error) {
+        // Callers log this error. nodemailer's own quotes the recipient and the server's reply.
+        const { code, command, responseCode } = error as SmtpFailure;
+        throw new Error(
+          `SMTP command ${command} failed with ${code}, reply code ${responseCode ?? 'none'}`,
+        );
+      }
     },
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { buildDocumentId, defineCollection } from '@/domain/collection';
 import { RefusalError } from '@/domain/errors';
+import { members, type Member } from '@/domain/members/member';
 import type { Database } from '../database/Database';
 
 const memberContactSchema = z.object({
@@ -22,6 +23,14 @@ export function findMemberContact(
   contact: string,
 ): Promise<MemberContact | null> {
   return database.findDocument(memberContacts, getMemberContactId(contact));
+}
+
+export async function findMemberByContact(
+  database: Database,
+  contact: string,
+): Promise<Member | null> {
+  const memberContact = await findMemberContact(database, contact);
+  return memberContact && database.getDocument(members, memberContact.memberId);
 }
 
 /** Returns the member ID of `contact`. A worker of another employer is refused like an unknown one. */
