@@ -4,6 +4,7 @@ import { cardArea } from './card';
 import type {
   Area,
   CallableHandlers,
+  DocumentTrigger,
   OutboxTask,
   ScheduledJob,
   WebhookEndpoint,
@@ -11,7 +12,8 @@ import type {
 import { disputeArea } from './disputes';
 import { employerArea } from './employers';
 import { ledgerArea } from './ledger';
-import { deliverDueOutboxMessages } from './outbox/delivery';
+import { deliverDueOutboxMessages, deliverOutboxMessage } from './outbox/delivery';
+import { outbox } from './outbox/outboxMessage';
 import { payArea } from './pay';
 import { requestArea } from './requests';
 import { rewardArea } from './rewards';
@@ -63,5 +65,15 @@ export const scheduledJobs: Record<string, ScheduledJob> = {
   retryOutboxMessages: {
     schedule: 'every 1 minutes',
     run: (dependencies) => deliverDueOutboxMessages(dependencies, outboxTasks),
+  },
+};
+
+export const documentTriggers: Record<string, DocumentTrigger> = {
+  ...Object.fromEntries(areas.flatMap((area) => Object.entries(area.documentTriggers ?? {}))),
+  deliverOutboxMessage: {
+    collectionName: outbox.name,
+    // `retryOutboxMessages` retries a failed delivery, with backoff.
+    retry: false,
+    run: (dependencies, messageId) => deliverOutboxMessage(dependencies, outboxTasks, messageId),
   },
 };

@@ -8,10 +8,9 @@ import {
   STAFF_CALL_TIMEOUT_SECONDS,
   type CallableContract,
 } from '@/domain/contract';
-import { outboxTasks, scheduledJobs, webhooks } from './areas';
+import { documentTriggers, scheduledJobs, webhooks } from './areas';
 import { executeCallable } from './callables/executeCallable';
 import type { Dependencies } from './dependencies';
-import { deliverOutboxMessage } from './outbox/delivery';
 import { receiveWebhook } from './webhooks/receiveWebhook';
 
 const REQUEST_TIMEOUT_SECONDS = 60;
@@ -71,10 +70,12 @@ export function createFunctions(
     });
   }
 
-  functions.deliverOutboxMessage = onDocumentCreated(
-    { ...options, document: 'outbox/{messageId}' },
-    ({ params }) => deliverOutboxMessage(dependencies, outboxTasks, params.messageId),
-  );
+  for (const [name, trigger] of Object.entries(documentTriggers)) {
+    functions[name] = onDocumentCreated(
+      { ...options, document: `${trigger.collectionName}/{documentId}`, retry: trigger.retry },
+      ({ params }) => trigger.run(dependencies, params.documentId),
+    );
+  }
 
   return functions;
 }

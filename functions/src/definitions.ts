@@ -18,6 +18,14 @@ export interface ScheduledJob {
   run(dependencies: Dependencies): Promise<unknown>;
 }
 
+/** Runs at least once for each document created in a collection, in no particular order. */
+export interface DocumentTrigger {
+  collectionName: string;
+  /** Whether the platform delivers the event again after `run` throws. */
+  retry: boolean;
+  run(dependencies: Dependencies, documentId: string): Promise<void>;
+}
+
 /** An endpoint for a provider's signed events. */
 export interface WebhookEndpoint<Event = unknown> {
   /** Instances kept warm, for a provider whose timeout is shorter than a cold start. */
@@ -38,6 +46,7 @@ export interface OutboxTask<Payload = unknown> {
 export interface Area {
   callables?: Partial<CallableHandlers>;
   scheduledJobs?: Record<string, ScheduledJob>;
+  documentTriggers?: Record<string, DocumentTrigger>;
   webhooks?: Record<string, WebhookEndpoint>;
   outboxTasks?: OutboxTask[];
 }
