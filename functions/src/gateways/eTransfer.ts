@@ -1,6 +1,8 @@
 import { z } from 'zod/v3';
 import { postSignedRequest, type ProviderEndpoint } from './signedHttpClient';
 
+const MAX_REASON_LENGTH = 1000;
+
 interface ETransferOrder {
   transferId: string;
   senderName: string;
@@ -11,18 +13,23 @@ interface ETransferOrder {
   securityAnswer: string;
 }
 
-const sendResultSchema = z.object({
-  status: z.enum(['sent', 'failed']),
-  reason: z.string().optional(),
+/** The state of a transfer at the provider, in a response or in a webhook event. */
+export const providerReportSchema = z.object({
+  status: z.enum(['sent', 'completed', 'cancelled', 'failed']),
+  reason: z.string().max(MAX_REASON_LENGTH).nullish(),
 });
+export type ProviderReport = z.infer<typeof providerReportSchema>;
 
-/** `completed` means that the recipient deposited the transfer before the cancellation arrived. */
-const cancelResultSchema = z.object({ status: z.enum(['cancelled', 'completed']) });
+const finalReportSchema = providerReportSchema.extend({
+  status: providerReportSchema.shape.status.exclude(['sent']),
+});
+export type FinalReport = z.infer<typeof finalReportSchema>;
 
 /** Both calls are idempotent by transfer ID. A thrown error is an unknown outcome, not a rejection. */
 export interface ETransferGateway {
-  sendTransfer(order: ETransferOrder): Promise<z.infer<typeof sendResultSchema>>;
-  cancelTransfer(transferId: string): Promise<z.infer<typeof cancelResultSchema>>;
+  sendTransfer(order: ETransferOrder): Promise<ProviderReport>;
+  /** Reports `cancelled`, or the final status that the transfer reached before the request arrived. */
+  cancelTransfer(transferId: string): Promise<FinalReport>;
 }
 
 export function createHttpETransferGateway(endpoint: ProviderEndpoint): ETransferGateway {
@@ -33,7 +40,7 @@ export function createHttpETransferGateway(endpoint: ProviderEndpoint): ETransfe
         type: 'etransfer.send',
         data: order,
       });
-      return sendResultSchema.parse(await response.json());
+      return providerReportSchema.parse(await response.json());
     },
     async cancelTransfer(transferId) {
       const response = await postSignedRequest(endpoint, {
@@ -41,7 +48,7 @@ export function createHttpETransferGateway(endpoint: ProviderEndpoint): ETransfe
         type: 'etransfer.cancel',
         data: { transferId },
       });
-      return cancelResultSchema.parse(await response.json());
+      return finalReportSchema.parse(await response.json());
     },
   };
 }
