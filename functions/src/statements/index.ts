@@ -1,5 +1,6 @@
 import type { Area } from '../definitions';
+import { getStatement } from './getStatement';
 
 export const statementArea = {
-  callables: {},
+  callables: { getStatement },
 } satisfies Area;
