@@ -2,6 +2,7 @@ import type { z } from 'zod/v3';
 import { atmContracts, type AtmResponses } from './atms/api';
 import { authContracts, type AuthResponses } from './auth/api';
 import { cardContracts, type CardResponses } from './card/api';
+import type { IdempotentRequest } from './contract';
 import { disputeContracts, type DisputeResponses } from './disputes/api';
 import { employerContracts, type EmployerResponses } from './employers/api';
 import { ledgerContracts, type LedgerResponses } from './ledger/api';
@@ -50,3 +51,13 @@ export type InputOf<Name extends CallableName> = z.input<Contracts[Name]['reques
 /** The request as a handler receives it, parsed and normalized. */
 export type RequestOf<Name extends CallableName> = z.output<Contracts[Name]['request']>;
 export type ResponseOf<Name extends CallableName> = CallableResponses[Name];
+
+/** The member callables that commit at most once per idempotency key. */
+export type IdempotentCallableName = Exclude<
+  {
+    [Name in CallableName]: [AccessOf<Name>, InputOf<Name>] extends ['member', IdempotentRequest]
+      ? Name
+      : never;
+  }[CallableName],
+  'cancelUncommittedRequest'
+>;

@@ -83,3 +83,17 @@ export class RefusalError extends Error {
 export function hasErrorCode(error: unknown, ...errorCodes: ErrorCode[]): error is RefusalError {
   return error instanceof RefusalError && errorCodes.includes(error.errorCode);
 }
+
+/**
+ * Returns the refusal that a failed call carries. A failure without one, such as a timeout, is
+ * `unavailable`: the request may or may not have committed.
+ */
+export function parseRefusal(error: unknown): RefusalError {
+  if (error instanceof RefusalError) return error;
+
+  const parsed = z.object({ message: z.string(), details: refusalSchema }).safeParse(error);
+  if (!parsed.success) return new RefusalError('unavailable', String(error));
+
+  const { errorCode, ...details } = parsed.data.details;
+  return new RefusalError(errorCode, parsed.data.message, details);
+}

@@ -14,7 +14,7 @@ type DefaultedField = 'walletId' | 'memberId' | 'cashbackCents' | 'createdAt';
 export type RowFields = Omit<WalletTransaction, DefaultedField> &
   Partial<Pick<WalletTransaction, DefaultedField>>;
 
-interface Posting {
+export interface Posting {
   /** The history row as it is after the posting. */
   row: RowFields;
   /** The same row as read in this transaction, if it exists. The balance moves by the difference. */
