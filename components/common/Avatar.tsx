@@ -32,7 +32,7 @@ export function Avatar({
   size = sizes.touchTarget,
 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
-  const color = variant === 'self' ? colors.accentText : colors.category.shopping;
+  const color = variant === 'self' ? colors.accentText : colors.category.transfer;
   const backgroundColor = variant === 'self' ? colors.accentTint : getTintColor(color);
 
   return (

@@ -84,16 +84,16 @@ export function SheetFrame({
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          disabled={!isDismissable}
-          onPress={requestClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            disabled={!isDismissable}
+            onPress={requestClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
         <View style={styles.container}>
           <BottomSheet
             ref={sheetRef}
