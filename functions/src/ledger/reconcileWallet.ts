@@ -1,14 +1,16 @@
 import { AggregateField, type Query, type Transaction } from 'firebase-admin/firestore';
+import type { WalletTotals } from '@/domain/ledger/api';
 import { wallets } from '@/domain/ledger/wallet';
 import { transactions } from '@/domain/transactions/transaction';
 import type { Database } from '../database/Database';
 import { getWalletAccount, journalEntries } from './journal';
 
-export interface WalletMismatch {
-  walletId: string;
-  balanceCents: number;
-  journalCents: number;
-  historyCents: number;
+export function isWalletConsistent({
+  balanceCents,
+  journalCents,
+  historyCents,
+}: WalletTotals): boolean {
+  return balanceCents >= 0 && balanceCents === journalCents && balanceCents === historyCents;
 }
 
 async function sumAmountCents<Document>(
@@ -28,7 +30,7 @@ async function sumAmountCents<Document>(
 export function findWalletMismatch(
   database: Database,
   walletId: string,
-): Promise<WalletMismatch | null> {
+): Promise<WalletTotals | null> {
   const journal = database.getCollection(journalEntries);
   const account = getWalletAccount(walletId);
   const history = database
@@ -45,10 +47,13 @@ export function findWalletMismatch(
         sumAmountCents(snapshot, history),
       ]);
       const balanceCents = wallet.data()?.balanceCents ?? 0;
-      const journalCents = creditCents - debitCents;
-      const isConsistent =
-        balanceCents >= 0 && balanceCents === journalCents && balanceCents === historyCents;
-      return isConsistent ? null : { walletId, balanceCents, journalCents, historyCents };
+      const totals = {
+        walletId,
+        balanceCents,
+        journalCents: creditCents - debitCents,
+        historyCents,
+      };
+      return isWalletConsistent(totals) ? null : totals;
     },
     { readOnly: true },
   );

@@ -1,0 +1,131 @@
+import { wallets } from '@/domain/ledger/wallet';
+import { members } from '@/domain/members/member';
+import { transactions } from '@/domain/transactions/transaction';
+import { listMemberDocuments } from '@/tests/fixtures/documents';
+import { createTestMember } from '@/tests/fixtures/members';
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { commitPosting, creditWallet } from '@/tests/fixtures/wallets';
+import { journalEntries } from './journal';
+import { logReconciliation } from './logReconciliation';
+import { reconcileLedger } from './reconcileLedger';
+import { findWalletMismatch } from './reconcileWallet';
+
+let server;
+let member;
+
+beforeEach(async () => {
+  server = createTestServer();
+  member = await createTestMember(server, { balanceCents: 5_000 });
+});
+
+function postPurchase(amountCents, status = 'posted') {
+  return commitPosting(server, member, {
+    row: { id: 'purchase', type: 'card_purchase', category: 'dining', status, amountCents },
+    counterpartyAccount: 'provider:card',
+    allowShortfall: true,
+  });
+}
+
+/** Runs `operation` while the member's only document in `collection` is corrupt, then restores it. */
+async function runWithCorruption(collection, corruptDocument, operation = reconcileLedger) {
+  const [document] = await listMemberDocuments(server, collection, member);
+  const reference = server.database.getRef(collection, document.id);
+  await corruptDocument(reference);
+  const result = await operation(server);
+  await reference.set(document);
+  return result;
+}
+
+const addOneCent = (reference) => reference.update({ balanceCents: 5_001 });
+
+test('totals the wallets and each account of a consistent ledger', async () => {
+  await createTestMember(server, { employer: member.employer, balanceCents: 700 });
+  await postPurchase(-2_000);
+
+  expect(await reconcileLedger(server)).toEqual({
+    mismatches: [],
+    walletCount: 2,
+    walletTotalCents: 3_700,
+    accountTotals: [
+      { account: `employer:${member.employerId}`, totalCents: -5_700 },
+      { account: 'provider:card', totalCents: 2_000 },
+    ],
+    employers: [{ employerId: member.employerId, name: 'Harbour & Pine', owedCents: 5_700 }],
+    shortfalls: [],
+    closedAccounts: [],
+  });
+});
+
+test('leaves a failed row out of the history total', async () => {
+  await postPurchase(-9_000, 'failed');
+
+  expect((await reconcileLedger(server)).mismatches).toEqual([]);
+});
+
+test.each([
+  ['balanceCents', wallets, { balanceCents: 5_001 }],
+  ['journalCents', journalEntries, { amountCents: 5_001 }],
+  ['historyCents', transactions, { amountCents: 5_001 }],
+])('reports a wallet whose %s is one cent off', async (field, collection, changes) => {
+  const report = await runWithCorruption(collection, (reference) => reference.update(changes));
+
+  const consistentTotals = { balanceCents: 5_000, journalCents: 5_000, historyCents: 5_000 };
+  expect(report.mismatches).toEqual([{ walletId: member.id, ...consistentTotals, [field]: 5_001 }]);
+});
+
+test('reports money whose wallet document is missing', async () => {
+  const report = await runWithCorruption(wallets, (reference) => reference.delete());
+
+  expect(report.mismatches).toMatchObject([{ balanceCents: 0, journalCents: 5_000 }]);
+});
+
+test('findWalletMismatch reports the totals of one wallet', async () => {
+  const mismatch = await runWithCorruption(wallets, addOneCent, () =>
+    findWalletMismatch(server.database, member.id),
+  );
+
+  expect(mismatch).toMatchObject({ balanceCents: 5_001, journalCents: 5_000, historyCents: 5_000 });
+});
+
+test('the daily job logs a mismatch as an error', async () => {
+  await runWithCorruption(wallets, addOneCent, logReconciliation);
+
+  expect(server.logger.error.mock.calls).toMatchObject([
+    [expect.stringContaining(member.id), { balanceCents: 5_001 }],
+  ]);
+});
+
+test('lists card shortfalls', async () => {
+  await postPurchase(-5_200);
+
+  expect((await reconcileLedger(server)).shortfalls).toEqual([
+    { memberId: member.id, shortfallCents: 200 },
+  ]);
+});
+
+test('lists only the closed accounts that hold money', async () => {
+  const emptyMember = await createTestMember(server);
+  await server.database.getRef(members, member.id).update({ status: 'closed' });
+  await server.database.getRef(members, emptyMember.id).update({ status: 'closed' });
+
+  expect((await reconcileLedger(server)).closedAccounts).toEqual([
+    { memberId: member.id, balanceCents: 5_000 },
+  ]);
+});
+
+test('does not report payments made while it runs as mismatches', async () => {
+  let isPaying = true;
+  async function sendPayments() {
+    for (let index = 0; index < 40; index += 1) await creditWallet(server, member, 100);
+    isPaying = false;
+  }
+  async function collectMismatches() {
+    const mismatches = [];
+    while (isPaying) mismatches.push(...(await reconcileLedger(server)).mismatches);
+    return mismatches;
+  }
+
+  const [mismatches] = await Promise.all([collectMismatches(), sendPayments()]);
+
+  expect(mismatches).toEqual([]);
+});
