@@ -2,6 +2,7 @@ import { callableContracts, type CallableName } from '@/domain/api';
 import type { CallableContract } from '@/domain/contract';
 import { callableHandlers } from '../areas';
 import type { Dependencies } from '../dependencies';
+import { assertStaffSessionValid } from '../employers/staffSessions';
 import { recordStaffAction } from './auditLog';
 import { authorizeCaller, type RequestOrigin } from './caller';
 import { toHttpsError, toRefusal } from './errorMapping';
@@ -28,7 +29,10 @@ export async function executeCallable(
     const caller = authorizeCaller(contract.access, origin);
     // The client SDK sends null for a call without arguments.
     const request = parseRequest<unknown>(contract.request, data ?? {});
-    if ('userId' in caller) await recordStaffAction(dependencies, caller, name, request);
+    if (origin.token && 'userId' in caller) {
+      await assertStaffSessionValid(dependencies, origin.token);
+      await recordStaffAction(dependencies, caller, name, request);
+    }
     return await handler(dependencies, caller, request);
   } catch (error) {
     throw toHttpsError(toRefusal(error));
