@@ -1,0 +1,30 @@
+import type { ManualClock } from '@/dev/server/manualClock';
+import { addCalendarDays, getDateInTimeZone } from '@/domain/calendar';
+import type { Dependencies } from '@/functions/src/dependencies';
+import { createSeedAccounts } from './accounts';
+import { planPayEvents } from './pay';
+import { HISTORY_DAY_COUNT } from './payData';
+import { getSeedTime, SEED_TIME_ZONE } from './seedContext';
+
+/** Creates the test accounts and runs their history up to the time on `clock`, the clock of `dependencies`. */
+export async function runSeed(dependencies: Dependencies, clock: ManualClock): Promise<void> {
+  const endTime = clock.getCurrentTime();
+  const firstDate = addCalendarDays(
+    getDateInTimeZone(endTime, SEED_TIME_ZONE),
+    1 - HISTORY_DAY_COUNT,
+  );
+  const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
+    addCalendarDays(firstDate, index),
+  );
+
+  clock.setTime(getSeedTime(firstDate, 0));
+  const context = { dependencies, dates, ...(await createSeedAccounts(dependencies, firstDate)) };
+  const events = [...planPayEvents(context, endTime)];
+  events.sort((first, second) => first.time.getTime() - second.time.getTime());
+
+  for (const event of events.filter(({ time }) => time <= endTime)) {
+    clock.setTime(event.time);
+    await event.run();
+  }
+  clock.setTime(endTime);
+}

@@ -1,0 +1,15 @@
+import { Command } from 'commander';
+import { runCommand } from '@/dev/runner/runCommand';
+import { assertEmulatorsRunning } from '@/dev/server/assertEmulatorsRunning';
+import { createDevDependencies } from '@/dev/server/createDevDependencies';
+import { addPayCommands } from './pay';
+
+void runCommand(async () => {
+  const dependencies = createDevDependencies();
+  const program = new Command('npm run simulate --')
+    .description('Acts as the employer, the providers and support on the running emulators.')
+    .hook('preAction', assertEmulatorsRunning);
+
+  addPayCommands(program, dependencies);
+  await program.parseAsync();
+});
