@@ -1,11 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { RequestOf, ResponseOf } from '@/domain/api';
-import { members } from '@/domain/members/member';
 import { getPublicName } from '@/domain/members/names';
 import type { MemberCaller } from '../callables/caller';
 import { countAttempt, type RateLimit } from '../callables/rateLimit';
 import type { Dependencies } from '../dependencies';
-import { findMemberContact } from '../members/memberContacts';
+import { findMemberByContact } from '../members/memberContacts';
 import { assertCanReceive } from './assertCanReceive';
 
 // A successful look-up counts too, because it reveals who owns a contact.
@@ -21,11 +20,9 @@ export async function findMember(
   caller: MemberCaller,
   { contact }: RequestOf<'findMember'>,
 ): Promise<ResponseOf<'findMember'>> {
-  const { database } = dependencies;
   await countAttempt(dependencies, lookupLimit, caller.memberId);
 
-  const memberContact = await findMemberContact(database, contact);
-  const member = memberContact && (await database.findDocument(members, memberContact.memberId));
+  const member = await findMemberByContact(dependencies.database, contact);
   assertCanReceive(member);
   return { memberId: member.id, displayName: getPublicName(member.displayName) };
 }

@@ -1,0 +1,61 @@
+import { members } from '@/domain/members/member';
+import { createTestMember } from '@/tests/fixtures/members';
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { createSenderAndRecipient } from '@/tests/fixtures/transfers';
+import { findMember } from './findMember';
+
+async function exhaustLookupLimit(server, sender, contact) {
+  for (let index = 0; index < 30; index += 1) await findMember(server, sender.caller, { contact });
+}
+
+test('returns only the member ID, first name and last initial', async () => {
+  const server = createTestServer();
+  const { sender, recipient } = await createSenderAndRecipient(server);
+
+  expect(await findMember(server, sender.caller, { contact: recipient.contact })).toEqual({
+    memberId: recipient.id,
+    displayName: 'Daniel O.',
+  });
+});
+
+test('refuses an unknown contact', async () => {
+  const server = createTestServer();
+  const sender = await createTestMember(server);
+
+  await expect(
+    findMember(server, sender.caller, { contact: 'nobody@example.com' }),
+  ).rejects.toMatchObject({ errorCode: 'member_not_found' });
+});
+
+test('refuses an offboarded member like an unknown contact', async () => {
+  const server = createTestServer();
+  const { sender, recipient } = await createSenderAndRecipient(server);
+  await server.database.getRef(members, recipient.id).update({ status: 'offboarded' });
+
+  await expect(
+    findMember(server, sender.caller, { contact: recipient.contact }),
+  ).rejects.toMatchObject({ errorCode: 'member_not_found' });
+});
+
+test('refuses the 31st look-up of an hour', async () => {
+  const server = createTestServer();
+  const { sender, recipient } = await createSenderAndRecipient(server);
+  await exhaustLookupLimit(server, sender, recipient.contact);
+
+  await expect(
+    findMember(server, sender.caller, { contact: recipient.contact }),
+  ).rejects.toMatchObject({
+    errorCode: 'rate_limited',
+    details: { retryAt: '2027-01-08T18:00:00.000Z' },
+  });
+});
+
+test('limits each caller separately', async () => {
+  const server = createTestServer();
+  const { sender, recipient } = await createSenderAndRecipient(server);
+  await exhaustLookupLimit(server, sender, recipient.contact);
+
+  const response = await findMember(server, recipient.caller, { contact: sender.contact });
+
+  expect(response.displayName).toBe('Maya T.');
+});
