@@ -1,5 +1,8 @@
 import type { Area } from '../definitions';
+import { listOpenDisputes } from './listOpenDisputes';
+import { openDispute } from './openDispute';
+import { resolveDispute } from './resolveDispute';
 
 export const disputeArea = {
-  callables: {},
+  callables: { listOpenDisputes, openDispute, resolveDispute },
 } satisfies Area;
