@@ -1,4 +1,11 @@
 import type { connection as english } from '@/locales/en/connection';
 import type { Translation } from '@/locales/translation';
 
-export const connection: Translation<typeof english> = {};
+export const connection: Translation<typeof english> = {
+  offline: 'Vous êtes hors ligne',
+  offlineSince: 'Hors ligne · Dernière mise à jour\u00A0: {{time}}',
+  actionDisabled: 'Vous êtes hors ligne. Reconnectez-vous à Internet pour continuer.',
+  notSaved: 'Tout s’affichera dès le retour de la connexion.',
+  olderItemsOffline: 'La suite s’affichera dès le retour de la connexion.',
+  loadOlderItems: 'Afficher la suite',
+};

@@ -1,0 +1,45 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useGateways } from '@/hooks/common/useGateways';
+import { reconnectFirestore, watchServerReachability } from '@/services/firebase/reachability';
+import { useConnectionStore } from '@/stores/connectionStore';
+import { useSessionStore } from '@/stores/sessionStore';
+
+/** Keeps the connection store current, and reconnects when the network or the app returns. */
+export function useConnectionMonitor(): void {
+  const { firestore } = useGateways().firebase;
+  const memberId = useSessionStore((state) => state.session?.memberId);
+
+  useEffect(() => {
+    // NetInfo's own probe polls a third-party host, which says nothing about Sunup's server.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) => {
+      const hasNetwork = isConnected !== false;
+      if (hasNetwork && !useConnectionStore.getState().hasNetwork)
+        void reconnectFirestore(firestore);
+      useConnectionStore.setState({ hasNetwork });
+    });
+  }, [firestore]);
+
+  useEffect(() => {
+    let wasInBackground = false;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active' && wasInBackground) {
+        // iOS delivers no network change to a suspended app.
+        void NetInfo.refresh();
+        void reconnectFirestore(firestore);
+      }
+      if (appState !== 'inactive') wasInBackground = appState === 'background';
+    });
+    return () => subscription.remove();
+  }, [firestore]);
+
+  useEffect(() => {
+    useConnectionStore.setState({ isServerReachable: true });
+    if (!memberId) return undefined;
+    return watchServerReachability(firestore, memberId, (isServerReachable) =>
+      useConnectionStore.setState({ isServerReachable }),
+    );
+  }, [firestore, memberId]);
+}

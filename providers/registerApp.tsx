@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GatewaysContext } from '@/hooks/common/useGateways';
+import type { AppGateways } from '@/services/gateways';
+
+/** Starts the app with the gateways of an entry point. The root layout hides the splash screen. */
+export function registerApp(gateways: AppGateways): void {
+  const routes = require.context('../app');
+
+  function App(): ReactElement {
+    return (
+      <GatewaysContext value={gateways}>
+        <ExpoRoot context={routes} />
+      </GatewaysContext>
+    );
+  }
+
+  void preventAutoHideAsync();
+  registerRootComponent(App);
+}

@@ -1,0 +1,12 @@
+import { expoBiometrics } from './biometrics';
+import { expoFileSharing } from './fileSharing';
+import { expoLocation } from './location';
+import { expoQrScanner } from './qrScanner';
+
+/** The gateways whose native modules are in both a release build and Expo Go. */
+export const expoGateways = {
+  biometrics: expoBiometrics,
+  fileSharing: expoFileSharing,
+  location: expoLocation,
+  qrScanner: expoQrScanner,
+};

@@ -1,0 +1,16 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for an enabled control and presses it. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function typeInField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitSignInForm({ contact, password }) {
+  await typeInField('Mobile number or email', contact);
+  await typeInField('Password', password);
+  await pressControl('Sign in');
+}
