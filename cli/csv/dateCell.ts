@@ -1,0 +1,59 @@
+import { isValid } from 'date-fns/isValid';
+import { enCA } from 'date-fns/locale/en-CA';
+import { frCA } from 'date-fns/locale/fr-CA';
+import { parse } from 'date-fns/parse';
+import { z } from 'zod/v3';
+import { formatAlternatives } from '@/cli/format';
+import { calendarDateSchema, getLocalDate, type CalendarDate } from '@/domain/calendar';
+import { formatCalendarDate } from '@/domain/dateFormat';
+import type { CellSchema } from './table';
+
+export const patternByDateOrder = { dmy: 'd M yyyy', mdy: 'M d yyyy' };
+export type DateOrder = keyof typeof patternByDateOrder;
+
+// date-fns also matches the abbreviated name for MMMM and EEEE.
+const MONTH_NAME_PATTERNS = ['d MMMM yyyy', 'MMMM d yyyy', 'EEEE d MMMM yyyy', 'EEEE MMMM d yyyy'];
+// A time with a UTC offset does not match, because its local day may differ.
+const LOCAL_TIME_PATTERN = /[ T]\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?$/i;
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:er|st|nd|rd|th)\b/i;
+
+function listPatterns(text: string, dateOrder: DateOrder | undefined): string[] {
+  if (/\p{L}{3}/u.test(text)) return MONTH_NAME_PATTERNS;
+  const yearLastPatterns = dateOrder
+    ? [patternByDateOrder[dateOrder]]
+    : Object.values(patternByDateOrder);
+  return ['yyyy M d', ...yearLastPatterns];
+}
+
+/** Returns every date that `text` can mean, in English or French. A two-digit year means none. */
+function listReadings(text: string, dateOrder: DateOrder | undefined): CalendarDate[] {
+  if (calendarDateSchema.safeParse(text).success) return [text];
+
+  const words = text
+    .replace(LOCAL_TIME_PATTERN, '')
+    .replace(ORDINAL_SUFFIX_PATTERN, '')
+    .replace(/[-/., ]+/g, ' ')
+    .trim();
+  const dates = listPatterns(words, dateOrder)
+    .flatMap((pattern) => [enCA, frCA].map((locale) => parse(words, pattern, 0, { locale })))
+    .filter(isValid)
+    .map(getLocalDate)
+    .filter((date) => calendarDateSchema.safeParse(date).success);
+  return [...new Set(dates)];
+}
+
+function getRemedy(readings: CalendarDate[]): string {
+  if (readings.length === 0) return 'Enter a date as year-month-day, such as 2027-03-04.';
+  const days = readings.map((date) => formatCalendarDate(date, 'monthDay', 'en'));
+  return `It could be ${formatAlternatives(days)}. Write it as year-month-day, or add --date-order dmy (day first) or --date-order mdy (month first).`;
+}
+
+/** Accepts a date that has exactly one reading. `dateOrder` gives "03/04/2027" one. */
+export function createDateCell(dateOrder?: DateOrder): CellSchema<CalendarDate> {
+  return z.string().transform((text, context) => {
+    const readings = listReadings(text, dateOrder);
+    if (readings[0] && readings.length === 1) return readings[0];
+    context.addIssue({ code: 'custom', message: getRemedy(readings) });
+    return z.NEVER;
+  });
+}

@@ -1,0 +1,110 @@
+import { CommandError } from '@/cli/CommandError';
+import { formatList, quoteText } from '@/cli/format';
+import { normalizeSearchText } from '@/domain/text';
+import { findColumnIndexes, findDelimiter, listMissingHeaders } from './header';
+import { parseRecords, type CsvRecord } from './records';
+import type { Column, Columns, Table } from './table';
+
+const TOTAL_LABEL_PATTERN = /^(?:grand |sub ?|sous )?(?:totals?|totaux)(?: general)?$/;
+
+interface LocatedColumn extends Column<unknown> {
+  field: string;
+  /** Empty if the file omits the column. Several if it has synonyms, such as Email and Phone. */
+  indexes: number[];
+}
+
+interface Header {
+  cells: string[];
+  columns: LocatedColumn[];
+}
+
+interface ParsedRecord {
+  fields: Record<string, unknown>;
+  problems: string[];
+}
+
+function readCell(record: CsvRecord, column: LocatedColumn, header: Header): string | undefined {
+  if (column.indexes.length === 0) return undefined;
+
+  const [text = '', otherText] = new Set(
+    column.indexes.map((index) => record.cells[index]).filter(Boolean),
+  );
+  if (otherText !== undefined) {
+    const names = column.indexes.map((index) => quoteText(header.cells[index] ?? ''));
+    throw new CommandError(
+      `Line ${record.lineNumber}: The columns ${formatList(names)} have different values. Name only the one to use "${column.headers[0]}".`,
+    );
+  }
+  return text;
+}
+
+/** A longer row has a value that a delimiter split, and a shorter one may be truncated. */
+function isAligned({ cells }: CsvRecord, header: Header): boolean {
+  return (
+    cells.length <= header.cells.length &&
+    header.columns.every(({ indexes }) => indexes.every((index) => index < cells.length))
+  );
+}
+
+function parseRecord(record: CsvRecord, header: Header): ParsedRecord {
+  if (!isAligned(record, header)) {
+    const problem = `The header has ${header.cells.length} cells and this row has ${record.cells.length}. Give it one for each column, with quotation marks around a value that contains a comma.`;
+    return { fields: {}, problems: [problem] };
+  }
+
+  const parsed: ParsedRecord = { fields: {}, problems: [] };
+  for (const column of header.columns) {
+    const text = readCell(record, column, header);
+    const { success, data, error } = column.schema.safeParse(text);
+    if (success) {
+      parsed.fields[column.field] = data;
+    } else {
+      const content = text ? quoteText(text) : 'empty';
+      parsed.problems.push(`${column.headers[0]} is ${content}. ${error.issues[0]?.message}`);
+    }
+  }
+  return parsed;
+}
+
+function hasTotalLabel({ cells }: CsvRecord): boolean {
+  return TOTAL_LABEL_PATTERN.test(normalizeSearchText(cells.find(Boolean) ?? ''));
+}
+
+function describeUnusedColumns({ cells, columns }: Header): string[] {
+  const usedIndexes = new Set(columns.flatMap(({ indexes }) => indexes));
+  const names = cells.filter((cell, index) => cell !== '' && !usedIndexes.has(index));
+  return names.length > 0 ? [`Columns not used: ${names.map(quoteText).join(', ')}.`] : [];
+}
+
+/** Parses the rows below the header. Throws a `CommandError` if the file as a whole is unusable. */
+export function parseCsv<Row>(csvText: string, columns: Columns<Row>): Table<Row> {
+  const text = csvText.replace(/\r\n?/g, '\n');
+  const columnList = Object.values<Column<unknown>>(columns);
+  const records = parseRecords(text, findDelimiter(text, columnList));
+  const [headerRecord, ...dataRecords] = records.slice(
+    records.findIndex(({ cells }) => listMissingHeaders(cells, columnList).length === 0),
+  );
+  if (!headerRecord || dataRecords.length === 0) {
+    throw new CommandError('The file has no rows below its header.');
+  }
+
+  const header: Header = {
+    cells: headerRecord.cells,
+    columns: Object.entries<Column<unknown>>(columns).map(([field, column]) => ({
+      ...column,
+      field,
+      indexes: findColumnIndexes(headerRecord.cells, column),
+    })),
+  };
+
+  const table: Table<Row> = { rows: [], failures: [], notes: describeUnusedColumns(header) };
+  for (const record of dataRecords) {
+    const { lineNumber } = record;
+    const { fields, problems } = parseRecord(record, header);
+    if (problems.length === 0) table.rows.push({ lineNumber, value: fields as Row });
+    else if (hasTotalLabel(record))
+      table.notes.push(`Line ${lineNumber}: Skipped a row of totals.`);
+    else table.failures.push({ lineNumber, message: problems.join(' ') });
+  }
+  return table;
+}

@@ -1,0 +1,15 @@
+import { initializeApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { runProgram } from '@/cli/runProgram';
+import { createEmulatorClient } from '@/dev/device/emulatorClient';
+import { DEV_PROJECT_ID, EMULATOR_HOST } from './emulatorSettings';
+import { TEST_PASSWORD, testStaffEmails } from './testLogins';
+
+void runProgram((role) => {
+  const app = initializeApp({ apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID });
+  return {
+    ...createEmulatorClient(app, inMemoryPersistence, { host: EMULATOR_HOST }),
+    email: process.env.SUNUP_EMAIL ?? testStaffEmails[role],
+    password: process.env.SUNUP_PASSWORD ?? TEST_PASSWORD,
+  };
+});
