@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Auth, UserRecord } from 'firebase-admin/auth';
 import type { RequestOf, ResponseOf } from '@/domain/api';
+import { RefusalError } from '@/domain/errors';
 import type { StaffCaller } from '../callables/caller';
 import type { Dependencies } from '../dependencies';
 import { assignRole } from '../members/assignRole';
@@ -16,12 +16,13 @@ export async function grantRole(
 ): Promise<ResponseOf<'grantRole'>> {
   const { auth, database } = dependencies;
   if (claims.role === 'employerAdmin') await assertEmployerExists(database, claims.employerId);
-  const existingUser = await findStaffCandidate(dependencies, caller, email);
+  let user = await findStaffCandidate(dependencies, caller, email);
 
-  const user = existingUser?.customClaims?.role
-    ? existingUser
-    : await replaceUser(auth, email, existingUser);
-  if (user.customClaims?.role && !isDeepStrictEqual({ ...user.customClaims }, claims)) {
+  if (!user?.customClaims?.role) {
+    // Anyone can register an Auth user with any email, so one without a role is never promoted.
+    if (user) await auth.deleteUser(user.uid);
+    user = await auth.createUser({ email });
+  } else if (!isDeepStrictEqual({ ...user.customClaims }, claims)) {
     await revokeStaffSessions(dependencies, user.uid, email);
   }
   await assignRole(auth, user.uid, claims);
@@ -31,26 +32,21 @@ export async function grantRole(
   return { userId: user.uid, isPasswordLinkSent: !hasPassword };
 }
 
-/** Anyone can register an Auth user with any email, so `unverifiedUser` is deleted, never promoted. */
-async function replaceUser(
-  auth: Auth,
-  email: string,
-  unverifiedUser: UserRecord | undefined,
-): Promise<UserRecord> {
-  if (unverifiedUser) await auth.deleteUser(unverifiedUser.uid);
-  return auth.createUser({ email });
-}
-
 /** Bypasses the outbox, so that the link is never stored. */
-async function sendPasswordLink(dependencies: Dependencies, email: string): Promise<void> {
-  const link = await dependencies.auth.generatePasswordResetLink(email);
-  await dependencies.email.sendEmail({
-    to: email,
-    subject: 'Your Sunup staff account / Votre compte d’administration Sunup',
-    body: [
-      'You now have a Sunup staff account. Choose your password with this link.',
-      'Vous avez maintenant un compte d’administration Sunup. Choisissez votre mot de passe à l’aide de ce lien.',
-      link,
-    ].join('\n\n'),
-  });
+async function sendPasswordLink({ auth, email, logger }: Dependencies, to: string): Promise<void> {
+  const subject = 'Your Sunup staff account / Votre compte d’administration Sunup';
+  const paragraphs = [
+    'You now have a Sunup staff account. Choose your password with this link.',
+    'Vous avez maintenant un compte d’administration Sunup. Choisissez votre mot de passe à l’aide de ce lien.',
+    await auth.generatePasswordResetLink(to),
+  ];
+  try {
+    await email.sendEmail({ to, subject, body: paragraphs.join('\n\n') });
+  } catch (error) {
+    logger.error('Sending a staff password link failed', error);
+    throw new RefusalError(
+      'provider_unavailable',
+      'The role is granted, but the password link was not sent; repeat the request',
+    );
+  }
 }

@@ -1,0 +1,29 @@
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { createEmployer } from './createEmployer';
+import { getEmployer } from './getEmployer';
+
+test('starts with an active agreement and the payday of the first period', async () => {
+  const server = createTestServer();
+
+  const { employerId } = await createEmployer(
+    server,
+    { userId: 'operator' },
+    {
+      name: 'Harbour & Pine',
+      timeZone: 'America/Halifax',
+      payFrequency: 'semimonthly',
+      openPeriodStart: '2027-02-16',
+      paydayOffsetDays: 5,
+      earlyAccessPct: 40,
+    },
+  );
+
+  expect(await getEmployer(server, { userId: 'admin', employerId })).toMatchObject({
+    agreementActive: true,
+    earlyAccessPct: 40,
+    autoPayEnabled: false,
+    requiresNetPay: false,
+    openPeriodEnd: '2027-02-28',
+    nextPayday: '2027-03-05',
+  });
+});
