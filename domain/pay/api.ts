@@ -54,6 +54,8 @@ export const payContracts = {
       shifts: batchRowsSchema,
       /** False refuses a changed `grossCents`, for a sender whose IDs may repeat. Default: true. */
       allowCorrections: z.boolean().optional(),
+      /** False refuses a changed `date`, for the same reason. Default: true. */
+      allowDateChanges: z.boolean().optional(),
     }),
   },
   sendDeposits: { access: 'employerAdmin', request: z.object({ deposits: batchRowsSchema }) },

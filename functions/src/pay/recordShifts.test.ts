@@ -87,6 +87,26 @@ test('without allowCorrections, approves a shift but refuses a new amount', asyn
   ]);
 });
 
+test('without allowDateChanges, refuses a new date', async () => {
+  const row = {
+    externalId: 'a',
+    contact: member.contact,
+    hours: 8,
+    grossCents: 16_000,
+    status: 'approved',
+  };
+
+  const { results } = await recordShifts(server, member.employer.admin, {
+    allowDateChanges: false,
+    shifts: [
+      { ...row, date: '2027-01-01' },
+      { ...row, date: '2027-01-08' },
+    ],
+  });
+
+  expect(results).toMatchObject([{ ok: true }, { errorCode: 'external_id_conflict' }]);
+});
+
 test('refuses to move a shift to another worker', async () => {
   const colleague = await createTestMember(server, { employer: member.employer });
   await saveShift();

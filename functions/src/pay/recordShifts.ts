@@ -16,17 +16,19 @@ import { assertAccountOpen } from './assertAccountOpen';
 import { releaseEarnedPay } from './releaseEarnedPay';
 import { updateWages } from './updateWages';
 
+type CorrectionOptions = Omit<RequestOf<'recordShifts'>, 'shifts'>;
+
 /** Creates, approves or corrects each shift and keeps the wages of its period equal to its shifts. */
 export function recordShifts(
   { database }: Dependencies,
   { employerId }: EmployerAdminCaller,
-  { shifts: rows, allowCorrections = true }: RequestOf<'recordShifts'>,
+  { shifts: rows, ...options }: RequestOf<'recordShifts'>,
 ): Promise<ResponseOf<'recordShifts'>> {
   return processBatch({
     rows,
     rowSchema: shiftRowSchema,
     getKey: (row) => row.contact,
-    processRow: (row) => recordShift(database, employerId, row, allowCorrections),
+    processRow: (row) => recordShift(database, employerId, row, options),
   });
 }
 
@@ -34,7 +36,7 @@ async function recordShift(
   database: Database,
   employerId: string,
   row: ShiftRow,
-  allowCorrections: boolean,
+  options: CorrectionOptions,
 ): Promise<ShiftResult> {
   const { contact, ...fields } = row;
   const memberId = await getWorkerId(database, employerId, contact);
@@ -50,7 +52,7 @@ async function recordShift(
       optional: { storedShift: database.getRef(shifts, shiftId) },
     });
     if (storedShift) {
-      assertNoConflict(storedShift, memberId, row, allowCorrections);
+      assertNoConflict(storedShift, memberId, row, options);
       if (isSameShift(storedShift, row)) {
         return { shiftId, outcome: 'unchanged', payPeriodStart: storedShift.payPeriodStart };
       }
@@ -85,7 +87,7 @@ function assertNoConflict(
   shift: Shift,
   memberId: string,
   row: ShiftRow,
-  allowCorrections: boolean,
+  { allowCorrections = true, allowDateChanges = true }: CorrectionOptions,
 ): void {
   if (shift.memberId !== memberId) {
     throw new RefusalError(
@@ -97,6 +99,12 @@ function assertNoConflict(
     throw new RefusalError(
       'external_id_conflict',
       `externalId ${row.externalId} has grossCents ${shift.grossCents}, and allowCorrections is false`,
+    );
+  }
+  if (!allowDateChanges && shift.date !== row.date) {
+    throw new RefusalError(
+      'external_id_conflict',
+      `externalId ${row.externalId} has date ${shift.date}, and allowDateChanges is false`,
     );
   }
 }
