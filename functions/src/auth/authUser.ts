@@ -38,6 +38,8 @@ export async function ensureAuthUser(auth: Auth, member: Member): Promise<void> 
   try {
     if (otherUser) await auth.deleteUser(otherUser.uid);
     if (!memberUser) await auth.createUser({ uid: member.id, email, emailVerified: true });
+    // A stolen session can change the Auth email through Firebase, which locks the member out.
+    else if (memberUser.email !== email) await auth.updateUser(member.id, { email });
   } catch (error) {
     if (error instanceof FirebaseAuthError && concurrentChangeCodes.includes(error.code)) {
       throw new RefusalError('unavailable', `A concurrent request caused ${error.code}; retry`);

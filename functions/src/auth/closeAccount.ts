@@ -6,6 +6,7 @@ import { RefusalError } from '@/domain/errors';
 import { wallets, type Wallet } from '@/domain/ledger/wallet';
 import { members } from '@/domain/members/member';
 import { payPeriods, type PayPeriod } from '@/domain/pay/payPeriod';
+import { getWagesCents } from '@/domain/pay/settlement';
 import { shifts } from '@/domain/pay/shift';
 import { cashbackTotals } from '@/domain/rewards/cashback';
 import { transactions } from '@/domain/transactions/transaction';
@@ -89,6 +90,5 @@ async function findNotEmptyReason(
 }
 
 function hasAmountToSettle(period: PayPeriod): boolean {
-  const wagesCents = period.netPayCents ?? period.approvedGrossCents;
-  return wagesCents > 0 || period.advancedCents > 0 || period.carriedInCents > 0;
+  return getWagesCents(period) > 0 || period.advancedCents > 0 || period.carriedInCents > 0;
 }

@@ -1,4 +1,3 @@
-import { getAuthEmail } from '@/domain/contact';
 import { members, type Member } from '@/domain/members/member';
 import type { Dependencies } from '../dependencies';
 
@@ -12,8 +11,7 @@ export async function replacePassword(
   password: string,
   sessionsRevokedAt?: Date,
 ): Promise<void> {
-  // Any signed-in session can change the Auth email through Firebase, which would lock the member out.
-  await auth.updateUser(member.id, { email: getAuthEmail(member.contact), password });
+  await auth.updateUser(member.id, { password });
   await auth.revokeRefreshTokens(member.id);
   await database.getRef(members, member.id).update({
     hasPassword: true,

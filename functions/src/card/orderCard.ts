@@ -33,16 +33,13 @@ export const cardOrderTask: OutboxTask<z.infer<typeof cardOrderSchema>> = {
   },
 };
 
-/** Creates an inactive card, enqueues its order and returns its ID. `cardholder` need not have signed up. */
-export function orderCard(
-  transaction: DatabaseTransaction,
-  cardholder: Pick<Member, 'id' | 'employerId' | 'displayName'>,
-): string {
+/** Creates an inactive card that the issuer does not know yet, and returns its ID. */
+export function createCard(transaction: DatabaseTransaction, memberId: string): string {
   const cardId = randomUUID();
   transaction.create(cards, {
     id: cardId,
-    walletId: cardholder.id,
-    memberId: cardholder.id,
+    walletId: memberId,
+    memberId,
     status: 'inactive',
     last4: null,
     issuerCardRef: null,
@@ -51,6 +48,15 @@ export function orderCard(
     activationLockedUntil: null,
     createdAt: transaction.now,
   });
+  return cardId;
+}
+
+/** Creates an inactive card, enqueues its order and returns its ID. `cardholder` need not have signed up. */
+export function orderCard(
+  transaction: DatabaseTransaction,
+  cardholder: Pick<Member, 'id' | 'employerId' | 'displayName'>,
+): string {
+  const cardId = createCard(transaction, cardholder.id);
   enqueueOutboxMessage(transaction, cardOrderTask, {
     cardId,
     memberId: cardholder.id,
