@@ -8,7 +8,7 @@ import type { Dependencies } from '@/functions/src/dependencies';
 import { getSeedTime, type SeedContext, type SeedEvent, type SeedWorker } from './seedContext';
 
 const invitedWorkers: TestWorker[] = [
-  { displayName: 'Priya Nair', contact: '+15145550142', language: 'en' },
+  { displayName: 'Amélie Roy', contact: '+15145550142', language: 'en' },
   { displayName: 'Jordan Lee', contact: 'jordan@example.com', language: 'en' },
 ];
 
