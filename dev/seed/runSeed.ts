@@ -2,9 +2,14 @@ import type { ManualClock } from '@/dev/server/manualClock';
 import { addCalendarDays, getDateInTimeZone } from '@/domain/calendar';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { createSeedAccounts } from './accounts';
+import { planAtmEvents } from './atms';
+import { planCardEvents } from './card';
+import { planMembershipEvents } from './membership';
 import { planPayEvents } from './pay';
 import { HISTORY_DAY_COUNT } from './payData';
 import { getSeedTime, SEED_TIME_ZONE } from './seedContext';
+import { planSupportEvents } from './support';
+import { planTransferEvents } from './transfers';
 
 /** Creates the test accounts and runs their history up to the time on `clock`, the clock of `dependencies`. */
 export async function runSeed(dependencies: Dependencies, clock: ManualClock): Promise<void> {
@@ -19,7 +24,14 @@ export async function runSeed(dependencies: Dependencies, clock: ManualClock): P
 
   clock.setTime(getSeedTime(firstDate, 0));
   const context = { dependencies, dates, ...(await createSeedAccounts(dependencies, firstDate)) };
-  const events = [...planPayEvents(context, endTime)];
+  const events = [
+    ...planMembershipEvents(context),
+    ...planPayEvents(context, endTime),
+    ...planCardEvents(context, endTime),
+    ...planAtmEvents(context),
+    ...planTransferEvents(context),
+    ...planSupportEvents(context),
+  ];
   events.sort((first, second) => first.time.getTime() - second.time.getTime());
 
   for (const event of events.filter(({ time }) => time <= endTime)) {

@@ -2,7 +2,10 @@ import { Command } from 'commander';
 import { runCommand } from '@/dev/runner/runCommand';
 import { assertEmulatorsRunning } from '@/dev/server/assertEmulatorsRunning';
 import { createDevDependencies } from '@/dev/server/createDevDependencies';
+import { addCardCommands } from './card';
 import { addPayCommands } from './pay';
+import { addSupportCommands } from './support';
+import { addTransferCommands } from './transfers';
 
 void runCommand(async () => {
   const dependencies = createDevDependencies();
@@ -11,5 +14,8 @@ void runCommand(async () => {
     .hook('preAction', assertEmulatorsRunning);
 
   addPayCommands(program, dependencies);
+  addCardCommands(program, dependencies);
+  addTransferCommands(program, dependencies);
+  addSupportCommands(program, dependencies);
   await program.parseAsync();
 });
