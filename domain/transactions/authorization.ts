@@ -26,6 +26,8 @@ export const authorizationSchema = z.object({
   /** Also the ID of the purchase row. */
   id: z.string(),
   memberId: z.string(),
+  /** The issuer's ID of the purchase. */
+  authorizationId: z.string(),
   merchant: merchantSchema,
   cardLast4: z.string().nullable(),
   /** The partner's terms on the day of purchase. */
@@ -54,7 +56,7 @@ export type Authorization = z.infer<typeof authorizationSchema>;
 
 /** Returns the totals before the first event. `offer` is the merchant's offer at that time. */
 export function createAuthorization(
-  fields: Pick<Authorization, 'id' | 'memberId' | 'merchant' | 'cardLast4'>,
+  fields: Pick<Authorization, 'id' | 'memberId' | 'authorizationId' | 'merchant' | 'cardLast4'>,
   offer: PartnerOffer | null,
 ): Authorization {
   const earnsCashback = offer?.active && !isAtmMcc(fields.merchant.mcc);

@@ -46,20 +46,23 @@ async function readEventPurchase(
   });
   if (!wallet) return null;
 
-  const authorization =
-    storedAuthorization ??
-    createAuthorization({ id, memberId, merchant, cardLast4: card.last4 }, offer ?? null);
+  const fields = { id, memberId, authorizationId, merchant, cardLast4: card.last4 };
+  const authorization = storedAuthorization ?? createAuthorization(fields, offer ?? null);
   const category = row?.category ?? choice?.category ?? getCategoryForMcc(merchant.mcc);
   return { authorization, wallet, row, category, cardStatus: card.status };
 }
 
 /** Declines an authorization. Any other event is refused unrecorded, so that the issuer can resend it. */
 function rejectEvent(
+  { logger }: Dependencies,
   { type, issuerCardRef }: CardEvent,
   declineReason: 'card_unknown' | 'card_inactive',
 ): CardEventResponse {
   if (type === 'authorization') return { approved: false, declineReason };
-  throw new RefusalError('invalid_request', `issuerCardRef ${issuerCardRef} has no wallet`);
+
+  const message = `Cannot apply a ${type}: issuerCardRef ${issuerCardRef} has no wallet`;
+  logger.error(message);
+  throw new RefusalError('invalid_request', message);
 }
 
 async function applyEvent(
@@ -101,7 +104,7 @@ export function handleCardIssuerEvent(
     dependencies,
     { provider: 'cardIssuer', eventId, optional },
     async (transaction, { issuerCard, offerMerchant }) => {
-      if (!issuerCard) return rejectEvent(event, 'card_unknown');
+      if (!issuerCard) return rejectEvent(dependencies, event, 'card_unknown');
 
       const purchase = await readEventPurchase(database, transaction, event, {
         ...issuerCard,
@@ -109,7 +112,7 @@ export function handleCardIssuerEvent(
         authorizationId: event.authorizationId ?? eventId,
         offerId: offerMerchant?.offerId,
       });
-      if (!purchase) return rejectEvent(event, 'card_inactive');
+      if (!purchase) return rejectEvent(dependencies, event, 'card_inactive');
 
       return applyEvent(database, transaction, purchase, event);
     },

@@ -70,6 +70,13 @@ describe('refuses with status 401 and changes nothing', () => {
     await expectRefusal(request, 401, 'unauthenticated');
   });
 
+  test.each(['v1', 'v1,', 'v1,AAAA'])('the malformed signature "%s"', async (signature) => {
+    const { body, headers } = signWebhook(WEBHOOK_NAME, JSON.stringify(event));
+    const request = { body, headers: { ...headers, 'webhook-signature': signature } };
+
+    await expectRefusal(request, 401, 'unauthenticated');
+  });
+
   test('a signature that is ten minutes old', async () => {
     const sentAt = subMinutes(new Date(), 10);
     const request = signWebhook(WEBHOOK_NAME, JSON.stringify(event), { sentAt });
