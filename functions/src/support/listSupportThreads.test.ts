@@ -52,6 +52,16 @@ test('omits an answered thread from the waiting ones', async () => {
   expect(await listThreads(server)).toEqual({ threads: [], nextCursor: null });
 });
 
+test('keeps a thread waiting when the reply predates its last message', async () => {
+  const server = createTestServer({ time: '2027-01-08T17:00:01Z' });
+  const member = await startThread(server, 'Maya');
+  server.clock.setTime('2027-01-08T17:00:00Z');
+
+  await sendSupportReply(server, member, 'Is there anything else?');
+
+  expect((await listThreads(server)).threads).toMatchObject([{ displayName: 'Maya' }]);
+});
+
 test('lists all threads with the latest message first', async () => {
   const server = createTestServer();
   await startThread(server, 'Maya');

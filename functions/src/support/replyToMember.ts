@@ -18,8 +18,11 @@ export async function replyToMember(
   const messageId = deriveUuid('supportReply', caller.userId, idempotencyKey);
 
   await database.runTransaction(async (transaction) => {
-    const { storedReply } = await transaction.read({
-      optional: { storedReply: database.getRef(supportMessages, messageId) },
+    const { storedReply, thread } = await transaction.read({
+      optional: {
+        storedReply: database.getRef(supportMessages, messageId),
+        thread: database.getRef(supportThreads, memberId),
+      },
     });
     if (storedReply?.memberId === member.id && storedReply.body === body) return;
     if (storedReply) {
@@ -31,7 +34,10 @@ export async function replyToMember(
 
     const reply = { id: messageId, memberId, fromAgent: true, body, sentAt: transaction.now };
     transaction.create(supportMessages, reply);
-    transaction.set(supportThreads, createAnsweredThread(reply));
+    // A member's message that arrived during this transaction is later than the reply, and unanswered.
+    if (!thread || thread.lastMessageAt <= reply.sentAt) {
+      transaction.set(supportThreads, createAnsweredThread(reply));
+    }
     addNotification(transaction, member.id, { kind: 'support_reply' });
   });
   return { messageId };
