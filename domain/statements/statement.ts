@@ -4,7 +4,7 @@ import type { WalletTransaction } from '@/domain/transactions/transaction';
 /** One change of the balance, with the fields of its history row that describe it. */
 export interface StatementEntry extends Pick<
   WalletTransaction,
-  'type' | 'category' | 'merchant' | 'counterpartyName' | 'depositKind'
+  'type' | 'category' | 'merchant' | 'counterpartyName' | 'depositKind' | 'disputeId'
 > {
   id: string;
   transactionId: string;

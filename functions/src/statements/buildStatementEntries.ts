@@ -36,7 +36,7 @@ export function buildStatementEntries({
   return [...journal].sort(compareEntries).map((entry) => {
     const row = rowById.get(entry.transactionId);
     if (!row) throw new Error(`Journal entry ${entry.id} has no row ${entry.transactionId}`);
-    const { type, category, merchant, counterpartyName, depositKind } = row;
+    const { type, category, merchant, counterpartyName, depositKind, disputeId } = row;
     const amountCents = getChangeCents(entry);
     balanceCents += amountCents;
 
@@ -54,6 +54,7 @@ export function buildStatementEntries({
       ...(merchant && { merchant }),
       ...(counterpartyName && { counterpartyName }),
       ...(depositKind && { depositKind }),
+      ...(disputeId && { disputeId }),
     };
   });
 }
