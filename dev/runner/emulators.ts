@@ -44,6 +44,7 @@ export async function startEmulators({
 }: EmulatorOptions = {}): Promise<RunningServer> {
   await assertEmulatorPrerequisites();
   await assertPortsFree(emulatorPorts);
+  console.log('Starting the Auth, Firestore and Functions emulators…');
   await buildDevFunctions(watch);
 
   const child = startProcess(
@@ -55,9 +56,12 @@ export async function startEmulators({
       `--config=${lan ? writeLanConfig() : CONFIG_FILE}`,
     ],
     {
+      // Its own process group hides the terminal's Ctrl-C from the CLI, so it gets one signal.
+      // After a second one, it exits without stopping Java.
+      detached: true,
       stdio: ['ignore', 'pipe', 'inherit'],
       // Without a limit, the emulator starts a 130 MB process for each concurrent request.
-      env: { FUNCTIONS_EMULATOR_PARALLEL: '4' },
+      env: { ...process.env, FUNCTIONS_EMULATOR_PARALLEL: '4' },
     },
   );
   const ready = new Promise<void>((resolve) => {

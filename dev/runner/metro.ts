@@ -14,9 +14,18 @@ export async function startMetro({ lan = false } = {}): Promise<RunningServer> {
     'expo',
     ['start', 'dev', '--go', `--port=${METRO_PORT}`, lan ? '--lan' : '--localhost'],
     // Development needs no Expo account, and no download of the desktop debugger.
-    { env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' } },
+    { env: { NODE_ENV: 'development', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' } },
   );
   const failure = rejectOnExit(child, 'Metro');
   await Promise.race([pWaitFor(() => isPortInUse(METRO_PORT), { interval: 200 }), failure]);
   return { failure };
+}
+
+/** Returns the address at which Expo Go finds the running Metro. */
+export async function getExpoGoUrl(): Promise<string> {
+  const response = await fetch(PREVIEW_URL, {
+    headers: { accept: 'application/json', 'expo-platform': 'ios' },
+  });
+  const manifest: { extra: { expoClient: { hostUri: string } } } = await response.json();
+  return `exp://${manifest.extra.expoClient.hostUri}`;
 }

@@ -8,14 +8,11 @@ export interface RunningServer {
 const runningProcesses = new Set<ExecaChildProcess>();
 
 /** Starts a child process that `stopProcesses` ends. Its promise resolves on any exit code. */
-export function startProcess(file: string, args: string[], options: Options): ExecaChildProcess {
+export function startProcess(file: string, args: string[], options?: Options): ExecaChildProcess {
   const child = execa(file, args, {
     preferLocal: true,
     reject: false,
     buffer: false,
-    // Its own process group hides the terminal's Ctrl-C from the child, so it gets one signal.
-    // After a second signal, the Firebase CLI exits without stopping Java.
-    detached: true,
     stdio: ['ignore', 'inherit', 'inherit'],
     ...options,
   });
