@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['tests/**', '**/*.test.*'];
+const TEST_FILES = ['tests/**', '**/*.test.*', 'benchmarks/suites/**', 'dev/screenshots/scenes/**'];
 const DEVELOPMENT_DIRECTORIES = ['dev', 'tests', 'benchmarks', 'scripts'];
 const APP_DIRECTORIES = [
   'app',

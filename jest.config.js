@@ -1,11 +1,15 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 // Jest runs CommonJS, so it must compile the packages that ship only ES modules.
 const esmOnlyPackages = [
   '@formatjs',
   'copy-anything',
+  'is-network-error',
   'is-port-reachable',
   'p-map',
+  'p-retry',
   'p-wait-for',
   'superjson',
   // execa and its dependencies
@@ -27,7 +31,13 @@ const sharedOptions = {
 
 const nodeOptions = {
   ...sharedOptions,
-  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // Jest does not apply moduleNameMapper to a global setup file, so the compiler maps `@/` too.
+  transform: {
+    '\\.[jt]sx?$': [
+      '@swc/jest',
+      { jsc: { target: 'es2022', baseUrl: __dirname, paths: { '@/*': ['./*'] } } },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnlyPackages})/)`],
 };
 
@@ -39,6 +49,9 @@ function matchTestsIn(directories) {
 module.exports = {
   // A function's first call starts its process, and a lock conflict in the emulator lasts seconds.
   testTimeout: 90_000,
+  // Tests spend much of their time waiting for the emulators, so two cores carry two workers.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...nodeOptions,
@@ -70,6 +83,11 @@ module.exports = {
         'tests/acceptance',
         'tests/app',
       ]),
+      moduleNameMapper: {
+        ...sharedOptions.moduleNameMapper,
+        // Metro compiles this package's source too, which is what turns its handlers into worklets.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
       testEnvironment: '<rootDir>/tests/support/appEnvironment.js',
       resolver: '<rootDir>/tests/support/appResolver.js',
       setupFilesAfterEnv: [
@@ -78,13 +96,15 @@ module.exports = {
         '<rootDir>/tests/support/configureTestingLibrary.ts',
       ],
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${esmOnlyPackages}|`),
+        pattern.replace('(?!(', `(?!(${esmOnlyPackages}|@gorhom/bottom-sheet|`),
       ),
     },
     {
       ...nodeOptions,
       displayName: 'browser',
       testMatch: matchTestsIn(['tests/browser']),
+      globalSetup: '<rootDir>/tests/browser/support/globalSetup.ts',
+      globalTeardown: '<rootDir>/tests/browser/support/globalTeardown.ts',
     },
   ],
 };

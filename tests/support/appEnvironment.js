@@ -2,7 +2,7 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 
 /** React Native's Jest environment, able to run both Firebase SDKs against the emulators. */
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
-  // Firebase's React Native build needs XMLHttpRequest, so `node` selects its Node build.
+  // Firestore's React Native build needs XMLHttpRequest, so `node` selects its Node build.
   customExportConditions = ['node', 'require', 'react-native'];
 
   async setup() {

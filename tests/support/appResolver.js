@@ -3,12 +3,16 @@ const resolveWorkletsModule = require('react-native-worklets/jest/resolver');
 
 /** @type {import('jest-resolve').SyncResolver} */
 module.exports = function resolveAppModule(request, options) {
-  // lucide's React Native build is an ES module.
-  if (request.startsWith('lucide-react-native')) {
+  // Only the React Native build of Firebase Auth has getReactNativePersistence.
+  if (/^@?firebase\/auth$/.test(request)) {
     return options.defaultResolver(request, {
       ...options,
-      conditions: ['require', 'default'],
+      conditions: ['react-native', 'require'],
     });
+  }
+  // lucide's React Native build is an ES module.
+  if (request.startsWith('lucide-react-native')) {
+    return options.defaultResolver(request, { ...options, conditions: ['require'] });
   }
   return resolveWorkletsModule(request, {
     ...options,

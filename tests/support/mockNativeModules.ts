@@ -28,6 +28,9 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
+// A scrolling sheet registers its native view, which the test renderer does not have.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // FlashList renders only the rows that fit its measured size. The jestSetup.js that it ships
 // replaces FlashList with an export that version 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,0 +1,44 @@
+import { program } from 'commander';
+import pMap from 'p-map';
+
+import { launchChromium } from '@/dev/browser/chromium';
+import { ensurePreviewServer } from '@/dev/browser/previewServer';
+import { ensureEmulators } from '@/dev/runner/emulators';
+import { runCommand } from '@/dev/runner/runCommand';
+
+import { runScene, type Variant } from './runScene';
+import { loadScenes } from './scene';
+
+program
+  .name('npm run screenshots --')
+  .description('Saves each screen and state of the browser preview to screenshots/.')
+  .argument('[name]', 'run only the scenes whose <area>/<scene> name starts with this')
+  .option('--light', 'use the light theme')
+  .option('--french', 'use French')
+  .option('--small', 'use a 320×568 screen instead of 390×844')
+  .parse();
+
+const [namePrefix = ''] = program.args;
+const flags = program.opts<{ light?: true; french?: true; small?: true }>();
+const variant: Variant = {
+  appearance: flags.light ? 'light' : 'dark',
+  language: flags.french ? 'fr' : 'en',
+  screenSize: flags.small ? 'small' : 'regular',
+  fileSuffix: Object.keys(flags)
+    .sort()
+    .map((flag) => `.${flag}`)
+    .join(''),
+};
+
+void runCommand(async () => {
+  const scenes = loadScenes(namePrefix);
+  if (scenes.length === 0) throw new Error(`No scene name starts with "${namePrefix}".`);
+
+  await Promise.all([ensureEmulators(), ensurePreviewServer()]);
+  const browser = await launchChromium();
+  const results = await pMap(scenes, (scene) => runScene(browser, scene, variant), {
+    concurrency: 2,
+  });
+  await browser.close();
+  return results.every(Boolean) ? 0 : 1;
+});

@@ -1,0 +1,1 @@
+export { ensurePreviewServer as default } from '@/dev/browser/previewServer';

@@ -1,0 +1,1 @@
+export { stopProcesses as default } from '@/dev/runner/processes';
