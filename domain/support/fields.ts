@@ -10,7 +10,8 @@ export const MAX_EMAIL_BODY_LENGTH = 5000;
 // Unpaired surrogates, and control characters other than a tab or a line break.
 const NON_PRINTABLE_PATTERN = /(?![\t\r\n])[\p{Cc}\p{Cs}]/u;
 
-function createBodySchema(maxLength: number): z.ZodEffects<z.ZodString> {
+/** Returns a schema for trimmed, non-empty text of at most `maxLength` characters, on any number of lines. */
+export function createBodySchema(maxLength: number): z.ZodEffects<z.ZodString> {
   return z
     .string()
     .trim()
