@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { idempotentRequestSchema, type CallableContracts } from '@/domain/contract';
 import { positiveAmountSchema } from '@/domain/money';
+import { createBodySchema } from '@/domain/support/fields';
 import { createLineSchema, uuidSchema } from '@/domain/text';
 import { disputeReasonSchema, type DisputeReason } from './dispute';
 
@@ -9,7 +10,7 @@ const MAX_DECLINE_REASON_LENGTH = 500;
 
 export const disputeFormSchema = z.object({
   reason: disputeReasonSchema,
-  details: z.string().trim().min(1).max(MAX_DISPUTE_DETAILS_LENGTH),
+  details: createBodySchema(MAX_DISPUTE_DETAILS_LENGTH),
 });
 
 export const disputeContracts = {
