@@ -2,9 +2,11 @@ import {
   createTestInvitation,
   signUpInvitedWorker,
   submitInvitationCode,
+  verifyInvitedWorker,
 } from '@/tests/fixtures/invitations';
 import { endAgreement } from '@/tests/fixtures/pay';
 import { createTestServer } from '@/tests/fixtures/testServer';
+import { closeAccount } from './closeAccount';
 
 const unknownInvitation = { invitationCode: '7KQ4M-2XH9P' };
 
@@ -57,6 +59,15 @@ test('refuses a used invitation', async () => {
 
   await expect(submitInvitationCode(server, invitation)).rejects.toMatchObject({
     errorCode: 'invitation_invalid',
+    details: { reason: 'used' },
+  });
+});
+
+test('refuses the invitation of an account that closed without a password', async () => {
+  const member = await verifyInvitedWorker(server, invitation);
+  await closeAccount(server, member.caller);
+
+  await expect(submitInvitationCode(server, invitation)).rejects.toMatchObject({
     details: { reason: 'used' },
   });
 });

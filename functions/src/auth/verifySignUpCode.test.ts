@@ -7,6 +7,7 @@ import {
   submitSignUpCode,
   verifyInvitedWorker,
 } from '@/tests/fixtures/invitations';
+import { createTestMember } from '@/tests/fixtures/members';
 import { waitForVerificationCode } from '@/tests/fixtures/messages';
 import { endAgreement } from '@/tests/fixtures/pay';
 import { createTestServer } from '@/tests/fixtures/testServer';
@@ -89,6 +90,16 @@ test('creates no member for an address that became a staff user after the invita
     errorCode: 'contact_in_use',
   });
   expect(await server.database.findDocument(members, emailInvitation.memberId)).toBeNull();
+});
+
+test('does not delete a member whose Auth email is the invited address', async () => {
+  const otherMember = await createTestMember(server);
+  await server.auth.updateUser(otherMember.id, { email: '15145550142@phone.sunup.invalid' });
+
+  await expect(verifyInvitedWorker(server, invitation)).rejects.toMatchObject({
+    errorCode: 'contact_in_use',
+  });
+  expect(await server.auth.getUser(otherMember.id)).toMatchObject({ uid: otherMember.id });
 });
 
 describe('an interrupted sign-up', () => {
