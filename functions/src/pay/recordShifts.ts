@@ -1,9 +1,7 @@
 import type { RequestOf, ResponseOf } from '@/domain/api';
 import { getDateInTimeZone } from '@/domain/calendar';
-import { employers, type Employer } from '@/domain/employers/employer';
+import type { Employer } from '@/domain/employers/employer';
 import { RefusalError } from '@/domain/errors';
-import { wallets } from '@/domain/ledger/wallet';
-import { members } from '@/domain/members/member';
 import { shiftRowSchema, type ShiftResult, type ShiftRow } from '@/domain/pay/api';
 import { shifts, type Shift } from '@/domain/pay/shift';
 import type { EmployerAdminCaller } from '../callables/caller';
@@ -13,6 +11,7 @@ import type { Dependencies } from '../dependencies';
 import { deriveUuid } from '../hashing';
 import { getWorkerId } from '../members/memberContacts';
 import { assertAccountOpen } from './assertAccountOpen';
+import { getWorkerRefs } from './getWorkerRefs';
 import { releaseEarnedPay } from './releaseEarnedPay';
 import { updateWages } from './updateWages';
 
@@ -44,11 +43,7 @@ async function recordShift(
 
   return database.runTransaction(async (transaction) => {
     const { employer, member, wallet, storedShift } = await transaction.read({
-      required: {
-        employer: database.getRef(employers, employerId),
-        member: database.getRef(members, memberId),
-        wallet: database.getRef(wallets, memberId),
-      },
+      required: getWorkerRefs(database, employerId, memberId),
       optional: { storedShift: database.getRef(shifts, shiftId) },
     });
     if (storedShift) {

@@ -1,8 +1,5 @@
 import type { RequestOf, ResponseOf } from '@/domain/api';
-import { employers } from '@/domain/employers/employer';
 import { RefusalError } from '@/domain/errors';
-import { wallets } from '@/domain/ledger/wallet';
-import { members } from '@/domain/members/member';
 import { depositRowSchema, type DepositResult, type DepositRow } from '@/domain/pay/api';
 import { employerDeposits } from '@/domain/pay/employerDeposit';
 import { getCurrentPeriod } from '@/domain/pay/paySchedule';
@@ -15,6 +12,7 @@ import { deriveUuid } from '../hashing';
 import { getWorkerId } from '../members/memberContacts';
 import { addNotification } from '../notifications/addNotification';
 import { assertAccountOpen } from './assertAccountOpen';
+import { getWorkerRefs } from './getWorkerRefs';
 import { postEmployerDeposit } from './postEmployerDeposit';
 
 /** Credits each tip, bonus or commission at once, and at most once per `externalId`. */
@@ -41,11 +39,7 @@ async function sendDeposit(
 
   return database.runTransaction(async (transaction) => {
     const { employer, member, wallet, storedDeposit } = await transaction.read({
-      required: {
-        employer: database.getRef(employers, employerId),
-        member: database.getRef(members, memberId),
-        wallet: database.getRef(wallets, memberId),
-      },
+      required: getWorkerRefs(database, employerId, memberId),
       optional: { storedDeposit: database.getRef(employerDeposits, depositId) },
     });
     if (storedDeposit) {

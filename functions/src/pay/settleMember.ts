@@ -1,7 +1,4 @@
-import { employers } from '@/domain/employers/employer';
 import { RefusalError } from '@/domain/errors';
-import { wallets } from '@/domain/ledger/wallet';
-import { members } from '@/domain/members/member';
 import { advances } from '@/domain/pay/advance';
 import { payPeriods, type PayPeriod } from '@/domain/pay/payPeriod';
 import { getOpenPeriod } from '@/domain/pay/paySchedule';
@@ -9,6 +6,7 @@ import { calculateSettlement, isNetPayMissing } from '@/domain/pay/settlement';
 import type { Database } from '../database/Database';
 import { deriveUuid } from '../hashing';
 import { addNotification } from '../notifications/addNotification';
+import { getWorkerRefs } from './getWorkerRefs';
 import { postEmployerDeposit } from './postEmployerDeposit';
 import { readPayPeriod } from './readPayPeriod';
 
@@ -21,9 +19,7 @@ export function settleMember(
     const { payPeriod, employer, member, wallet } = await transaction.read({
       required: {
         payPeriod: database.getRef(payPeriods, id),
-        employer: database.getRef(employers, employerId),
-        member: database.getRef(members, memberId),
-        wallet: database.getRef(wallets, memberId),
+        ...getWorkerRefs(database, employerId, memberId),
       },
     });
     if (payPeriod.status === 'settled') return null;
