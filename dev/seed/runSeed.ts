@@ -5,6 +5,7 @@ import { createSeedAccounts } from './accounts';
 import { planAtmEvents } from './atms';
 import { planCardEvents } from './card';
 import { planMembershipEvents } from './membership';
+import { markOldNotificationsRead } from './notifications';
 import { planPayEvents } from './pay';
 import { HISTORY_DAY_COUNT } from './payData';
 import { getSeedTime, SEED_TIME_ZONE } from './seedContext';
@@ -39,4 +40,5 @@ export async function runSeed(dependencies: Dependencies, clock: ManualClock): P
     await event.run();
   }
   clock.setTime(endTime);
+  await markOldNotificationsRead(context);
 }
