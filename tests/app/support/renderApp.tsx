@@ -47,6 +47,8 @@ class TestApp {
     });
     // renderRouter installs fake timers, under which no request would complete.
     jest.useRealTimers();
+    // The server updates the screen at times that no `act` call can enclose.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   }
 
   async quit() {
