@@ -1,4 +1,59 @@
 import type { transactions as english } from '@/locales/en/transactions';
 import type { Translation } from '@/locales/translation';
 
-export const transactions: Translation<typeof english> = {};
+export const transactions: Translation<typeof english> = {
+  categories: {
+    groceries: 'Épicerie',
+    dining: 'Restaurants',
+    transport: 'Transport',
+    shopping: 'Magasinage',
+    bills: 'Factures',
+    health: 'Santé',
+    entertainment: 'Loisirs',
+    travel: 'Voyages',
+    cash: 'Argent comptant',
+    other: 'Autres',
+    income: 'Revenus',
+    transfer: 'Virements',
+  },
+  kinds: {
+    card_purchase: 'Achat',
+    atm: 'Retrait au guichet',
+    deposit: 'Dépôt',
+    tip: 'Pourboires',
+    bonus: 'Prime',
+    commission: 'Commission',
+    wages: 'Paie',
+    advance: 'Paie anticipée',
+    p2p_in: 'Virement reçu',
+    p2p_out: 'Virement envoyé',
+    etransfer_out: 'Virement Interac',
+    cashback: 'Remise',
+    cashback_return: 'Ajustement de remise',
+    refund: 'Remboursement',
+    dispute_credit: 'Crédit après signalement',
+    dispute_offset: 'Crédit repris',
+    shortfall_cover: 'Couvert par Sunup',
+    shortfall_repayment: 'Remboursé à Sunup',
+  },
+  statuses: {
+    pending: 'En attente',
+    posted: 'Effectuée',
+    failed: 'Refusée',
+    reversed: 'Annulée',
+  },
+  row: {
+    declined: {
+      insufficient_funds: 'Refusée · solde insuffisant',
+      card_inactive: 'Refusée · carte non activée',
+      card_locked: 'Refusée · carte verrouillée',
+      card_lost: 'Refusée · carte déclarée perdue',
+      card_replaced: 'Refusée · ancienne carte',
+    },
+    dispute: { open: 'À l’étude', approved: 'Signalement accepté', declined: 'Signalement refusé' },
+    deductedOn: 'Déduite le {{date}}',
+    cashback: 'Remise de {{amount}}',
+    refunded: 'Remboursée',
+    partlyRefunded: 'Remboursée en partie',
+  },
+};
