@@ -1,8 +1,7 @@
 import { z } from 'zod/v3';
 import { idempotentRequestSchema, type CallableContracts } from '@/domain/contract';
 import { positiveAmountSchema } from '@/domain/money';
-import { createBodySchema } from '@/domain/support/fields';
-import { createLineSchema, uuidSchema } from '@/domain/text';
+import { createBodySchema, createLineSchema, uuidSchema } from '@/domain/text';
 import { disputeReasonSchema, type DisputeReason } from './dispute';
 
 export const MAX_DISPUTE_DETAILS_LENGTH = 1000;
