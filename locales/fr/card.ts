@@ -1,4 +1,65 @@
 import type { card as english } from '@/locales/en/card';
 import type { Translation } from '@/locales/translation';
 
-export const card: Translation<typeof english> = {};
+export const card: Translation<typeof english> = {
+  title: 'Carte',
+  prepaid: 'Prépayée',
+  status: {
+    inactive: 'Pas encore activée',
+    active: 'Active',
+    locked: 'Verrouillée · achats refusés',
+    lost: 'Déclarée perdue · achats refusés',
+    replaced: 'Remplacée',
+  },
+  lock: { title: 'Verrouiller la carte', subtitle: 'Déverrouillez-la en tout temps' },
+  findAtm: { title: 'Trouver un guichet', subtitle: 'Sans frais dans notre réseau' },
+  zeroLiability:
+    'Responsabilité zéro : vous ne payez pas les achats que vous n’avez pas autorisés.',
+  chatWithUs: 'Clavarder avec nous',
+  missing: {
+    title: 'Vous n’avez pas encore de carte',
+    message:
+      'Écrivez-nous et nous vous aiderons. Vous pouvez quand même obtenir votre paie et envoyer de l’argent.',
+  },
+  reportLost: {
+    title: 'Carte perdue ou volée',
+    subtitle: 'Nous en enverrons une nouvelle',
+    question: 'Déclarer cette carte perdue ou volée?',
+    consequence:
+      'La carte se terminant par {{last4}} sera bloquée pour de bon et nous la remplacerons sans frais. Votre argent reste dans votre portefeuille.',
+    lockHint: 'Vous pensez la retrouver? Verrouillez-la plutôt, le temps de chercher.',
+    confirm: 'Bloquer et remplacer',
+    cancel: 'Garder cette carte',
+    success: 'Votre carte est bloquée',
+  },
+  pending: {
+    firstTitle: 'Activez votre carte pour payer',
+    firstMessage:
+      'Votre employeur vous la remet. D’ici là, vous pouvez obtenir votre paie et envoyer de l’argent.',
+    firstAction: 'Activer la carte',
+    replacementTitle: 'Votre nouvelle carte est en route',
+    replacementMessage:
+      'Votre solde est en sécurité. Vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
+    replacementAction: 'Activer la nouvelle carte',
+    newCard: 'Nouvelle carte',
+    ordered: 'Commandée',
+    checkPurchases: 'Vérifier vos achats',
+    checkPurchasesHint: 'Signalez ceux que vous n’avez pas faits',
+    notReceived: 'Carte non reçue?',
+  },
+  mobileWallet: {
+    add: 'Ajouter au portefeuille mobile',
+    subtitle: 'Payez avec votre téléphone',
+    unlockFirst: 'Déverrouillez la carte pour l’ajouter',
+    added: 'Votre carte est dans votre portefeuille mobile',
+    cancelled: 'La carte n’a pas été ajoutée. Vous pourrez le faire en tout temps.',
+    failed: 'Impossible d’ajouter votre carte. Réessayez.',
+    manualTitle: 'Ajoutez-la depuis votre appli de portefeuille',
+    manualMessage: 'Gardez votre carte en main. Comptez environ une minute.',
+    manualSteps: {
+      open: 'Ouvrez l’appli Portefeuille de votre téléphone.',
+      add: 'Touchez le bouton d’ajout et choisissez une carte de débit ou de crédit.',
+      scan: 'Numérisez votre carte Sunup et suivez les étapes.',
+    },
+  },
+};
