@@ -1,10 +1,9 @@
 const resolveReactNativeModule = require('@react-native/jest-preset/jest/resolver');
 const resolveWorkletsModule = require('react-native-worklets/jest/resolver');
 
-/** @type {import('jest-resolve').SyncResolver} */
 module.exports = function resolveAppModule(request, options) {
   // Only the React Native build of Firebase Auth has getReactNativePersistence.
-  if (/^@?firebase\/auth$/.test(request)) {
+  if (request === '@firebase/auth') {
     return options.defaultResolver(request, {
       ...options,
       conditions: ['react-native', 'require'],
