@@ -7,7 +7,8 @@ import type { CellSchema } from './table';
 
 type ValueSchema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
-const DECIMAL_PATTERN = /^-?\d*[.,]?\d+$/;
+const MINUS_SIGN = '\u2212';
+const DECIMAL_PATTERN = /^-?(?:\d*\.)?\d+$/;
 const HOURS_AND_MINUTES_PATTERN = /^(\d{1,2}) ?[:h] ?([0-5]\d)(?::([0-5]\d)| ?m| ?min)?$/i;
 const HOUR_UNIT_PATTERN = / ?(?:h|hrs?|hours?|heures?)$/i;
 
@@ -26,7 +27,8 @@ export function createCell<Value>(
 }
 
 function parseDecimal(text: string): number | null {
-  return DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : null;
+  const numberText = text.replace(MINUS_SIGN, '-').replace(',', '.');
+  return DECIMAL_PATTERN.test(numberText) ? Number(numberText) : null;
 }
 
 export function roundHours(hours: number): number {

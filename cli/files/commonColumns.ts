@@ -26,7 +26,17 @@ export const contactColumn: Column<string> = {
 };
 
 export const idHeaders = ['ID', 'External ID', 'Identifiant'];
-export const idCell = createTextCell(externalIdSchema);
+
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/;
+const LEADING_ZEROS_PATTERN = /^0+(?=\d+$)/;
+
+/** Excel saves 0042 as 42 and a long number as 1.2E+11. A changed ID would be paid again. */
+export const idCell = createTextCell(externalIdSchema)
+  .refine(
+    (id) => !SCIENTIFIC_NOTATION_PATTERN.test(id),
+    'A spreadsheet rounded this ID. Export the file again, and keep the column as text.',
+  )
+  .transform((id) => id.replace(LEADING_ZEROS_PATTERN, ''));
 
 export const activeColumn: Column<boolean> = {
   headers: ['Active', 'Actif'],

@@ -47,6 +47,12 @@ test('keeps a tip and a bonus of one worker and date', () => {
   expect(parseDeposits(text, {}).rows).toHaveLength(2);
 });
 
+test('skips a worker who earned no tips', () => {
+  const table = parseDeposits('ID,Contact,Tips\n1,m@example.com,0.00', { kind: 'tip' });
+
+  expect(table).toMatchObject({ rows: [], failures: [], notes: ['Skipped 1 row of $0.00.'] });
+});
+
 test('fails two identical rows with no ID', () => {
   expect(parseDeposits(TWO_EQUAL_TIPS, { kind: 'tip' })).toMatchObject({
     rows: [],

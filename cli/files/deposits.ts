@@ -4,8 +4,10 @@ import { createDateCell, type DateOrder } from '@/cli/csv/dateCell';
 import { requireUniqueRows } from '@/cli/csv/duplicates';
 import { parseCsv } from '@/cli/csv/parseCsv';
 import { mapTable, type Columns, type Table } from '@/cli/csv/table';
+import { formatCount } from '@/cli/format';
 import type { CalendarDate } from '@/domain/calendar';
-import { depositRowSchema, type DepositRow } from '@/domain/pay/api';
+import { nonNegativeAmountSchema } from '@/domain/money';
+import type { DepositRow } from '@/domain/pay/api';
 import { normalizeSearchText } from '@/domain/text';
 import { contactColumn, idCell, idHeaders } from './commonColumns';
 import { deriveExternalId, resolveSharedIds } from './derivedIds';
@@ -56,8 +58,20 @@ export function getDepositColumns(dateOrder?: DateOrder): Columns<DepositCells> 
         'Pourboires',
         'Prime',
       ],
-      schema: createAmountCell(depositRowSchema.shape.amountCents),
+      schema: createAmountCell(nonNegativeAmountSchema),
     },
+  };
+}
+
+/** A tip sheet also lists the workers who earned nothing. */
+function skipZeroAmounts(table: Table<DepositCells>): Table<DepositCells> {
+  const rows = table.rows.filter(({ value }) => value.amountCents > 0);
+  const skippedCount = table.rows.length - rows.length;
+  if (skippedCount === 0) return table;
+  return {
+    ...table,
+    rows,
+    notes: [...table.notes, `Skipped ${formatCount(skippedCount, 'row')} of $0.00.`],
   };
 }
 
@@ -88,7 +102,7 @@ export function parseDeposits(
   text: string,
   options: DepositFileOptions,
 ): Table<DatedDepositRow> & { hasIdColumn: boolean } {
-  const cells = parseCsv(text, getDepositColumns(options.dateOrder));
+  const cells = skipZeroAmounts(parseCsv(text, getDepositColumns(options.dateOrder)));
   const hasIdColumn = cells.rows.some(({ value }) => value.externalId !== undefined);
   const deposits = mapTable(cells, (row) => buildDeposit(row, options));
 

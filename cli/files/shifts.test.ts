@@ -62,8 +62,15 @@ describe('with an ID column', () => {
     expect(listFailedLines(table)).toEqual([2, 4]);
   });
 
-  test('fails a row with an empty ID', () => {
-    expect(listFailedLines(parseWithIds([`,${LUNCH}`]))).toEqual([2]);
+  test.each([
+    ['is empty', ''],
+    ['Excel rounded', '1.23457E+11'],
+  ])('fails a row whose ID %s', (_name, id) => {
+    expect(listFailedLines(parseWithIds([`${id},${LUNCH}`]))).toEqual([2]);
+  });
+
+  test('removes leading zeros from a numeric ID, as Excel does when it saves', () => {
+    expect(listIds(parseWithIds([`0042,${LUNCH}`, `007-A,${DINNER}`]))).toEqual(['42', '007-A']);
   });
 });
 
