@@ -1,4 +1,128 @@
 import type { pay as english } from '@/locales/en/pay';
 import type { Translation } from '@/locales/translation';
 
-export const pay: Translation<typeof english> = {};
+export const pay: Translation<typeof english> = {
+  title: 'Obtenir ma paie',
+  fee: 'Frais',
+  deductedOnPayday: 'Déduit de la paie du',
+  amount: {
+    question: 'De combien avez-vous besoin?',
+    fieldLabel: 'Montant',
+    sliderLabel: 'Montant à obtenir',
+    instant: 'Instantané · Sans frais',
+    max: 'Max.',
+    maxLabel: 'Maximum, {{amount}}',
+    errors: {
+      invalid: 'Entrez un montant comme 25,50',
+      below_minimum: 'Le montant minimal est de {{minimum}}',
+      exceeds_available: 'Vous pouvez obtenir jusqu’à {{available}}',
+    },
+    leavesGross: 'Il restera <strong>{{amount}}</strong> le {{payday}}, avant retenues',
+    leavesNet: 'Il restera <strong>{{amount}}</strong> le {{payday}}',
+  },
+  breakdown: {
+    earned: 'Gagné, {{range}}',
+    employerLimit: 'Votre limite ({{percentage}} %)',
+    personalLimit: 'Votre limite personnelle',
+    carriedIn: 'Report de la dernière paie',
+    taken: 'Déjà obtenu',
+    available: 'Disponible maintenant',
+    unapproved: 'Un salaire de {{amount}} est en attente d’approbation et ne compte pas encore.',
+  },
+  blockers: {
+    member_inactive: {
+      title: 'La paie anticipée a pris fin',
+      message:
+        'Votre emploi chez {{employerName}} est terminé. Tout salaire dû sera versé le jour de paie, et vous pouvez toujours dépenser et envoyer votre solde.',
+    },
+    agreement_inactive: {
+      title: 'La paie anticipée n’est plus offerte',
+      message:
+        'Elle reviendra si {{employerName}} offre Sunup de nouveau. Tout salaire dû sera versé le jour de paie, et votre portefeuille fonctionne comme d’habitude.',
+    },
+    early_access_off: {
+      title: 'Votre employeur a désactivé la paie anticipée',
+      message:
+        'Elle reviendra dès que {{employerName}} la réactivera. Vos pourboires et votre paie arrivent comme d’habitude.',
+    },
+    paused: {
+      title: 'Votre paie anticipée est en pause',
+      message:
+        'Votre limite personnelle est de {{personalLimit}}. La pause dure tant que vous ne la modifiez pas.',
+    },
+    personal_limit_reached: {
+      title: 'Votre limite personnelle est atteinte',
+      message:
+        'Vous avez choisi un maximum de {{personalLimit}} par période de paie. Le {{nextPeriodStart}}, une nouvelle période commence.',
+    },
+    carried_over: {
+      title: 'Un report doit d’abord être couvert',
+      message:
+        'Il manquait {{carriedIn}} à votre dernière paie pour couvrir la paie anticipée. Vous pourrez en obtenir après encore {{requiredWages}} de salaire approuvé.',
+    },
+    no_approved_shifts: {
+      title: 'Aucun quart approuvé pour cette période',
+      message:
+        'Dès que {{employerName}} approuve un quart, vous pouvez en obtenir {{percentage}} % à l’avance.',
+    },
+    below_minimum: {
+      title: 'Le minimum n’est pas encore atteint',
+      message:
+        'Le montant minimal est de {{minimum}}. Vous y serez après encore {{requiredWages}} de salaire approuvé.',
+    },
+    limit_reached: {
+      title: 'Vous avez obtenu tout le montant disponible',
+      message:
+        'Vous pourrez en obtenir plus après encore {{requiredWages}} de salaire approuvé ou, à partir du {{nextPeriodStart}}, après votre premier quart.',
+    },
+  },
+  seeEarnings: 'Voir mes revenus',
+  changePersonalLimit: 'Modifier ma limite',
+  explanation: {
+    title: 'La paie anticipée, en bref',
+    earnedTitle: 'C’est de l’argent déjà gagné',
+    earnedMessage: 'Chaque quart approuvé rend {{percentage}} % de son salaire disponible.',
+    freeTitle: 'C’est instantané et gratuit',
+    freeMessage: 'L’argent va directement dans votre portefeuille, sans frais ni intérêts.',
+    paydayTitle: 'C’est déduit de votre paie',
+    paydayMessage:
+      'Le {{payday}}, vous recevez votre paie habituelle, moins ce qui a déjà été versé.',
+    dismiss: 'Compris',
+    setLimit: 'Fixer une limite personnelle',
+  },
+  confirmation: {
+    title: 'Confirmer la paie anticipée',
+    destination: 'Dans votre portefeuille, tout de suite',
+    payday: 'Votre paie du {{payday}}',
+    earned: '{{amount}} gagnés',
+    netPay: 'Paie nette de {{amount}}',
+    takenEarlier: 'Déjà obtenu',
+    takingNow: 'Demandé maintenant',
+    leftForPayday: 'Reste à recevoir',
+    grossNote: 'À ce jour, avant impôts et autres retenues.',
+    netNote: 'Après impôts et autres retenues.',
+    carryoverNote: 'C’est {{amount}} de plus que cette paie. L’écart sera déduit de la suivante.',
+    shortfallNote: 'Une part de {{amount}} rembourse d’abord un achat que Sunup a couvert.',
+    submit: 'Confirmer et obtenir {{amount}}',
+    review: 'Voir le montant disponible',
+    leave: 'Retour à l’accueil',
+  },
+  receipt: {
+    title: 'Paie anticipée',
+    inWallet: 'sont dans votre portefeuille',
+    requested: 'Versée à votre demande',
+    automatic: 'Versée après votre quart',
+    date: 'Date',
+    newBalance: 'Nouveau solde',
+    balanceAfter: 'Solde après le versement',
+    status: 'État',
+    deducted: 'Déduite',
+    notDeducted: 'Pas encore déduite',
+    reference: 'Référence',
+    share: 'Partager le reçu',
+    shareText:
+      'Reçu de paie anticipée Sunup\nMontant : {{amount}}\nDate : {{date}}\nFrais : {{fee}}\nDéduit de la paie du {{payday}}\nRéférence : {{reference}}',
+    notFoundTitle: 'Ce reçu est introuvable',
+    notFoundMessage: 'Toutes vos paies anticipées se trouvent dans Revenus.',
+  },
+};

@@ -1,0 +1,81 @@
+import { countDaysBetween, type CalendarDate } from '@/domain/calendar';
+import type { Employer } from '@/domain/employers/employer';
+import type { Member } from '@/domain/members/member';
+import { getAccessRestriction, getAdvanceBlocker, type AdvanceBlocker } from './advanceBlocker';
+import { calculateAvailableCents } from './availability';
+import { createEmptyPayPeriod, type PayPeriod } from './payPeriod';
+import { getPayablePeriod, type PeriodDates } from './paySchedule';
+import { getWagesCents } from './settlement';
+
+interface PayRecords {
+  member: Member;
+  employer: Employer;
+  /** The member's periods with status `open`, oldest first. */
+  unsettledPeriods: PayPeriod[];
+}
+
+/** A member's pay on one day. */
+export interface PaySummary {
+  member: Member;
+  employer: Employer;
+  /** The calendar day in the employer's time zone. */
+  today: CalendarDate;
+  currentPeriod: PayPeriod;
+  /** Periods that have ended with wages and are not paid yet, oldest first. */
+  endedPeriods: PayPeriod[];
+  /** The period that is paid next, or null if the member's pay has ended and nothing is owed. */
+  nextPaydayPeriod: PayPeriod | null;
+  availableCents: number;
+  /** null if the member can take an advance. */
+  blocker: AdvanceBlocker | null;
+}
+
+export function summarizePay(
+  { member, employer, unsettledPeriods }: PayRecords,
+  today: CalendarDate,
+): PaySummary {
+  const dates = getPayablePeriod(employer, today);
+  const currentPeriod =
+    unsettledPeriods.find(({ startDate }) => startDate === dates.startDate) ??
+    createEmptyPayPeriod(member, dates);
+  const endedPeriods = unsettledPeriods.filter(
+    (period) => period.startDate < dates.startDate && getWagesCents(period) > 0,
+  );
+  const expectsWages =
+    (member.status === 'active' && employer.agreementActive) || getWagesCents(currentPeriod) > 0;
+  const { personalLimitCents } = member.preferences;
+  const restriction = getAccessRestriction(member, employer);
+
+  return {
+    member,
+    employer,
+    today,
+    currentPeriod,
+    endedPeriods,
+    nextPaydayPeriod: endedPeriods[0] ?? (expectsWages ? currentPeriod : null),
+    availableCents: restriction
+      ? 0
+      : calculateAvailableCents(currentPeriod, employer.earlyAccessPct, personalLimitCents),
+    blocker:
+      restriction ?? getAdvanceBlocker(currentPeriod, employer.earlyAccessPct, personalLimitCents),
+  };
+}
+
+interface PaydayCountdown {
+  /** Negative once the payday has passed. */
+  remainingDayCount: number;
+  /** From 0 to `totalDayCount`. */
+  elapsedDayCount: number;
+  /** The length of the period, which is also the time between two paydays. */
+  totalDayCount: number;
+}
+
+export function calculatePaydayCountdown(
+  period: PeriodDates,
+  today: CalendarDate,
+): PaydayCountdown {
+  const totalDayCount = countDaysBetween(period.startDate, period.endDate) + 1;
+  const remainingDayCount = countDaysBetween(today, period.payday);
+  const elapsedDayCount = Math.max(0, totalDayCount - Math.max(0, remainingDayCount));
+  return { remainingDayCount, elapsedDayCount, totalDayCount };
+}
