@@ -1,4 +1,5 @@
 import { expoBiometrics } from './biometrics';
+import { systemDatePicker } from './datePicker';
 import { expoFileSharing } from './fileSharing';
 import { expoLocation } from './location';
 import { expoQrScanner } from './qrScanner';
@@ -6,6 +7,7 @@ import { expoQrScanner } from './qrScanner';
 /** The gateways whose native modules are in both a release build and Expo Go. */
 export const expoGateways = {
   biometrics: expoBiometrics,
+  datePicker: systemDatePicker,
   fileSharing: expoFileSharing,
   location: expoLocation,
   qrScanner: expoQrScanner,
