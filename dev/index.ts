@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { appConfigSchema } from '@/constants/config';
 import { registerApp } from '@/providers/registerApp';
 import { expoGateways } from '@/services/device/expoGateways';
+import { disableReachabilityProbe } from '@/services/device/network';
 import { expoSecureStorage } from '@/services/device/secureStorage';
 import { createAuthStorage } from '@/services/firebase/authStorage';
 import { createEmulatorClient } from './device/emulatorClient';
@@ -27,6 +28,7 @@ const persistence = isPhone
   ? getReactNativePersistence(createAuthStorage(expoSecureStorage))
   : browserLocalPersistence;
 
+disableReachabilityProbe();
 globalThis.fakeDevice = createFakeDevice(globalThis.fakeDeviceSettings);
 
 registerApp({

@@ -1,6 +1,13 @@
+import type { CrashReporter } from '@/services/device/crashReporter';
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
+import { createFakeCrashReporter } from './fakeCrashReporter';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import {
+  createFakeNotificationPresenter,
+  type FakeNotificationPresenter,
+} from './fakeNotificationPresenter';
+import { createFakePush, type FakePush } from './fakePush';
 import { createFakeQrScanner, type FakeQrScanner } from './fakeQrScanner';
 import {
   createFakeWalletProvisioning,
@@ -9,8 +16,11 @@ import {
 
 export interface FakeDevice {
   biometrics: FakeBiometrics;
+  crashReporter: CrashReporter;
   fileSharing: FakeFileSharing;
   location: FakeLocation;
+  notificationPresenter: FakeNotificationPresenter;
+  push: FakePush;
   qrScanner: FakeQrScanner;
   walletProvisioning: FakeWalletProvisioning;
 }
@@ -20,10 +30,14 @@ export type FakeDeviceSettings = { [Name in keyof FakeDevice]?: Partial<FakeDevi
 
 /** Returns the fake hardware of tests and the browser preview. Its fields can be changed at any time. */
 export function createFakeDevice(settings: FakeDeviceSettings = {}): FakeDevice {
+  const notificationPresenter = createFakeNotificationPresenter(settings.notificationPresenter);
   return {
     biometrics: createFakeBiometrics(settings.biometrics),
+    crashReporter: createFakeCrashReporter(settings.crashReporter),
     fileSharing: createFakeFileSharing(settings.fileSharing),
     location: createFakeLocation(settings.location),
+    notificationPresenter,
+    push: createFakePush(notificationPresenter, settings.push),
     qrScanner: createFakeQrScanner(settings.qrScanner),
     walletProvisioning: createFakeWalletProvisioning(settings.walletProvisioning),
   };
