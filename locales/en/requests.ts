@@ -56,4 +56,10 @@ export const requests = {
   unknownMessage:
     'We haven’t heard back yet. It can’t go through twice, and we’ll tell you as soon as we know.',
   blockedByEarlierRequest: 'We’re still checking your last request. You can continue once we know.',
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It hasn’t been sent, and it won’t be here when you come back.',
+    confirm: 'Discard',
+    keepEditing: 'Keep editing',
+  },
 };

@@ -60,4 +60,10 @@ export const requests: Translation<typeof english> = {
     'Nous attendons la confirmation. Rien ne sera fait en double, et nous vous aviserons dès que nous l’aurons.',
   blockedByEarlierRequest:
     'Nous vérifions encore votre dernière demande. Vous pourrez continuer ensuite.',
+  discard: {
+    title: 'Effacer ce que vous avez écrit?',
+    message: 'Rien n’a été envoyé, et rien ne sera conservé.',
+    confirm: 'Effacer et quitter',
+    keepEditing: 'Continuer à écrire',
+  },
 };
