@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar } from '@/components/common';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { maxFontScales } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { getFirstName } from '@/domain/members/names';
@@ -30,6 +31,7 @@ export function HomeHeader(): ReactElement {
           {getFirstName(displayName)}
         </AppText>
       </View>
+      <NotificationBell />
     </View>
   );
 }

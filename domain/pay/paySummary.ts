@@ -25,6 +25,8 @@ export interface PaySummary {
   endedPeriods: PayPeriod[];
   /** The period that is paid next, or null if the member's pay has ended and nothing is owed. */
   nextPaydayPeriod: PayPeriod | null;
+  /** False when the employer offers this member no advances at all. */
+  hasEarlyAccess: boolean;
   availableCents: number;
   /** null if the member can take an advance. */
   blocker: AdvanceBlocker | null;
@@ -53,6 +55,7 @@ export function summarizePay(
     currentPeriod,
     endedPeriods,
     nextPaydayPeriod: endedPeriods[0] ?? (expectsWages ? currentPeriod : null),
+    hasEarlyAccess: restriction === null,
     availableCents: restriction
       ? 0
       : calculateAvailableCents(currentPeriod, employer.earlyAccessPct, personalLimitCents),

@@ -68,7 +68,8 @@ export const pay = {
   },
   breakdown: {
     earned: 'Earned {{range}}',
-    employerLimit: 'Your limit ({{percentage}}%)',
+    employerLimit: 'Employer’s limit ({{percentage}}%)',
+    limit: 'Your limit ({{percentage}}%)',
     personalLimit: 'Your personal limit',
     carriedIn: 'Carried from last payday',
     taken: 'Already taken',
@@ -110,8 +111,7 @@ export const pay = {
   receipt: {
     title: 'Early pay',
     inWallet: 'is in your wallet',
-    requested: 'Taken early',
-    automatic: 'Paid after your shift',
+    sources: { request: 'Taken early', auto_pay: 'Paid after your shift' },
     date: 'Date',
     newBalance: 'New balance',
     balanceAfter: 'Balance after',

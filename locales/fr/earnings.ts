@@ -1,4 +1,76 @@
 import type { earnings as english } from '@/locales/en/earnings';
 import type { Translation } from '@/locales/translation';
 
-export const earnings: Translation<typeof english> = {};
+export const earnings: Translation<typeof english> = {
+  hours: '{{hours}} h',
+  approvedWages: 'Salaire approuvé · {{hours}}',
+  status: {
+    open: 'Paie le {{date}}',
+    ended: 'En route · {{date}}',
+    paid: 'Versée le {{date}}',
+  },
+  totals: {
+    deposits: 'Pourboires et extras',
+    taken: 'Paie anticipée',
+    left: 'Reste à recevoir',
+    paid: 'Paie versée',
+  },
+  chart: {
+    label: 'Salaire par jour. {{days}}',
+    approved: '{{date}} : {{amount}}.',
+    unapproved: '{{date}} : {{amount}} en attente d’approbation.',
+    empty: 'Aucun quart.',
+  },
+  shift: {
+    title: 'Quart · {{hours}}',
+    approved: 'Approuvé',
+    unapproved: 'En attente d’approbation',
+    voided: 'Annulé par votre employeur',
+    corrected: 'Corrigé, était de {{amount}}',
+    late: 'Travaillé le {{date}}',
+    unlocked: '{{amount}} débloqués',
+  },
+  deposit: '{{date}} · dans le portefeuille',
+  advance: {
+    pending: '{{date}} · à déduire le {{payday}}',
+    deducted: '{{date}} · déduite le {{payday}}',
+  },
+  activity: 'Quarts et versements',
+  breakdown: {
+    title: 'Votre paie du {{payday}}',
+    lines: {
+      wages: 'Quarts approuvés',
+      lateShifts: 'Quarts de périodes passées',
+      deductions: 'Impôts et autres retenues',
+      additions: 'Ajout de votre employeur',
+      advances: 'Paie anticipée',
+      carriedIn: 'Report de la dernière paie',
+      carryover: 'Reporté à la paie suivante',
+      unrecovered: 'Laissé à votre employeur',
+    },
+    notes: {
+      gross: 'À ce jour, avant impôts et autres retenues.',
+      netPay:
+        'Votre employeur a déclaré une paie nette de {{amount}}. Le détail figure sur votre talon de paie.',
+      carriedIn:
+        'Il manquait {{amount}} à votre dernière paie pour couvrir la paie anticipée. Ce montant est déduit de celle-ci.',
+      carryover:
+        'Vous avez obtenu {{amount}} de plus que cette paie. L’écart est déduit de la suivante, jamais de votre portefeuille.',
+      unrecovered:
+        'Vous avez obtenu {{amount}} de plus que cette paie. L’écart se règle avec votre employeur et n’est jamais retiré de votre portefeuille.',
+      lateShifts: 'Un quart approuvé après son jour de paie est versé avec la paie suivante.',
+      corrections:
+        'Votre employeur a modifié un quart de cette période. Ces montants en tiennent compte.',
+      unapproved: 'Un salaire de {{amount}} est en attente. Il sera versé une fois approuvé.',
+      deposits:
+        'Les pourboires et les extras vont directement dans votre portefeuille, en dehors de la paie.',
+    },
+  },
+  empty: {
+    currentTitle: 'Pas encore de quart',
+    currentMessage:
+      'Vos quarts et vos pourboires s’afficheront ici dès que votre employeur les aura transmis.',
+    pastTitle: 'Rien pour cette période',
+    pastMessage: 'S’il manque un quart, demandez à votre gestionnaire de l’ajouter.',
+  },
+};

@@ -22,7 +22,8 @@ export const pay: Translation<typeof english> = {
   },
   breakdown: {
     earned: 'Gagné, {{range}}',
-    employerLimit: 'Votre limite ({{percentage}} %)',
+    employerLimit: 'Limite de l’employeur ({{percentage}} %)',
+    limit: 'Votre limite ({{percentage}} %)',
     personalLimit: 'Votre limite personnelle',
     carriedIn: 'Report de la dernière paie',
     taken: 'Déjà obtenu',
@@ -110,8 +111,7 @@ export const pay: Translation<typeof english> = {
   receipt: {
     title: 'Paie anticipée',
     inWallet: 'sont dans votre portefeuille',
-    requested: 'Versée à votre demande',
-    automatic: 'Versée après votre quart',
+    sources: { request: 'Versée à votre demande', auto_pay: 'Versée après votre quart' },
     date: 'Date',
     newBalance: 'Nouveau solde',
     balanceAfter: 'Solde après le versement',

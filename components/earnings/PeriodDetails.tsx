@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, SectionHeader } from '@/components/common';
+import { spacing } from '@/constants/layout';
+import { listEarningsEntries, type PeriodEarnings } from '@/domain/pay/earnings';
+import type { PaySummary } from '@/domain/pay/paySummary';
+import { EarningsEntryRow } from './EarningsEntryRow';
+import { PaydayBreakdown } from './PaydayBreakdown';
+
+interface PeriodDetailsProps {
+  earnings: PeriodEarnings;
+  summary: PaySummary;
+}
+
+/** The entries and the payday of a period. A period that has ended leads with its payday. */
+export function PeriodDetails({ earnings, summary }: PeriodDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const entries = listEarningsEntries(earnings);
+  const isCurrent = earnings.period.id === summary.currentPeriod.id;
+  const earlyAccessPct = isCurrent && summary.hasEarlyAccess ? summary.employer.earlyAccessPct : 0;
+  const breakdown = <PaydayBreakdown earnings={earnings} memberStatus={summary.member.status} />;
+
+  return (
+    <>
+      {!isCurrent && breakdown}
+      {entries.length === 0 ? (
+        <EmptyState
+          title={t(isCurrent ? 'earnings.empty.currentTitle' : 'earnings.empty.pastTitle')}
+          message={t(isCurrent ? 'earnings.empty.currentMessage' : 'earnings.empty.pastMessage')}
+        />
+      ) : (
+        <View>
+          {!isCurrent && <SectionHeader title={t('earnings.activity')} style={styles.heading} />}
+          {entries.map((entry) => (
+            <EarningsEntryRow key={entry.record.id} entry={entry} earlyAccessPct={earlyAccessPct} />
+          ))}
+        </View>
+      )}
+      {isCurrent && breakdown}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.xs, paddingTop: spacing.md },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Amount, AppText, Banner, DetailRow, RowGroup } from '@/components/common';
+import { spacing } from '@/constants/layout';
+import { useWallet } from '@/hooks/account/useAccount';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import type { AdvanceQuote } from '@/hooks/pay/useAdvanceConfirmation';
+import { PaydayPreview } from './PaydayPreview';
+
+/** Everything that the member agrees to by confirming `quote`. */
+export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatDate } = useFormatters();
+  const { amountCents, summary } = quote;
+  const repaymentCents = Math.min(amountCents, useWallet().data?.shortfallCents ?? 0);
+
+  return (
+    <>
+      <View accessible>
+        <AppText variant="label" tone="muted" align="center">
+          {t('pay.confirmation.destination')}
+        </AppText>
+        <Amount cents={amountCents} align="center" />
+      </View>
+      {repaymentCents > 0 && (
+        <Banner
+          variant="warning"
+          title={t('pay.confirmation.shortfallNote', { amount: formatMoney(repaymentCents) })}
+        />
+      )}
+      <View>
+        <PaydayPreview period={summary.currentPeriod} amountCents={amountCents} />
+        <RowGroup variant="plain" style={styles.rows}>
+          <DetailRow label={t('pay.fee')} value={formatMoney(0)} valueTone="positive" />
+          <DetailRow
+            label={t('pay.deductedOnPayday')}
+            value={formatDate(summary.currentPeriod.payday, 'weekdayMonthDay')}
+          />
+        </RowGroup>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,72 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ResponseOf } from '@/domain/api';
+import type { Advance } from '@/domain/pay/advance';
+import type { PaySummary } from '@/domain/pay/paySummary';
+import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
+import { getAdvanceSource } from '@/services/firebase/pay';
+
+/** The terms that the member reviews. They ignore live data, so the payday shown is the one sent. */
+export interface AdvanceQuote {
+  amountCents: number;
+  summary: PaySummary;
+}
+
+export interface AdvanceConfirmation {
+  quote: AdvanceQuote | null;
+  createAdvance: IdempotentCall<'createAdvance'>;
+  openQuote: (quote: AdvanceQuote) => void;
+  closeQuote: () => void;
+  confirmQuote: () => void;
+}
+
+function buildAdvance(
+  { amountCents, summary }: AdvanceQuote,
+  { advanceId, balanceCents }: ResponseOf<'createAdvance'>,
+): Advance {
+  const now = new Date();
+  return {
+    id: advanceId,
+    memberId: summary.member.id,
+    payPeriodStart: summary.currentPeriod.startDate,
+    payday: summary.currentPeriod.payday,
+    amountCents,
+    status: 'settled_to_wallet',
+    source: 'request',
+    balanceAfterCents: balanceCents,
+    consentedAt: now,
+    createdAt: now,
+  };
+}
+
+/** Takes an advance from its quote to its receipt. */
+export function useAdvanceConfirmation(): AdvanceConfirmation {
+  const queryClient = useQueryClient();
+  const [quote, setQuote] = useState<AdvanceQuote | null>(null);
+  const createAdvance = useIdempotentCall('createAdvance', { onSuccess: openReceipt });
+
+  function openReceipt(response: ResponseOf<'createAdvance'>): void {
+    if (!quote) return;
+    const advance = buildAdvance(quote, response);
+    // The receipt renders from this entry until its listener delivers the stored document.
+    queryClient.setQueryData(getAdvanceSource(advance.memberId, advance.id).queryKey, [advance]);
+    router.replace(`/advances/${advance.id}?isNew=true`);
+  }
+
+  function confirmQuote(): void {
+    if (!quote) return;
+    const { amountCents, summary } = quote;
+    createAdvance.submit({
+      request: { amountCents, payPeriodStart: summary.currentPeriod.startDate },
+      summary: { amountCents },
+    });
+  }
+
+  function closeQuote(): void {
+    setQuote(null);
+    createAdvance.reset();
+  }
+
+  return { quote, createAdvance, openQuote: setQuote, closeQuote, confirmQuote };
+}
