@@ -1,11 +1,19 @@
+import { lockApp } from './lockStore';
 import { markUnresolvedRequestsInterrupted, usePendingRequestStore } from './pendingRequestStore';
 import { usePreferencesStore } from './preferencesStore';
 import { useSessionStore } from './sessionStore';
+import { useSignUpStore } from './signUpStore';
 
-const persistedStores = [usePendingRequestStore, usePreferencesStore, useSessionStore];
+const persistedStores = [
+  usePendingRequestStore,
+  usePreferencesStore,
+  useSessionStore,
+  useSignUpStore,
+];
 
 /** Loads the saved stores. It runs once per launch, before the first screen. */
 export async function restoreStores(): Promise<void> {
   await Promise.all(persistedStores.map((store) => store.persist.rehydrate()));
+  lockApp();
   await markUnresolvedRequestsInterrupted();
 }

@@ -5,7 +5,7 @@ import { useSignInForm } from '@/hooks/auth/useSignInForm';
 
 export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();
-  const { form, signIn, submitForm } = useSignInForm();
+  const { form, action: signIn, submitForm } = useSignInForm();
 
   return (
     <Screen

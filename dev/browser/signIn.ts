@@ -19,3 +19,12 @@ export async function signIn(page: Page, { contact, password }: Credentials): Pr
   await page.getByRole('button', { name: labels.submit, exact: true }).click();
   await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
 }
+
+/** Makes the app ask for the password before a guarded action, from the next page load on. */
+export async function expirePasswordEntry(page: Page): Promise<void> {
+  await page.addInitScript(`{
+    const saved = JSON.parse(localStorage['sunup.session']);
+    if (saved.state.session) saved.state.session.passwordEnteredAtMs = 0;
+    localStorage['sunup.session'] = JSON.stringify(saved);
+  }`);
+}

@@ -1,1 +1,29 @@
-export const security = {};
+export const security = {
+  biometrics: {
+    settingTitle: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'Fingerprint or face' },
+    method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'fingerprint or face' },
+    notEnrolled: 'Set this up in your phone’s settings first',
+    offerTitle: 'Unlock with {{method}}?',
+    offerMessage:
+      'Sunup will lock when you close it or leave for five minutes. You won’t need your password to send money.',
+    turnOn: 'Turn on',
+    turnOnPrompt: 'Confirm it’s you',
+    turnedOn: 'Sunup now unlocks with {{method}}',
+    notTurnedOn: 'We couldn’t confirm it’s you. You can try again in Settings.',
+  },
+  lock: {
+    title: 'Welcome back, {{name}}',
+    description: 'Sunup locked while you were away.',
+    unlockWith: 'Unlock with {{method}}',
+    unlock: 'Unlock Sunup',
+    usePassword: 'Use password',
+    notRecognized: 'Still locked. Try again, or use your password.',
+    forgotPassword: 'Sign out, then tap “Forgot your password?” to choose a new one.',
+  },
+  passwordPrompt: {
+    title: 'Enter your password',
+    description: 'This keeps your money safe if someone else has your phone.',
+    incorrect: 'That password isn’t right.',
+    submit: 'Confirm password',
+  },
+};

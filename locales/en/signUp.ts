@@ -1,1 +1,45 @@
-export const signUp = {};
+export const signUp = {
+  welcome: {
+    title: 'Worked today?\nGet paid today.',
+    description: 'Your wages and tips, after every shift.\nNo fees, no interest.',
+    codeLabel: 'Invitation code from your employer',
+    codeInvalid: 'Enter the 10 characters from your invitation text or email.',
+    codeUsed: 'This invitation was already used. If that was you, sign in.',
+    memberQuestion: 'Have an account?',
+  },
+  invitedBy: 'Invited by',
+  contact: {
+    phone: {
+      title: 'Confirm your number',
+      description: 'Your invitation went to the number ending in <strong>{{hint}}</strong>.',
+      label: 'Mobile number',
+      invalid: 'Enter your 10-digit mobile number.',
+    },
+    email: {
+      title: 'Confirm your email',
+      description: 'Your invitation went to <strong>{{hint}}</strong>.',
+      label: 'Email',
+      invalid: 'Enter your full email address.',
+    },
+    hint: 'Not yours? Ask your employer for a new invitation.',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Enter your code',
+    sentTo: {
+      phone: 'We texted 6 digits to <strong>{{contact}}</strong>.',
+      email: 'We emailed 6 digits to <strong>{{contact}}</strong>.',
+    },
+    submit: 'Verify',
+  },
+  password: {
+    title: 'Create a password',
+    description: 'You’ll use it to sign in as <strong>{{contact}}</strong>.',
+    submit: 'Create password',
+    leaveTitle: 'Finish later?',
+    leaveMessage:
+      'Your account needs a password. When you’re ready, enter the same invitation code again.',
+    leave: 'Finish later',
+    stay: 'Keep going',
+  },
+};

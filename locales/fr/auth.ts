@@ -4,10 +4,55 @@ import type { Translation } from '@/locales/translation';
 export const auth: Translation<typeof english> = {
   signIn: {
     title: 'Bon retour',
+    description: 'Connectez-vous pour voir votre paie.',
     contactLabel: 'Numéro de cellulaire ou courriel',
     contactInvalid: 'Entrez un numéro de cellulaire à 10 chiffres ou une adresse courriel.',
     passwordLabel: 'Mot de passe',
     passwordMissing: 'Entrez votre mot de passe.',
     submit: 'Se connecter',
+    forgotPassword: 'Mot de passe oublié?',
+    newMemberQuestion: 'Pas de compte?',
+    enterInvitation: 'S’inscrire',
+  },
+  signedOut: {
+    revoked: {
+      title: 'Votre session a pris fin',
+      message: 'Cela arrive entre autres quand le mot de passe change. Reconnectez-vous.',
+    },
+    passwordChanged: {
+      title: 'Votre mot de passe a été changé',
+      message:
+        'Connectez-vous avec le nouveau. Si ce n’était pas vous, réinitialisez-le maintenant.',
+    },
+    accountClosed: {
+      title: 'Votre compte est fermé',
+      message:
+        'Merci d’avoir utilisé Sunup. Pour revenir, demandez une invitation à votre employeur.',
+    },
+  },
+  code: {
+    label: 'Code à 6 chiffres',
+    incomplete: 'Entrez les 6 chiffres.',
+    nothingToPaste: 'Copiez d’abord votre code, puis touchez Coller.',
+    resendIn: 'Nouvel envoi possible dans {{time}}',
+    resend: 'Envoyer un nouveau code',
+    resending: 'Envoi d’un nouveau code…',
+    resent: 'Un nouveau code est en route',
+  },
+  newPassword: {
+    label: 'Nouveau mot de passe',
+    hint: 'Au moins {{minLength}} caractères. Quelques mots se retiennent bien.',
+    tooShort: 'Utilisez au moins {{minLength}} caractères.',
+    tooLong: 'Utilisez au plus {{maxLength}} caractères.',
+    save: 'Changer le mot de passe',
+    saved: 'Mot de passe changé',
+  },
+  passwordReset: {
+    title: 'Réinitialisez votre mot de passe',
+    description: 'Nous enverrons un code à 6 chiffres au numéro ou au courriel de votre compte.',
+    codeTitle: 'Choisissez un nouveau mot de passe',
+    codeDescription:
+      'Si un compte est lié à <strong>{{contact}}</strong>, nous y avons envoyé un code à 6 chiffres.',
+    noAccess: 'Vous n’avez plus accès à ce numéro ou à ce courriel? Appelez-nous au {{phone}}.',
   },
 };

@@ -1,4 +1,33 @@
 import type { security as english } from '@/locales/en/security';
 import type { Translation } from '@/locales/translation';
 
-export const security: Translation<typeof english> = {};
+export const security: Translation<typeof english> = {
+  biometrics: {
+    settingTitle: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'Empreinte ou visage' },
+    method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'la biométrie' },
+    notEnrolled: 'À configurer d’abord dans les réglages du téléphone',
+    offerTitle: 'Déverrouiller avec {{method}}?',
+    offerMessage:
+      'L’appli se verrouillera à sa fermeture ou après cinq minutes d’absence. Plus besoin de mot de passe pour envoyer de l’argent.',
+    turnOn: 'Activer',
+    turnOnPrompt: 'Confirmez votre identité',
+    turnedOn: 'Sunup se déverrouille maintenant avec {{method}}',
+    notTurnedOn: 'Votre identité n’a pas été confirmée. Vous pouvez réessayer dans Réglages.',
+  },
+  lock: {
+    title: 'Bon retour, {{name}}',
+    description: 'L’appli s’est verrouillée en votre absence.',
+    unlockWith: 'Ouvrir avec {{method}}',
+    unlock: 'Déverrouiller Sunup',
+    usePassword: 'Utiliser le mot de passe',
+    notRecognized: 'Réessayez ou utilisez votre mot de passe.',
+    forgotPassword:
+      'Déconnectez-vous, puis touchez «\u00A0Mot de passe oublié?\u00A0» pour en choisir un nouveau.',
+  },
+  passwordPrompt: {
+    title: 'Entrez votre mot de passe',
+    description: 'Votre argent reste ainsi protégé si quelqu’un d’autre a votre téléphone.',
+    incorrect: 'Ce mot de passe est incorrect.',
+    submit: 'Confirmer le mot de passe',
+  },
+};

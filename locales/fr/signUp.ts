@@ -1,4 +1,49 @@
 import type { signUp as english } from '@/locales/en/signUp';
 import type { Translation } from '@/locales/translation';
 
-export const signUp: Translation<typeof english> = {};
+export const signUp: Translation<typeof english> = {
+  welcome: {
+    title: 'Quart terminé?\nPaie en poche.',
+    description: 'Salaire et pourboires, à chaque quart.\nSans frais ni intérêts.',
+    codeLabel: 'Code d’invitation de l’employeur',
+    codeInvalid: 'Entrez les 10 caractères reçus par texto ou par courriel.',
+    codeUsed: 'Cette invitation a déjà servi. Si c’était vous, connectez-vous.',
+    memberQuestion: 'Déjà membre?',
+  },
+  invitedBy: 'Invitation de',
+  contact: {
+    phone: {
+      title: 'Confirmez votre numéro',
+      description:
+        'L’invitation a été envoyée au numéro se terminant par <strong>{{hint}}</strong>.',
+      label: 'Numéro de cellulaire',
+      invalid: 'Entrez votre numéro de cellulaire à 10 chiffres.',
+    },
+    email: {
+      title: 'Confirmez votre courriel',
+      description: 'L’invitation a été envoyée à <strong>{{hint}}</strong>.',
+      label: 'Courriel',
+      invalid: 'Entrez votre adresse courriel au complet.',
+    },
+    hint: 'Ce n’est pas le vôtre? Demandez une nouvelle invitation à votre employeur.',
+    submit: 'Envoyer le code',
+  },
+  code: {
+    title: 'Entrez votre code',
+    sentTo: {
+      phone: 'Nous avons texté 6 chiffres au <strong>{{contact}}</strong>.',
+      email: 'Nous avons envoyé 6 chiffres à <strong>{{contact}}</strong>.',
+    },
+    submit: 'Vérifier',
+  },
+  password: {
+    title: 'Créez un mot de passe',
+    description: 'Il servira à vous connecter avec <strong>{{contact}}</strong>.',
+    submit: 'Créer le mot de passe',
+    leaveTitle: 'Terminer plus tard?',
+    leaveMessage:
+      'Il faut un mot de passe à votre compte. Pour reprendre, entrez le même code d’invitation.',
+    leave: 'Terminer plus tard',
+    stay: 'Poursuivre',
+  },
+};

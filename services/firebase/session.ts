@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import {
   onAuthStateChanged,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   type Unsubscribe,
@@ -8,8 +9,12 @@ import {
 } from 'firebase/auth';
 import { getAuthEmail } from '@/domain/contact';
 import { parseRefusal, RefusalError, type ErrorCode } from '@/domain/errors';
+import { unlockApp } from '@/stores/lockStore';
+import { usePasswordChangeStore } from '@/stores/passwordChangeStore';
 import { clearPendingRequests } from '@/stores/pendingRequestStore';
-import { useSessionStore, type SignOutReason } from '@/stores/sessionStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useSessionStore, type Session, type SignOutReason } from '@/stores/sessionStore';
+import { clearSignUp } from '@/stores/signUpStore';
 import type { FirebaseClient } from './client';
 
 const errorCodeByAuthCode: Record<string, ErrorCode> = {
@@ -21,15 +26,26 @@ const errorCodeByAuthCode: Record<string, ErrorCode> = {
   'auth/too-many-requests': 'rate_limited',
 };
 
+const sessionDefaults = {
+  passwordEnteredAtMs: null,
+  isCardActivationDue: false,
+  biometricUnlock: 'notOffered',
+  unsavedLanguage: null,
+} satisfies Partial<Session>;
+
 function parseAuthError(error: unknown): RefusalError {
   const errorCode = error instanceof FirebaseError ? errorCodeByAuthCode[error.code] : undefined;
   return errorCode ? new RefusalError(errorCode, String(error)) : parseRefusal(error);
 }
 
-/** Stores the session that `signIn` produces. A user who is not a member is signed out again. */
+/**
+ * Stores the session that `signIn` produces, or renews the stored one of the same member. A user who
+ * is not a member is signed out again.
+ */
 async function startSession(
   { auth }: FirebaseClient,
   signIn: Promise<UserCredential>,
+  fields: Pick<Session, 'contact' | 'hasPassword'> & Partial<Session>,
 ): Promise<void> {
   try {
     const { user } = await signIn;
@@ -38,12 +54,15 @@ async function startSession(
       await signOut(auth);
       throw new RefusalError('permission_denied', `User ${user.uid} does not have the role member`);
     }
+    const storedSession = useSessionStore.getState().session;
     const session = {
+      ...(storedSession?.memberId === user.uid ? storedSession : sessionDefaults),
+      ...fields,
       memberId: user.uid,
       employerId: String(claims.employerId),
       authTimeMs: Number(claims.auth_time) * 1000,
     };
-    await useSessionStore.setState({ session, signOutReason: null });
+    await Promise.all([useSessionStore.setState({ session, signOutReason: null }), clearSignUp()]);
   } catch (error) {
     throw parseAuthError(error);
   }
@@ -58,7 +77,22 @@ export function signInWithPassword(
   return startSession(
     firebase,
     signInWithEmailAndPassword(firebase.auth, getAuthEmail(contact), password),
+    { contact, hasPassword: true, passwordEnteredAtMs: Date.now() },
   );
+}
+
+/** Signs in with the token of `verifySignUpCode`, which is issued only to a member with no password. */
+export function signInNewMember(
+  firebase: FirebaseClient,
+  contact: string,
+  customToken: string,
+): Promise<void> {
+  return startSession(firebase, signInWithCustomToken(firebase.auth, customToken), {
+    contact,
+    hasPassword: false,
+    isCardActivationDue: true,
+    unsavedLanguage: usePreferencesStore.getState().language,
+  });
 }
 
 /** Signs out. `QueryCacheProvider` erases the cached data when the session becomes null. */
@@ -67,6 +101,7 @@ export async function endSession(
   signOutReason: SignOutReason,
 ): Promise<void> {
   if (!useSessionStore.getState().session) return;
+  unlockApp();
   await Promise.all([
     useSessionStore.setState({ session: null, signOutReason }),
     clearPendingRequests(),
@@ -78,7 +113,8 @@ export async function endSession(
 export function synchronizeSession(firebase: FirebaseClient): Unsubscribe {
   let isRestoredUser = true;
   return onAuthStateChanged(firebase.auth, (user) => {
-    if (!user) void endSession(firebase, 'revoked');
+    const isPasswordChanging = usePasswordChangeStore.getState().isInProgress;
+    if (!user && !isPasswordChanging) void endSession(firebase, 'revoked');
     // The iOS keychain outlasts an uninstall. Its tokens must not sign a new installation in.
     if (user && isRestoredUser && !useSessionStore.getState().session) void signOut(firebase.auth);
     isRestoredUser = false;

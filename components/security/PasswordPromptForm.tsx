@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { Button, FormTextField } from '@/components/common';
+import { usePasswordPromptForm } from '@/hooks/security/usePasswordPromptForm';
+
+interface PasswordPromptFormProps {
+  submitLabel: string;
+  onConfirmed: () => void;
+  onForgotPassword: () => void;
+}
+
+export function PasswordPromptForm({
+  submitLabel,
+  onConfirmed,
+  onForgotPassword,
+}: PasswordPromptFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, action, submitForm } = usePasswordPromptForm(onConfirmed);
+  const isIncorrect = action.refusal?.errorCode === 'credentials_invalid';
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="password"
+        isPassword
+        label={t('auth.signIn.passwordLabel')}
+        invalidMessage={t('auth.signIn.passwordMissing')}
+        error={isIncorrect ? t('security.passwordPrompt.incorrect') : action.errorMessage}
+        autoFocus
+        enterKeyHint="done"
+        onChange={action.reset}
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton label={submitLabel} action={action} onPress={submitForm} />
+      <Button label={t('auth.signIn.forgotPassword')} variant="text" onPress={onForgotPassword} />
+    </>
+  );
+}
