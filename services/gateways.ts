@@ -1,6 +1,7 @@
 import type { AppConfig } from '@/constants/config';
 import type { Biometrics } from './device/biometrics';
 import type { CrashReporter } from './device/crashReporter';
+import type { DatePicker } from './device/datePicker';
 import type { FileSharing } from './device/fileSharing';
 import type { LocationGateway } from './device/location';
 import type { NotificationPresenter } from './device/notificationPresenter';
@@ -15,6 +16,7 @@ export interface AppGateways {
   firebase: FirebaseClient;
   biometrics: Biometrics;
   crashReporter: CrashReporter;
+  datePicker: DatePicker;
   fileSharing: FileSharing;
   location: LocationGateway;
   notificationPresenter: NotificationPresenter;

@@ -1,6 +1,8 @@
 import type { CrashReporter } from '@/services/device/crashReporter';
+import type { DatePicker } from '@/services/device/datePicker';
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeCrashReporter } from './fakeCrashReporter';
+import { fakeDatePicker } from './fakeDatePicker';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import {
@@ -17,6 +19,7 @@ import {
 export interface FakeDevice {
   biometrics: FakeBiometrics;
   crashReporter: CrashReporter;
+  datePicker: DatePicker;
   fileSharing: FakeFileSharing;
   location: FakeLocation;
   notificationPresenter: FakeNotificationPresenter;
@@ -34,6 +37,7 @@ export function createFakeDevice(settings: FakeDeviceSettings = {}): FakeDevice 
   return {
     biometrics: createFakeBiometrics(settings.biometrics),
     crashReporter: createFakeCrashReporter(settings.crashReporter),
+    datePicker: fakeDatePicker,
     fileSharing: createFakeFileSharing(settings.fileSharing),
     location: createFakeLocation(settings.location),
     notificationPresenter,
