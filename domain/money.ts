@@ -26,6 +26,17 @@ export function parseAmountToCents(text: string, language: Language): number | n
   return Number.isSafeInteger(cents) ? cents : null;
 }
 
+/** Returns a schema that parses text typed in `language` and checks the cents with `amountSchema`. */
+export function createTypedAmountSchema(
+  language: Language,
+  amountSchema: z.ZodNumber,
+): z.ZodType<number, z.ZodTypeDef, string> {
+  return z
+    .string()
+    .transform((text) => parseAmountToCents(text, language))
+    .pipe(amountSchema);
+}
+
 export interface AmountFormatOptions {
   /** Prefixes a positive amount with "+". A negative amount always has its sign. */
   showPlusSign?: boolean;
