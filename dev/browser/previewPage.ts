@@ -47,6 +47,7 @@ export async function createPreviewPage(
   const devtoolsSession = await page.context().newCDPSession(page);
   await devtoolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await emulateOnlineStatus(page);
+  await configureFakeDevice(page, {});
   // Metro's sockets stay unconnected, so that saving a source file does not reload the page.
   await page.routeWebSocket(
     ({ port }) => port === String(METRO_PORT),

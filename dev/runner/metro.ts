@@ -20,12 +20,3 @@ export async function startMetro({ lan = false } = {}): Promise<RunningServer> {
   await Promise.race([pWaitFor(() => isPortInUse(METRO_PORT), { interval: 200 }), failure]);
   return { failure };
 }
-
-/** Returns the address at which Expo Go finds the running Metro. */
-export async function getExpoGoUrl(): Promise<string> {
-  const response = await fetch(PREVIEW_URL, {
-    headers: { accept: 'application/json', 'expo-platform': 'ios' },
-  });
-  const manifest: { extra: { expoClient: { hostUri: string } } } = await response.json();
-  return `exp://${manifest.extra.expoClient.hostUri}`;
-}

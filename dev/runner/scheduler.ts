@@ -7,7 +7,8 @@ const JOB_INTERVAL_MS = 60_000;
 
 /** Runs every scheduled job once a minute, because the Functions emulator fires no schedule. */
 export async function runScheduler(): Promise<never> {
-  const dependencies = createDevDependencies();
+  // A report from each job every minute would bury the messages of the fake providers.
+  const dependencies = createDevDependencies({ logger: { info: () => {}, error: console.error } });
   while (true) {
     for (const [name, job] of Object.entries(scheduledJobs)) {
       try {
