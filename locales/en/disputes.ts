@@ -1,1 +1,44 @@
-export const disputes = {};
+import type { DisputeReason } from '@/domain/disputes/dispute';
+
+const reasons = {
+  unauthorized: 'I didn’t make this transaction',
+  duplicate: 'I was charged twice',
+  wrong_amount: 'The amount is wrong',
+  not_received: 'I didn’t get what I paid for',
+  refund_missing: 'My refund never came',
+  other: 'Something else',
+} satisfies Record<DisputeReason, string>;
+
+export const disputes = {
+  title: 'Report a problem',
+  reasons,
+  form: {
+    reasonTitle: 'What went wrong?',
+    reasonMissing: 'Choose what went wrong.',
+    detailsLabel: 'Tell us what happened',
+    detailsInvalid: 'Add a few words about what happened.',
+    zeroLiability: 'With zero liability, you don’t pay for card use that you didn’t authorize.',
+    submit: 'Send report',
+  },
+  lockOffer: 'Could someone else have your card or its number? Lock it now.',
+  cardLocked: 'Your card is locked. If it was stolen, report it lost on the Card screen.',
+  sentTitle: 'We got your report',
+  sentMessage:
+    'We’ll look into it and notify you. If we approve it, the money goes back to your wallet.',
+  unavailable: {
+    reportedTitle: 'You’ve already reported this',
+    reportedMessage: 'You can follow your report on the transaction.',
+    title: 'This can’t be reported',
+    message: 'You can report a card transaction once it has posted, unless it was fully refunded.',
+    action: 'See the transaction',
+  },
+  status: {
+    open: 'We’re reviewing your report',
+    approved: 'We approved your report',
+    declined: 'We couldn’t approve your report',
+    openMessage: 'We’ll notify you when we’ve decided. There’s nothing more to do.',
+    credited: 'We added {{amount}} to your wallet.',
+    alreadyRefunded: 'The merchant had already refunded you, so there was nothing left to credit.',
+    reportedOn: 'You reported on {{date}}',
+  },
+};

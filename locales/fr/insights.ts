@@ -1,4 +1,48 @@
 import type { insights as english } from '@/locales/en/insights';
 import type { Translation } from '@/locales/translation';
 
-export const insights: Translation<typeof english> = {};
+export const insights: Translation<typeof english> = {
+  title: 'Analyse',
+  units: { week: 'Par semaine', month: 'Par mois' },
+  spent: { week: 'Dépensé cette semaine', month: 'Dépensé ce mois-ci', past: 'Dépensé' },
+  chartLabel: 'Dépenses par catégorie : {{slices}}',
+  percent: '{{percent}} %',
+  underOnePercent: '< 1 %',
+  emptyTitle: 'Aucune dépense pour cette période',
+  emptyMessage: 'Payez avec votre carte Sunup et nous classerons chaque achat par catégorie.',
+  comparison: {
+    less: '{{amount}} de moins que {{reference}}',
+    more: '{{amount}} de plus que {{reference}}',
+    same: 'Autant que {{reference}}',
+    current: { week: 'la semaine passée à pareil jour', month: 'le mois passé à pareille date' },
+    past: { week: 'la semaine d’avant', month: 'le mois d’avant' },
+    priorTotal: '{{range}} : {{amount}} de dépenses',
+  },
+  transfers: {
+    title: 'Virements envoyés',
+    subtitle: 'Exclus des dépenses',
+  },
+  netRefund: 'Plus remboursé que dépensé',
+  categoryEmpty: 'Aucune opération pour cette période.',
+  budget: {
+    set: 'Fixer un budget',
+    add: 'Ajouter un budget',
+    edit: 'Modifier le budget',
+    remove: 'Supprimer le budget',
+    save: 'Enregistrer le budget',
+    saved: 'Budget enregistré',
+    removed: 'Budget supprimé',
+    titles: { week: 'Budget hebdomadaire', month: 'Budget mensuel' },
+    limitLabels: { week: 'Limite par semaine ($)', month: 'Limite par mois ($)' },
+    hint: 'Un budget sert de repère. Il ne bloque jamais votre carte.',
+    limitInvalid: 'Entrez un montant de {{minimum}} à {{maximum}}.',
+    categoryMissing: 'Choisissez une catégorie.',
+    progressLabel: 'Part utilisée du budget {{category}}',
+    statuses: {
+      within: 'Il reste {{difference}} sur {{limit}}',
+      nearlyReached: 'Plus que {{difference}} sur {{limit}}',
+      reached: 'Budget de {{limit}} atteint',
+      exceeded: 'Budget de {{limit}} dépassé de {{difference}}',
+    },
+  },
+};

@@ -1,5 +1,6 @@
 import type { transactions as english } from '@/locales/en/transactions';
 import type { Translation } from '@/locales/translation';
+import { transactionExplanations } from './transactionExplanations';
 
 export const transactions: Translation<typeof english> = {
   categories: {
@@ -56,4 +57,80 @@ export const transactions: Translation<typeof english> = {
     refunded: 'Remboursée',
     partlyRefunded: 'Remboursée en partie',
   },
+  list: {
+    search: 'Rechercher un nom',
+    statements: 'Relevés',
+    emptyTitle: 'Rien pour l’instant',
+    emptyMessage: 'Vos pourboires, votre paie et vos achats s’afficheront ici au fur et à mesure.',
+    emptyAction: 'Voir vos revenus',
+    noMatchTitle: 'Aucun résultat',
+    noSearchMatch: 'Essayez les premières lettres du nom d’un commerce ou d’une personne.',
+    noFilterMatch: 'Aucune opération ne correspond à ces filtres. Essayez d’en retirer un.',
+    showAll: 'Voir toutes les opérations',
+  },
+  filters: {
+    title: 'Filtres',
+    active_one: 'Filtres, {{count}} appliqué',
+    active_other: 'Filtres, {{count}} appliqués',
+    remove: 'Retirer le filtre : {{label}}',
+    clear: 'Tout effacer',
+    apply: 'Afficher',
+    dates: 'Dates',
+    startDate: 'Du',
+    endDate: 'Au',
+    datePresets: {
+      last7Days: '7 jours',
+      last30Days: '30 jours',
+      thisMonth: 'Ce mois-ci',
+      lastMonth: 'Mois dernier',
+      custom: 'Choisir les dates',
+    },
+    typeGroups: {
+      all: 'Tout',
+      moneyIn: 'Entrées',
+      purchases: 'Achats',
+      transfers: 'Virements',
+      pay: 'Paie et pourboires',
+      earlyPay: 'Paie anticipée',
+      withdrawals: 'Retraits',
+      cashback: 'Remises',
+      refunds: 'Remboursements',
+    },
+  },
+  fields: {
+    status: 'État',
+    type: 'Type',
+    merchant: 'Commerçant',
+    sender: 'De',
+    note: 'Note',
+    category: 'Catégorie',
+    card: 'Carte',
+    fee: 'Frais',
+    reference: 'Référence',
+  },
+  detail: {
+    changeCategory: 'Changer de catégorie : {{category}}',
+    categoryHint: 'Vos prochains achats chez {{merchant}} iront aussi dans cette catégorie.',
+    categorySaved: 'Classée dans {{category}}',
+    related_one: 'Opération liée',
+    related_other: 'Opérations liées',
+    unknownHoldTitle: 'Ce n’était pas vous?',
+    unknownHoldMessage:
+      'Verrouillez votre carte. Vous pourrez signaler l’opération une fois confirmée.',
+    askSupport: 'Nous poser une question',
+    notFoundTitle: 'Cette opération est introuvable',
+    notFoundMessage: 'Le lien est peut-être incomplet ou destiné à un autre compte.',
+    shareMessage:
+      '{{title}}\n{{amount}} · {{status}}\n{{date}} à {{time}}\nRéférence Sunup {{reference}}',
+  },
+  followUps: {
+    seeBalance: 'Voir votre solde',
+    seeCard: 'Voir votre carte',
+    manageLock: 'Gérer le verrouillage',
+    seeReceipt: 'Voir le reçu',
+    seeETransfer: 'Suivre ce virement',
+    seeRewards: 'Voir vos remises',
+    seePayPeriod: 'Voir cette période de paie',
+  },
+  explanations: transactionExplanations,
 };

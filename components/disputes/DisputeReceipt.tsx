@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen, SunIllustration } from '@/components/common';
+import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
+import type { WalletTransaction } from '@/domain/transactions/transaction';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { CardLockOffer } from './CardLockOffer';
+
+/** The screen that confirms a report and offers to lock the card. */
+export function DisputeReceipt({ row }: { row: WalletTransaction }): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('disputes.sentTitle'));
+
+  function openTransaction(): void {
+    router.dismissTo(`/transactions/${row.id}`);
+  }
+
+  return (
+    <Screen footer={<Button label={t('common.done')} onPress={openTransaction} />}>
+      <EmptyState
+        illustration={<SunIllustration size="large" isRising hasCheck />}
+        title={t('disputes.sentTitle')}
+        message={t('disputes.sentMessage')}
+      />
+      <CardLockOffer cardLast4={row.cardLast4} />
+      <UnresolvedRequestBanner name="lockCard" />
+    </Screen>
+  );
+}

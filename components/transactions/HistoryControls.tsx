@@ -1,0 +1,68 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, SearchField, Sheet } from '@/components/common';
+import { OfflineBanner } from '@/components/connection/OfflineBanner';
+import { spacing } from '@/constants/layout';
+import { MAX_NAME_LENGTH } from '@/domain/text';
+import { countFilters, type TransactionFilters } from '@/domain/transactions/filters';
+import type { FilteredHistory } from '@/hooks/transactions/useFilteredHistory';
+import { ActiveFilterChips } from './ActiveFilterChips';
+import { FilterForm } from './FilterForm';
+import { TypeGroupChips } from './TypeGroupChips';
+
+/** The search field, the filter chips and the filter sheet. */
+export function HistoryControls({ history }: { history: FilteredHistory }): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { filters, applyFilters } = history;
+  const filterCount = countFilters(filters);
+  const title = t('transactions.filters.title');
+
+  function applyAndClose(nextFilters: TransactionFilters): void {
+    applyFilters(nextFilters);
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.searchRow}>
+        <SearchField
+          label={t('transactions.list.search')}
+          value={history.searchText}
+          onChangeText={history.setSearchText}
+          maxLength={MAX_NAME_LENGTH}
+          containerStyle={styles.searchField}
+        />
+        <IconButton
+          icon={SlidersHorizontal}
+          label={filterCount > 0 ? t('transactions.filters.active', { count: filterCount }) : title}
+          hasDot={filterCount > 0}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </View>
+      <TypeGroupChips
+        value={filters.typeGroup}
+        onChange={(typeGroup) => applyFilters({ ...filters, typeGroup })}
+      />
+      <ActiveFilterChips filters={filters} onChange={applyFilters} />
+      <OfflineBanner updatedAt={history.result.updatedAt} style={styles.banner} />
+      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title}>
+        <FilterForm initialFilters={filters} onApply={applyAndClose} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingVertical: spacing.xs },
+  searchRow: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  searchField: { flex: 1 },
+  banner: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
+});

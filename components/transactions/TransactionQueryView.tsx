@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState, IconCircle, Skeleton, SkeletonGroup } from '@/components/common';
+import { QueryView } from '@/components/queries/QueryView';
+import { radii, spacing } from '@/constants/layout';
+import type { WalletTransaction } from '@/domain/transactions/transaction';
+import type { QueryResult } from '@/hooks/queries/queryResult';
+
+interface TransactionQueryViewProps {
+  result: QueryResult<WalletTransaction | null>;
+  children: (row: WalletTransaction) => ReactNode;
+}
+
+function TransactionSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton width={72} height={72} radius={radii.pill} />
+      <Skeleton width={130} height={18} />
+      <Skeleton width={180} height={44} radius={radii.field} />
+      <Skeleton width={150} height={12} />
+      <Skeleton height={232} style={styles.fields} />
+    </SkeletonGroup>
+  );
+}
+
+function TransactionNotFound(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      illustration={<IconCircle icon={SearchX} size={72} tone="muted" />}
+      title={t('transactions.detail.notFoundTitle')}
+      message={t('transactions.detail.notFoundMessage')}
+      action={{
+        label: t('transactions.list.showAll'),
+        onPress: () => router.dismissTo('/transactions'),
+      }}
+    />
+  );
+}
+
+/** Renders one row, or its loading, offline, error or not-found state. */
+export function TransactionQueryView({
+  result,
+  children,
+}: TransactionQueryViewProps): ReactElement {
+  return (
+    <QueryView result={result} skeleton={<TransactionSkeleton />}>
+      {(row) => (row ? children(row) : <TransactionNotFound />)}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center', gap: spacing.lg },
+  fields: { marginTop: spacing.sm },
+});
