@@ -27,26 +27,32 @@ export const card: Translation<typeof english> = {
     question: 'Déclarer cette carte perdue ou volée?',
     consequence:
       'La carte se terminant par {{last4}} sera bloquée pour de bon et nous la remplacerons sans frais. Votre argent reste dans votre portefeuille.',
-    lockHint: 'Vous pensez la retrouver? Verrouillez-la plutôt, le temps de chercher.',
+    lockHint: 'Vous pensez la retrouver? Gardez-la verrouillée le temps de chercher.',
     confirm: 'Bloquer et remplacer',
     cancel: 'Garder cette carte',
     success: 'Votre carte est bloquée',
   },
   pending: {
-    firstTitle: 'Activez votre carte pour payer',
-    firstMessage:
-      'Votre employeur vous la remet. D’ici là, vous pouvez obtenir votre paie et envoyer de l’argent.',
-    firstAction: 'Activer la carte',
-    replacementTitle: 'Votre nouvelle carte est en route',
-    replacementMessage:
-      'Votre solde est en sécurité. Vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
-    replacementAction: 'Activer la nouvelle carte',
+    first: {
+      title: 'Activez votre carte pour payer',
+      message:
+        'Votre employeur vous la remet. D’ici là, vous pouvez obtenir votre paie et envoyer de l’argent.',
+      action: 'Activer la carte',
+    },
+    replacement: {
+      title: 'Votre nouvelle carte est en route',
+      message:
+        'Votre solde est en sécurité. Vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
+      action: 'Activer la nouvelle carte',
+    },
     newCard: 'Nouvelle carte',
     ordered: 'Commandée',
-    checkPurchases: 'Vérifier vos achats',
-    checkPurchasesHint: 'Signalez ceux que vous n’avez pas faits',
-    notReceived: 'Carte non reçue?',
   },
+  checkPurchases: {
+    title: 'Vérifier vos achats',
+    subtitle: 'Signalez ceux que vous n’avez pas faits',
+  },
+  notReceived: 'Carte non reçue?',
   mobileWallet: {
     add: 'Ajouter au portefeuille mobile',
     subtitle: 'Payez avec votre téléphone',

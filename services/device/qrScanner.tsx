@@ -7,6 +7,8 @@ export interface ViewfinderProps {
   isTorchOn: boolean;
   /** Called for every frame in which a code is visible, many times per second. */
   onScan: (text: string) => void;
+  /** Called when the camera cannot start. */
+  onError: () => void;
 }
 
 export interface QrScanner extends PermissionGateway {
@@ -14,12 +16,13 @@ export interface QrScanner extends PermissionGateway {
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
-function CameraViewfinder({ isTorchOn, onScan }: ViewfinderProps): ReactElement {
+function CameraViewfinder({ isTorchOn, onScan, onError }: ViewfinderProps): ReactElement {
   return (
     <CameraView
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       enableTorch={isTorchOn}
       onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={() => onError()}
       style={StyleSheet.absoluteFill}
     />
   );

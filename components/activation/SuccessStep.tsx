@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CardFace } from '@/components/card/CardFace';
+import { CardStatusBadge } from '@/components/card/CardStatusBadge';
+import { ManualWalletSheet } from '@/components/card/ManualWalletSheet';
+import { AppText, Button, Screen } from '@/components/common';
+import { spacing } from '@/constants/layout';
+import type { Card } from '@/domain/card/card';
+import { useMember } from '@/hooks/account/useAccount';
+import { useMobileWallet } from '@/hooks/card/useMobileWallet';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+
+function openHome(): void {
+  router.dismissTo('/');
+}
+
+/** Confirms the activation, offers the mobile wallet, and leads to Home. */
+export function SuccessStep({ card }: { card: Card }): ReactElement {
+  const { t } = useTranslation();
+  const cardholderName = useMember().data?.displayName ?? '';
+  const mobileWallet = useMobileWallet(card.id, openHome);
+  useAnnouncement(t('activation.success.title'));
+
+  function finishManualSteps(): void {
+    mobileWallet.closeManualSteps();
+    openHome();
+  }
+
+  return (
+    <Screen
+      hasGlow
+      contentStyle={styles.content}
+      footer={
+        <>
+          <Button
+            icon={SmartphoneNfc}
+            label={t('card.mobileWallet.add')}
+            onPress={mobileWallet.addCard}
+            isPending={mobileWallet.isPending}
+            isDisabled={mobileWallet.disabledReason !== null}
+            disabledReason={mobileWallet.disabledReason}
+          />
+          <Button variant="text" label={t('common.notNow')} onPress={openHome} />
+        </>
+      }
+    >
+      <CardFace status="active" last4={card.last4} cardholderName={cardholderName} />
+      <CardStatusBadge status="active" />
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" align="center">
+          {t('activation.success.title')}
+        </AppText>
+        <AppText tone="muted" align="center">
+          {t('activation.success.message')}
+        </AppText>
+      </View>
+      <ManualWalletSheet isOpen={mobileWallet.areManualStepsOpen} onClose={finishManualSteps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  text: { gap: spacing.sm, paddingTop: spacing.lg },
+});

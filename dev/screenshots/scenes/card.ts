@@ -1,0 +1,76 @@
+import {
+  delayCallable,
+  delayFirestore,
+  disconnectNetwork,
+  failCallable,
+} from '@/dev/browser/network';
+import { configureFakeDevice } from '@/dev/browser/previewPage';
+import { signIn } from '@/dev/browser/signIn';
+import { createTestMember } from '@/tests/fixtures/members';
+import { createInactiveCard } from '@/tests/fixtures/cards';
+import { createCardholder } from '@/tests/fixtures/purchases';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
+import type { Scenes } from '../scene';
+
+export const scenes: Scenes = {
+  async lifecycle({ page, t, language, capture }) {
+    const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
+    const lockSwitch = page.getByRole('switch', { name: t('card.lock.title') });
+    await configureFakeDevice(page, { walletProvisioning: { result: 'unavailable' } });
+    await signIn(page, await createCardholder(sharedServer, { language }));
+    await pressButton('card.title');
+    await lockSwitch.waitFor();
+    await capture('card-active');
+
+    await pressButton('card.mobileWallet.add');
+    await page.getByText(t('card.mobileWallet.manualTitle')).waitFor();
+    await capture('card-wallet-steps');
+    await pressButton('common.done');
+
+    const stopFailing = await failCallable(page, 'lockCard', { errorCode: 'card_state_invalid' });
+    await lockSwitch.click();
+    await page.getByText(t('errors.byCode.card_state_invalid')).waitFor();
+    await capture('card-lock-refused');
+    await stopFailing();
+
+    const releaseLock = await delayCallable(page, 'lockCard');
+    await lockSwitch.click();
+    await capture('card-lock-pending');
+    await releaseLock();
+    await page.getByText(t('card.status.locked')).waitFor();
+    await capture('card-locked');
+
+    const reconnect = await disconnectNetwork(page);
+    await page.getByText(t('connection.actionDisabled')).last().waitFor();
+    await capture('card-offline');
+    await reconnect();
+
+    await pressButton('card.reportLost.title');
+    await page
+      .getByRole('button', { name: t('card.reportLost.confirm'), disabled: false })
+      .waitFor();
+    await capture('card-report-lost');
+    await pressButton('card.reportLost.confirm');
+    await page.getByText(t('card.reportLost.success')).click();
+    await page.getByText(t('card.pending.newCard'), { exact: true }).waitFor();
+    await capture('card-lost');
+  },
+
+  async firstCard({ page, t, language, capture }) {
+    const displayName = 'Marie-Ève Alexandrine de la Chevrotière-Saint-Onge Tremblays';
+    const member = await createTestMember(sharedServer, { language, displayName });
+    await signIn(page, member);
+    const cardButton = page.getByRole('button', { name: t('card.title'), exact: true });
+    await cardButton.waitFor();
+    const releaseFirestore = await delayFirestore(page);
+    await cardButton.click();
+    await capture('card-loading');
+    await releaseFirestore();
+
+    await page.getByText(t('card.missing.title')).waitFor();
+    await capture('card-none');
+    await createInactiveCard(sharedServer, member);
+    await page.getByText(t('card.status.inactive')).waitFor();
+    await capture('card-inactive');
+  },
+};
