@@ -3,7 +3,6 @@ import type { CalendarDate } from '@/domain/calendar';
 import type { Collection, StoredDocument } from '@/domain/collection';
 import { advances, type Advance } from '@/domain/pay/advance';
 import { payPeriods, type PayPeriod } from '@/domain/pay/payPeriod';
-import { transactions, type WalletTransaction } from '@/domain/transactions/transaction';
 import { createListSource, type LiveSource } from './liveSources';
 
 /** A member has one to three, and more only while the employer's settlement is overdue. */
@@ -59,16 +58,5 @@ export function getAdvanceSource(memberId: string, advanceId: string): LiveSourc
   return createListSource(advances, {
     key: ['byId', memberId, advanceId],
     constraints: [where('memberId', '==', memberId), where('id', '==', advanceId)],
-  });
-}
-
-export function getLatestTransactionsSource(
-  memberId: string,
-  rowCount: number,
-): LiveSource<WalletTransaction[]> {
-  return createListSource(transactions, {
-    key: ['latest', memberId, rowCount],
-    constraints: [where('memberId', '==', memberId), orderBy('createdAt', 'desc'), limit(rowCount)],
-    isSaved: true,
   });
 }

@@ -1,0 +1,57 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod/v3';
+import { createTypedAmountSchema, nonNegativeAmountSchema } from '@/domain/money';
+import { useUpdatePreferences } from '@/hooks/account/useUpdatePreferences';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import { useToast } from '@/hooks/common/useToast';
+
+interface PersonalLimitForm {
+  form: UseFormReturn<{ limit: string }, unknown, { limit: number }>;
+  /** null while the field does not hold a valid limit. */
+  typedLimitCents: number | null;
+  updatePreferences: ReturnType<typeof useUpdatePreferences>;
+  selectPreset: (cents: number) => void;
+  saveLimit: () => void;
+  removeLimit: () => void;
+}
+
+export function usePersonalLimitForm(
+  savedLimitCents: number | null,
+  onSaved: () => void,
+): PersonalLimitForm {
+  const { t } = useTranslation();
+  const { language, formatMoney } = useFormatters();
+  const toast = useToast();
+  const formatLimit = (cents: number): string => formatMoney(cents, { omitZeroCents: true });
+  const limitSchema = createTypedAmountSchema(language, nonNegativeAmountSchema);
+
+  const form = useForm({
+    resolver: standardSchemaResolver(z.object({ limit: limitSchema })),
+    defaultValues: { limit: savedLimitCents === null ? '' : formatLimit(savedLimitCents) },
+  });
+  const typedText = useWatch({ control: form.control, name: 'limit' });
+  const updatePreferences = useUpdatePreferences({
+    onSuccess(_, { personalLimitCents = null }) {
+      toast.success(
+        personalLimitCents === null
+          ? t('paySettings.personalLimit.removed')
+          : t('paySettings.personalLimit.saved', { amount: formatLimit(personalLimitCents) }),
+      );
+      onSaved();
+    },
+  });
+
+  return {
+    form,
+    typedLimitCents: limitSchema.safeParse(typedText).data ?? null,
+    updatePreferences,
+    selectPreset: (cents) =>
+      form.setValue('limit', formatLimit(cents), { shouldDirty: true, shouldValidate: true }),
+    saveLimit: form.handleSubmit(({ limit }) =>
+      updatePreferences.submit({ personalLimitCents: limit }),
+    ),
+    removeLimit: () => updatePreferences.submit({ personalLimitCents: null }),
+  };
+}
