@@ -1,6 +1,8 @@
 import type { AuthError } from 'firebase/auth';
 import type { ErrorCode } from '@/domain/errors';
 
+// The Firebase SDK appends it to the server's message.
+const HTTP_STATUS_SUFFIX_PATTERN = / \[\d{3}\]$/;
 const WRONG_LOGIN_MESSAGE = 'The email address or the password is wrong.';
 
 const messageByAuthCode: Record<string, string> = {
@@ -47,5 +49,6 @@ export function describeSignInError({ code, message }: AuthError): string {
 }
 
 export function describeRefusal(refusal: { errorCode: ErrorCode; message: string }): string {
-  return messageByErrorCode[refusal.errorCode] ?? `Sunup refused this: ${refusal.message}.`;
+  const serverMessage = refusal.message.replace(HTTP_STATUS_SUFFIX_PATTERN, '');
+  return messageByErrorCode[refusal.errorCode] ?? `Sunup did not accept this. ${serverMessage}.`;
 }

@@ -3,6 +3,7 @@ import CliTable from 'cli-table3';
 import { CommandError } from './CommandError';
 
 const PROGRESS_INTERVAL_SECONDS = 5;
+const TABLE_PAGE_SIZE = 100;
 // Everything that can move the cursor, start an escape sequence or reorder a line, except LF.
 const CONTROL_CHARACTER_PATTERN = /(?!\n)[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu;
 const promptContext = { output: process.stderr };
@@ -34,13 +35,17 @@ export function formatCells<Row>(rows: Row[], columns: TableColumns<Row>): strin
   return [Object.keys(columns), ...rows.map((row) => formatters.map((format) => format(row)))];
 }
 
-/** Prints nothing if `rows` is empty. */
+/** Prints nothing if `rows` is empty. cli-table3 takes quadratic time, so a long table is paged. */
 export function printTable<Row>(rows: Row[], columns: TableColumns<Row>): void {
-  if (rows.length === 0) return;
-  const [head, ...body] = formatCells(rows, columns);
-  const table = new CliTable({ head, style: { head: [], border: [], compact: true } });
-  for (const cells of body) table.push(cells.map(replaceControlCharacters));
-  printLine(table.toString());
+  for (let startIndex = 0; startIndex < rows.length; startIndex += TABLE_PAGE_SIZE) {
+    const [head, ...body] = formatCells(
+      rows.slice(startIndex, startIndex + TABLE_PAGE_SIZE),
+      columns,
+    );
+    const table = new CliTable({ head, style: { head: [], border: [], compact: true } });
+    for (const cells of body) table.push(cells.map(replaceControlCharacters));
+    printLine(table.toString());
+  }
 }
 
 /** Awaits `task`, printing the elapsed time while it runs. */

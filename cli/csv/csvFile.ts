@@ -43,6 +43,10 @@ export async function writeCsvFile(filePath: string, rows: string[][]): Promise<
   const absolutePath = resolveUserPath(filePath);
   // A French Excel splits on semicolons, so an unquoted "a;=1+1" would become a formula.
   const text = Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, quotes: true });
-  await writeFile(absolutePath, `${BYTE_ORDER_MARK}${text}\r\n`);
+  await writeFile(absolutePath, `${BYTE_ORDER_MARK}${text}\r\n`).catch(() => {
+    throw new CommandError(
+      `Could not write ${absolutePath}. Check that its folder exists and that the file is not open in Excel.`,
+    );
+  });
   return absolutePath;
 }

@@ -50,8 +50,11 @@ function getRemedy(readings: CalendarDate[]): string {
 
 /** Accepts a date that has exactly one reading. `dateOrder` gives "03/04/2027" one. */
 export function createDateCell(dateOrder?: DateOrder): CellSchema<CalendarDate> {
+  // A file has many rows and few dates.
+  const readingsByText = new Map<string, CalendarDate[]>();
   return z.string().transform((text, context) => {
-    const readings = listReadings(text, dateOrder);
+    const readings = readingsByText.get(text) ?? listReadings(text, dateOrder);
+    readingsByText.set(text, readings);
     if (readings[0] && readings.length === 1) return readings[0];
     context.addIssue({ code: 'custom', message: getRemedy(readings) });
     return z.NEVER;

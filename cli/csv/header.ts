@@ -6,6 +6,9 @@ import type { Column } from './table';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW_NUMBER = 30;
+// These bounds keep the search fast in a file that is one very long line.
+const MAX_COLUMN_COUNT = 1000;
+const MAX_HEADER_LENGTH = 100;
 const UNIT_SUFFIX_PATTERN = /\((?:cad|h|decimal)\)\s*$/i;
 
 function normalizeHeader(header: string): string {
@@ -14,9 +17,11 @@ function normalizeHeader(header: string): string {
 
 function findIndexes(headerCells: string[], headers: string[]): number[] {
   const normalizedHeaders = headers.map(normalizeHeader);
-  return headerCells.flatMap((cell, index) =>
-    normalizedHeaders.includes(normalizeHeader(cell)) ? [index] : [],
-  );
+  const isMatch = (cell: string): boolean =>
+    cell.length <= MAX_HEADER_LENGTH && normalizedHeaders.includes(normalizeHeader(cell));
+  return headerCells
+    .slice(0, MAX_COLUMN_COUNT)
+    .flatMap((cell, index) => (isMatch(cell) ? [index] : []));
 }
 
 /** Returns the indexes of the cells that name `column`. Its documented header excludes synonyms. */

@@ -1,9 +1,8 @@
 import path from 'node:path';
-import { PROJECT_DIRECTORY, runCli } from '@/tests/fixtures/cli';
+import { runCli, SAMPLE_DIRECTORY } from '@/tests/fixtures/cli';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createTestAdmin } from '@/tests/fixtures/staff';
 
-const SAMPLE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/samples');
 const unknownStaff = { email: 'nobody@example.com', password: 'not a password' };
 
 test.each([
