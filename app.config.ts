@@ -55,6 +55,7 @@ const plugins: ExpoConfig['plugins'] = [
     // notifee's core library is a Maven repository inside its package, relative to android/app.
     { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
   ],
+  './plugins/withHiddenRecentsPreview',
   ['./plugins/withNotificationIcon', { icon: './assets/images/notification-icon.png' }],
 ];
 

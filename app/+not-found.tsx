@@ -6,7 +6,8 @@ import { useSessionStore } from '@/stores/sessionStore';
 
 export default function NotFoundRoute(): ReactElement {
   const { t } = useTranslation();
-  const isSignedIn = useSessionStore((state) => state.session !== null);
+  const session = useSessionStore((state) => state.session);
+  const memberPath = session?.hasPassword ? '/' : '/set-password';
 
   return (
     <Screen>
@@ -15,7 +16,7 @@ export default function NotFoundRoute(): ReactElement {
         message={t('navigation.notFoundMessage')}
         action={{
           label: t('navigation.notFoundAction'),
-          onPress: () => router.replace(isSignedIn ? '/' : '/sign-in'),
+          onPress: () => router.replace(session ? memberPath : '/welcome'),
         }}
       />
     </Screen>

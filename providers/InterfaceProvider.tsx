@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,12 +11,15 @@ import { ThemeProvider, type ThemeProviderProps } from './ThemeProvider';
 interface InterfaceProviderProps extends ThemeProviderProps {
   /** Drawn above screens, sheets and toasts: the lock screen and the privacy cover. */
   overlay?: ReactNode;
+  /** Keeps everything under `overlay` mounted, but out of reach of touch, focus and screen readers. */
+  isContentHidden?: boolean;
 }
 
 /** Sheets render here, so every provider that their content needs must be outside this one. */
 export function InterfaceProvider({
   appearance,
   overlay,
+  isContentHidden = false,
   children,
 }: InterfaceProviderProps): ReactElement {
   return (
@@ -23,8 +27,14 @@ export function InterfaceProvider({
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider appearance={appearance}>
-            <SheetHost>{children}</SheetHost>
-            <ToastHost />
+            <View
+              collapsable={false}
+              aria-hidden={isContentHidden}
+              style={[styles.content, isContentHidden && styles.hidden]}
+            >
+              <SheetHost>{children}</SheetHost>
+              <ToastHost />
+            </View>
             {overlay}
           </ThemeProvider>
         </KeyboardProvider>
@@ -32,3 +42,5 @@ export function InterfaceProvider({
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { display: 'none' } });

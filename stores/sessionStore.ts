@@ -12,6 +12,8 @@ export interface Session {
   passwordEnteredAtMs: number | null;
   /** A copy of `member.hasPassword`, which navigation needs before the member has loaded. */
   hasPassword: boolean;
+  /** The invitation with which this session began, if it began with a sign-up. */
+  acceptedInvitationCode: string | null;
   /** True from sign-up until the app has opened Activate card. */
   isCardActivationDue: boolean;
   biometricUnlock: 'notOffered' | 'off' | 'on';

@@ -1,38 +1,54 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, FormTextField, InlineMessage, Screen } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { BrandHeader } from '@/components/auth/BrandHeader';
+import { ContactField } from '@/components/auth/ContactField';
+import { QuestionLink } from '@/components/auth/QuestionLink';
+import { StepHeading } from '@/components/auth/StepHeading';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { Banner, FormTextField, Screen, TextLink } from '@/components/common';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
+import { useSessionStore } from '@/stores/sessionStore';
 
 export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();
-  const { form, action: signIn, submitForm } = useSignInForm();
+  const { form, action, submitForm } = useSignInForm();
+  const signOutReason = useSessionStore((state) => state.signOutReason);
+
+  function openPasswordReset(): void {
+    router.push({ pathname: '/forgot-password', params: { contact: form.getValues('contact') } });
+  }
 
   return (
     <Screen
       hasGlow
+      header={<BrandHeader />}
       footer={
-        <Button
-          label={t('auth.signIn.submit')}
-          onPress={submitForm}
-          isPending={signIn.isPending}
-          isDisabled={signIn.disabledReason !== null}
-          disabledReason={signIn.disabledReason}
-        />
+        <>
+          <SubmitButton label={t('auth.signIn.submit')} action={action} onPress={submitForm} />
+          <QuestionLink
+            question={t('auth.signIn.newMemberQuestion')}
+            label={t('auth.signIn.enterInvitation')}
+            onPress={() => router.dismissTo('/welcome')}
+          />
+        </>
       }
     >
-      <AppText role="heading" variant="title">
-        {t('auth.signIn.title')}
-      </AppText>
-      <FormTextField
+      <StepHeading title={t('auth.signIn.title')} description={t('auth.signIn.description')} />
+      {(signOutReason === 'revoked' || signOutReason === 'passwordChanged') && (
+        <Banner
+          variant="warning"
+          title={t(`auth.signedOut.${signOutReason}.title`)}
+          message={t(`auth.signedOut.${signOutReason}.message`)}
+        />
+      )}
+      <ContactField
         control={form.control}
         name="contact"
-        label={t('auth.signIn.contactLabel')}
-        invalidMessage={t('auth.signIn.contactInvalid')}
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        inputMode="email"
         enterKeyHint="next"
+        submitBehavior="submit"
+        onChange={action.reset}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
@@ -41,10 +57,18 @@ export default function SignInRoute(): ReactElement {
         isPassword
         label={t('auth.signIn.passwordLabel')}
         invalidMessage={t('auth.signIn.passwordMissing')}
-        enterKeyHint="done"
+        error={action.errorMessage}
+        enterKeyHint="go"
+        onChange={action.reset}
         onSubmitEditing={submitForm}
       />
-      <InlineMessage message={signIn.errorMessage} />
+      <TextLink
+        label={t('auth.signIn.forgotPassword')}
+        onPress={openPasswordReset}
+        style={styles.link}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });

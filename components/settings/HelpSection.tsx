@@ -5,16 +5,19 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/common';
+import { useUnreadReplyCount } from '@/hooks/support/useUnreadReplies';
 import { SettingsSection } from './SettingsSection';
 
 export function HelpSection(): ReactElement {
   const { t } = useTranslation();
+  const count = useUnreadReplyCount();
 
   return (
     <SettingsSection title={t('settings.help.title')}>
       <MenuRow
         icon={MessagesSquare}
         title={t('settings.help.chat')}
+        badge={count > 0 ? t('settings.help.unreadReplies', { count }) : undefined}
         onPress={() => router.push('/help?tab=chat')}
       />
       <MenuRow

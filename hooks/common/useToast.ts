@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { useLockStore } from '@/stores/lockStore';
+
 export type ToastType = 'success' | 'error' | 'info';
 
 interface ToastOptions {
@@ -13,6 +15,7 @@ type ToastApi = Record<ToastType, (message: string, options?: ToastOptions) => v
 const visibilityMsByType: Record<ToastType, number> = { success: 4_000, info: 5_000, error: 7_000 };
 
 function showToast(type: ToastType, message: string, options: ToastOptions = {}): void {
+  if (useLockStore.getState().isLocked) return;
   const { description, onPress } = options;
   Toast.show({
     type,

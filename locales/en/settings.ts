@@ -67,7 +67,6 @@ export const settings = {
     confirmMessage: 'This can’t be undone. To come back, you’ll need a new invitation.',
     confirm: 'Yes, close it',
     keep: 'Keep my account',
-    balanceReason: 'Empty your wallet first.',
     blockers: {
       balance: {
         title: 'You still have {{amount}}',

@@ -7,6 +7,13 @@ export const signUp = {
     codeUsed: 'This invitation was already used. If that was you, sign in.',
     memberQuestion: 'Have an account?',
   },
+  signedIn: {
+    title: 'You’re already signed in',
+    message:
+      'This phone is signed in as {{contact}}. If the invitation is for someone else, sign out first.',
+    signOut: 'Sign out and continue',
+    stay: 'Stay signed in',
+  },
   invitedBy: 'Invited by',
   contact: {
     phone: {

@@ -72,7 +72,6 @@ export const settings: Translation<typeof english> = {
     confirmMessage: 'C’est définitif. Pour revenir, il vous faudra une nouvelle invitation.',
     confirm: 'Oui, le fermer',
     keep: 'Garder mon compte',
-    balanceReason: 'Videz d’abord votre portefeuille.',
     blockers: {
       balance: {
         title: 'Il vous reste {{amount}}',

@@ -10,6 +10,13 @@ export const signUp: Translation<typeof english> = {
     codeUsed: 'Cette invitation a déjà servi. Si c’était vous, connectez-vous.',
     memberQuestion: 'Déjà membre?',
   },
+  signedIn: {
+    title: 'Une session est déjà ouverte',
+    message:
+      'Ce téléphone est connecté avec {{contact}}. Si l’invitation est pour une autre personne, déconnectez-vous d’abord.',
+    signOut: 'Changer de compte',
+    stay: 'Garder ma session',
+  },
   invitedBy: 'Invitation de',
   contact: {
     phone: {

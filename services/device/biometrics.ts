@@ -25,7 +25,8 @@ export const expoBiometrics: Biometrics = {
   },
 
   async authenticateOwner(promptMessage) {
-    const { success } = await authenticateAsync({ promptMessage });
-    return success;
+    // On Android the call rejects when the app has no current activity.
+    const result = await authenticateAsync({ promptMessage }).catch(() => null);
+    return result?.success ?? false;
   },
 };

@@ -7,6 +7,7 @@ import {
   type Unsubscribe,
   type UserCredential,
 } from 'firebase/auth';
+import type { InputOf } from '@/domain/api';
 import { getAuthEmail } from '@/domain/contact';
 import { parseRefusal, RefusalError, type ErrorCode } from '@/domain/errors';
 import { unlockApp } from '@/stores/lockStore';
@@ -28,6 +29,7 @@ const errorCodeByAuthCode: Record<string, ErrorCode> = {
 
 const sessionDefaults = {
   passwordEnteredAtMs: null,
+  acceptedInvitationCode: null,
   isCardActivationDue: false,
   biometricUnlock: 'notOffered',
   unsavedLanguage: null,
@@ -84,12 +86,13 @@ export function signInWithPassword(
 /** Signs in with the token of `verifySignUpCode`, which is issued only to a member with no password. */
 export function signInNewMember(
   firebase: FirebaseClient,
-  contact: string,
+  { contact, invitationCode }: InputOf<'requestSignUpCode'>,
   customToken: string,
 ): Promise<void> {
   return startSession(firebase, signInWithCustomToken(firebase.auth, customToken), {
     contact,
     hasPassword: false,
+    acceptedInvitationCode: invitationCode,
     isCardActivationDue: true,
     unsavedLanguage: usePreferencesStore.getState().language,
   });

@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BrandHeader } from '@/components/auth/BrandHeader';
+import { InvitationForm } from '@/components/auth/InvitationForm';
+import { QuestionLink } from '@/components/auth/QuestionLink';
+import { AppText, Banner, Screen, SunIllustration } from '@/components/common';
+import { spacing } from '@/constants/layout';
+import { useSavedSignUpStep, useSignUpResumption } from '@/hooks/auth/useSignUp';
+import { useSessionStore } from '@/stores/sessionStore';
+
+export default function WelcomeRoute(): ReactElement {
+  const { t } = useTranslation();
+  const linkedCode = String(useLocalSearchParams().code ?? '');
+  const isAccountClosed = useSessionStore((state) => state.signOutReason === 'accountClosed');
+  useSignUpResumption(linkedCode);
+  useSavedSignUpStep(null);
+
+  return (
+    <Screen
+      header={<BrandHeader />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <InvitationForm key={linkedCode} initialCode={linkedCode} />
+          <QuestionLink
+            question={t('signUp.welcome.memberQuestion')}
+            label={t('auth.signIn.submit')}
+            onPress={() => router.push('/sign-in')}
+          />
+        </>
+      }
+    >
+      {isAccountClosed && (
+        <Banner
+          variant="positive"
+          title={t('auth.signedOut.accountClosed.title')}
+          message={t('auth.signedOut.accountClosed.message')}
+        />
+      )}
+      <SunIllustration size={isAccountClosed ? 'medium' : 'hero'} isRising />
+      <AppText role="heading" variant="display" align="center" style={styles.title}>
+        {t('signUp.welcome.title')}
+      </AppText>
+      <AppText tone="muted" align="center">
+        {t('signUp.welcome.description')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  title: { marginTop: spacing.md },
+});

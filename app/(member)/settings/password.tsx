@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import {
+  AppText,
+  FormTextField,
+  navigateBack,
+  Screen,
+  ScreenHeader,
+  TextLink,
+} from '@/components/common';
+import { spacing } from '@/constants/layout';
+import { useChangePasswordForm } from '@/hooks/settings/useChangePasswordForm';
+
+export default function ChangePasswordRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { form, action, submitForm } = useChangePasswordForm(navigateBack);
+  const isIncorrect = action.refusal?.errorCode === 'credentials_invalid';
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('settings.password.title')} />}
+      footer={
+        <SubmitButton label={t('auth.newPassword.save')} action={action} onPress={submitForm} />
+      }
+    >
+      <AppText tone="muted" style={styles.description}>
+        {t('settings.password.description')}
+      </AppText>
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        isPassword
+        label={t('settings.password.current')}
+        invalidMessage={t('auth.signIn.passwordMissing')}
+        error={isIncorrect ? t('security.passwordPrompt.incorrect') : null}
+        autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChange={action.reset}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        error={isIncorrect ? null : action.errorMessage}
+        onSubmitEditing={submitForm}
+      />
+      <TextLink
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() => router.replace('/settings/reset-password')}
+        style={styles.link}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginVertical: spacing.sm },
+  link: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common';
+import { spacing } from '@/constants/layout';
+
+interface StepHeadingProps {
+  title: string;
+  /** A translated sentence, which may mark one part with `<strong>`. */
+  description: string;
+}
+
+export function StepHeading({ title, description }: StepHeadingProps): ReactElement {
+  const [leadingText, strongText, trailingText] = description.split(/<\/?strong>/);
+
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText tone="muted">
+        {leadingText}
+        {strongText ? <AppText>{strongText}</AppText> : null}
+        {trailingText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm, marginBottom: spacing.lg, marginTop: spacing.xl },
+});

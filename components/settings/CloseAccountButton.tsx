@@ -1,0 +1,45 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmationSheet, InlineMessage } from '@/components/common';
+import { PasswordConfirmationSheet } from '@/components/security/PasswordConfirmationSheet';
+import type { ServerAction } from '@/hooks/requests/useServerAction';
+import { usePasswordConfirmation } from '@/hooks/security/usePasswordConfirmation';
+
+export function CloseAccountButton({ action }: { action: ServerAction<void> }): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+  const { runAfterConfirmation, sheetProps } = usePasswordConfirmation();
+
+  function confirmClosure(): void {
+    setIsConfirmationOpen(false);
+    runAfterConfirmation(action.submit);
+  }
+
+  return (
+    <>
+      <InlineMessage message={action.errorMessage} align="center" />
+      <Button
+        label={t('settings.closeAccount.submit')}
+        variant="destructive"
+        onPress={() => setIsConfirmationOpen(true)}
+        isPending={action.isPending}
+        isDisabled={action.disabledReason !== null}
+        disabledReason={action.disabledReason}
+      />
+      <ConfirmationSheet
+        isOpen={isConfirmationOpen}
+        onClose={() => setIsConfirmationOpen(false)}
+        onConfirm={confirmClosure}
+        icon={UserRoundX}
+        title={t('settings.closeAccount.confirmTitle')}
+        message={t('settings.closeAccount.confirmMessage')}
+        confirmLabel={t('settings.closeAccount.confirm')}
+        cancelLabel={t('settings.closeAccount.keep')}
+        disabledReason={action.disabledReason}
+        isDestructive
+      />
+      <PasswordConfirmationSheet {...sheetProps} />
+    </>
+  );
+}
