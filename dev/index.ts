@@ -28,8 +28,13 @@ const persistence = isPhone
   ? getReactNativePersistence(createAuthStorage(expoSecureStorage))
   : browserLocalPersistence;
 
+// A person gets alerts as toasts from the start. In a browser test they would cover the header.
+const interactiveSettings: FakeDeviceSettings = {
+  notificationPresenter: { permission: 'granted' },
+};
+
 disableReachabilityProbe();
-globalThis.fakeDevice = createFakeDevice(globalThis.fakeDeviceSettings);
+globalThis.fakeDevice = createFakeDevice(globalThis.fakeDeviceSettings ?? interactiveSettings);
 
 registerApp({
   config,

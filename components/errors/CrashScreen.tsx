@@ -11,15 +11,17 @@ import { formatContact } from '@/domain/contact';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useGateways } from '@/hooks/common/useGateways';
 import { i18n } from '@/locales';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 
 /**
  * The root layout's error boundary. It replaces that layout's providers, so it has only the gateways,
- * the default dark theme and the last language that was applied.
+ * the stores and the default dark theme.
  */
 export function CrashScreen({ error }: { error: Error }): ReactElement {
   const { config, crashReporter } = useGateways();
+  const t = i18n.getFixedT(usePreferencesStore((state) => state.language) ?? i18n.language);
   useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
-  useAnnouncement(i18n.t('support.crash.title'));
+  useAnnouncement(t('support.crash.title'));
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -28,15 +30,15 @@ export function CrashScreen({ error }: { error: Error }): ReactElement {
         <View style={styles.summary}>
           <SunIllustration />
           <AppText role="heading" variant="heading" align="center" style={styles.title}>
-            {i18n.t('support.crash.title')}
+            {t('support.crash.title')}
           </AppText>
           <AppText tone="muted" align="center">
-            {i18n.t('support.crash.message')}
+            {t('support.crash.message')}
           </AppText>
         </View>
         <View style={styles.contacts}>
           <AppText variant="label" tone="muted" align="center">
-            {i18n.t('support.crash.contacts')}
+            {t('support.crash.contacts')}
           </AppText>
           {[config.support.phone, config.support.email].map((contact) => (
             <AppText key={contact} selectable variant="label" weight="medium" align="center">
@@ -45,7 +47,7 @@ export function CrashScreen({ error }: { error: Error }): ReactElement {
           ))}
         </View>
         <Button
-          label={i18n.t('support.crash.restart')}
+          label={t('support.crash.restart')}
           icon={RotateCw}
           onPress={() => void reloadAppAsync()}
         />

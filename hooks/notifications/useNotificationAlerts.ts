@@ -23,7 +23,7 @@ export function useNotificationAlerts(isLocked: boolean): void {
   const markRead = useMarkRead();
 
   const showAlert = useEffectEvent(({ id, event }: MemberNotification) => {
-    const isHelpVisible = pathname === '/help' && AppState.currentState === 'active';
+    const isHelpVisible = pathname === '/help' && AppState.currentState === 'active' && !isLocked;
     if (event.kind === 'support_reply' && isHelpVisible) return;
     if (mutedKinds?.includes(event.kind)) return;
 

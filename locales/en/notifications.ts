@@ -34,6 +34,7 @@ export const notifications = {
     title: 'Notification settings',
     groups: { pay: 'Pay', card: 'Card', transfers: 'Transfers', support: 'Help' },
     kinds,
+    offline: 'Reconnect to change these settings.',
     footnote:
       'Alerts arrive while Sunup is open. Everything shows under the bell on Home, even what you switch off.',
   },

@@ -36,6 +36,7 @@ export const notifications: Translation<typeof english> = {
       support_reply: { title: 'Clavardage', hint: 'Quand le soutien vous répond' },
       dispute_outcome: { title: 'Signalements', hint: 'Quand nous avons pris une décision' },
     },
+    offline: 'Il faut une connexion pour modifier ces réglages.',
     footnote:
       'Les alertes arrivent quand l’appli est ouverte. Tout s’affiche sous la cloche, à l’accueil, même ce que vous désactivez.',
   },

@@ -1,0 +1,49 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Banner } from '@/components/common';
+import { useGateways } from '@/hooks/common/useGateways';
+import { usePermission } from '@/hooks/common/usePermission';
+
+interface AlertPermissionBannerProps {
+  /** What the member gains on this screen by allowing alerts. */
+  title: string;
+  message?: string;
+  /** Without it, the banner disappears once the member has refused. */
+  isDenialShown?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Offers alerts in context. The system prompt appears only after a press, never at launch. */
+export function AlertPermissionBanner({
+  title,
+  message,
+  isDenialShown = false,
+  style,
+}: AlertPermissionBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { state, requestAccess } = usePermission(useGateways().notificationPresenter);
+  const action = {
+    label: state === 'blocked' ? t('common.openSettings') : t('notifications.permission.ask'),
+    onPress: requestAccess,
+  };
+
+  if (state === 'undetermined') {
+    return <Banner icon={BellRing} title={title} message={message} action={action} style={style} />;
+  }
+  const isDenied = state === 'denied' || state === 'blocked';
+  if (!isDenied || !isDenialShown) return null;
+
+  return (
+    <Banner
+      variant="warning"
+      icon={BellOff}
+      title={t('notifications.permission.deniedTitle')}
+      message={t('notifications.permission.deniedMessage')}
+      action={action}
+      style={style}
+    />
+  );
+}

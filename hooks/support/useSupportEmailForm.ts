@@ -1,0 +1,61 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useEffect, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { z } from 'zod/v3';
+import type { ResponseOf } from '@/domain/api';
+import { replyToEmailSchema, supportEmailFieldsSchema } from '@/domain/support/fields';
+import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
+import { useSupportStore, type EmailDraft } from '@/stores/supportStore';
+
+interface SupportEmailForm {
+  control: Control<EmailDraft>;
+  focusField: (name: keyof EmailDraft) => void;
+  sendEmail: IdempotentCall<'sendSupportEmail'>;
+  submitForm: () => void;
+  /** Set from a successful send until `startNewEmail`. */
+  receipt: ResponseOf<'sendSupportEmail'> | null;
+  startNewEmail: () => void;
+}
+
+/** The draft is kept until the server has the email. Without `hasAccountEmail`, a reply address is required. */
+export function useSupportEmailForm(hasAccountEmail: boolean): SupportEmailForm {
+  const [receipt, setReceipt] = useState<SupportEmailForm['receipt']>(null);
+  const { control, handleSubmit, getValues, reset, setFocus, subscribe } = useForm<EmailDraft>({
+    resolver: standardSchemaResolver(
+      supportEmailFieldsSchema.extend({
+        replyToEmail: hasAccountEmail ? z.string() : replyToEmailSchema,
+      }),
+    ),
+    defaultValues: useSupportStore.getState().emailDraft,
+  });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useSupportStore.setState({ emailDraft: { ...values } }),
+      }),
+    [subscribe],
+  );
+
+  const sendEmail = useIdempotentCall('sendSupportEmail', {
+    onSuccess(response) {
+      setReceipt(response);
+      reset({ ...getValues(), subject: '', body: '' });
+    },
+  });
+
+  return {
+    control,
+    focusField: setFocus,
+    sendEmail,
+    receipt,
+    submitForm: handleSubmit((fields) =>
+      sendEmail.submit({ request: { ...fields, replyToEmail: fields.replyToEmail || null } }),
+    ),
+    startNewEmail() {
+      sendEmail.reset();
+      setReceipt(null);
+    },
+  };
+}
