@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  navigateBack,
+  Screen,
+  ScreenHeader,
+} from '@/components/common';
+import { OfflineBanner } from '@/components/connection/OfflineBanner';
+import { QueryView } from '@/components/queries/QueryView';
+import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
+import { CancelETransferButton } from '@/components/transfers/CancelETransferButton';
+import { ETransferDetails } from '@/components/transfers/ETransferDetails';
+import { MemberTransferDetails } from '@/components/transfers/MemberTransferDetails';
+import { TransferSkeleton } from '@/components/transfers/TransferSkeleton';
+import { useShareTransfer } from '@/hooks/transfers/useShareTransfer';
+import { useTransferReceipt } from '@/hooks/transfers/useTransferData';
+
+export default function TransferRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const result = useTransferReceipt(id);
+  const shareTransfer = useShareTransfer();
+  const receipt = result.data;
+
+  const shareButton = receipt && (
+    <IconButton
+      icon={Share}
+      label={t('transfers.receipt.share')}
+      onPress={() => shareTransfer(receipt)}
+    />
+  );
+  const footer = receipt && (
+    <>
+      <Button label={t('common.done')} onPress={navigateBack} />
+      {receipt.kind === 'etransfer' && <CancelETransferButton transfer={receipt} />}
+    </>
+  );
+
+  return (
+    <Screen
+      hasGlow
+      header={<ScreenHeader leftButton="close" right={shareButton} />}
+      footer={footer}
+    >
+      {receipt?.kind === 'etransfer' && <OfflineBanner updatedAt={result.updatedAt} />}
+      <UnresolvedRequestBanner name="cancelETransfer" />
+      <QueryView result={result} skeleton={<TransferSkeleton />}>
+        {(transfer) => {
+          if (transfer?.kind === 'member') return <MemberTransferDetails transfer={transfer} />;
+          if (transfer?.kind === 'etransfer') return <ETransferDetails transfer={transfer} />;
+          return (
+            <EmptyState
+              title={t('transfers.receipt.notFoundTitle')}
+              message={t('transfers.receipt.notFoundMessage')}
+              action={{
+                label: t('transfers.receipt.seeTransactions'),
+                onPress: () => router.dismissTo('/transactions'),
+              }}
+            />
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

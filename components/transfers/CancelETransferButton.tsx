@@ -1,0 +1,54 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmationSheet, InlineMessage } from '@/components/common';
+import type { ETransferReceipt } from '@/domain/transfers/receipt';
+import { canRequestCancellation } from '@/domain/transfers/transfer';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import { useIdempotentCall } from '@/hooks/requests/useIdempotentCall';
+
+/** Cancels an unclaimed e-Transfer after a confirmation. A refusal outlasts the button. */
+export function CancelETransferButton({ transfer }: { transfer: ETransferReceipt }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const cancellation = useIdempotentCall('cancelETransfer');
+  const canCancel = canRequestCancellation(transfer);
+
+  function confirmCancellation(): void {
+    setIsSheetOpen(false);
+    cancellation.submit({ request: { transferId: transfer.id } });
+  }
+
+  return (
+    <>
+      <InlineMessage message={cancellation.errorMessage} align="center" />
+      {canCancel && (
+        <Button
+          variant="destructiveText"
+          label={t('transfers.cancel.open')}
+          onPress={() => setIsSheetOpen(true)}
+          // The response can precede the change of `transfer`.
+          isPending={cancellation.isPending || cancellation.isSuccess}
+          isDisabled={cancellation.disabledReason !== null}
+          disabledReason={cancellation.disabledReason}
+        />
+      )}
+      <ConfirmationSheet
+        isOpen={isSheetOpen && canCancel}
+        onClose={() => setIsSheetOpen(false)}
+        onConfirm={confirmCancellation}
+        icon={Undo2}
+        title={t('transfers.cancel.title')}
+        message={t('transfers.cancel.message', {
+          name: transfer.recipientName,
+          amount: formatMoney(transfer.amountCents),
+        })}
+        confirmLabel={t('transfers.cancel.confirm')}
+        cancelLabel={t('transfers.cancel.keep')}
+        disabledReason={cancellation.disabledReason}
+        isDestructive
+      />
+    </>
+  );
+}

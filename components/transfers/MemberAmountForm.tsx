@@ -1,0 +1,72 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Amount, AppText, Badge, Chip, IconButton } from '@/components/common';
+import { spacing } from '@/constants/layout';
+import { getEntryParts } from '@/domain/transfers/amountEntry';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import type { MemberTransferForm } from '@/hooks/transfers/useMemberTransferForm';
+import { Keypad } from './Keypad';
+import { NoteSheet } from './NoteSheet';
+
+/** On a shorter screen the note moves beside the amount, so that the whole keypad stays visible. */
+const MIN_STACKED_HEIGHT = 700;
+
+export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactElement {
+  const { t } = useTranslation();
+  const { language, formatMoney } = useFormatters();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  const { amountEntry, amountCents, amountFeedback, note } = form;
+  const noteLabel = note ? t('transfers.note.edit', { note }) : t('transfers.note.add');
+  const noteProps = { icon: MessageSquareText, onPress: () => form.setIsNoteOpen(true) };
+  useAnnouncement(amountCents > 0 ? formatMoney(amountCents) : null);
+
+  return (
+    <>
+      <View style={[styles.summary, !isStacked && styles.compactSummary]}>
+        <View style={isStacked ? styles.amount : styles.compactAmount}>
+          <Amount
+            cents={amountCents}
+            parts={getEntryParts(amountEntry, language)}
+            size={isStacked ? 'large' : 'small'}
+            align={isStacked ? 'center' : 'left'}
+            tone={amountFeedback.error ? 'negative' : 'default'}
+          />
+          {amountFeedback.error ? (
+            <Badge
+              isAlert
+              tone="negative"
+              icon={CircleAlert}
+              label={amountFeedback.error}
+              style={styles.error}
+            />
+          ) : (
+            <AppText variant={isStacked ? 'label' : 'caption'} tone="muted" style={styles.hint}>
+              {amountFeedback.hint}
+            </AppText>
+          )}
+        </View>
+        {isStacked ? (
+          <Chip {...noteProps} label={note || noteLabel} aria-label={noteLabel} />
+        ) : (
+          <IconButton {...noteProps} label={noteLabel} hasDot={note !== ''} />
+        )}
+      </View>
+      <Keypad onKeyPress={form.pressKey} />
+      <NoteSheet form={form} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', flexGrow: 1, gap: spacing.sm, justifyContent: 'center' },
+  compactSummary: { flexDirection: 'row' },
+  amount: { alignItems: 'center', alignSelf: 'stretch' },
+  compactAmount: { alignItems: 'flex-start', flex: 1 },
+  error: { alignSelf: 'auto' },
+  // As high as the badge that replaces it, so the keys do not move.
+  hint: { paddingVertical: 3 },
+});

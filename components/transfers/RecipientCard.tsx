@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, Panel, RowText, TextLink } from '@/components/common';
+import { spacing } from '@/constants/layout';
+import { formatContact } from '@/domain/contact';
+
+interface RecipientCardProps {
+  recipient: { recipientName: string; contact: string | null };
+  onChange?: () => void;
+}
+
+export function RecipientCard({
+  recipient: { recipientName, contact },
+  onChange,
+}: RecipientCardProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Panel style={styles.card}>
+      <Avatar name={recipientName} variant="contact" />
+      <RowText title={recipientName} subtitle={contact && formatContact(contact)} />
+      {onChange && (
+        <TextLink
+          label={t('common.change')}
+          aria-label={t('transfers.lookup.changeRecipient')}
+          onPress={onChange}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { Button } from '@/components/common';
+import { useIsOffline } from '@/hooks/connection/useIsOffline';
+import type { SendFlow } from '@/hooks/transfers/useSendFlow';
+
+/** The main button of the current step of Send. */
+export function SendStepButton({ flow }: { flow: SendFlow }): ReactElement {
+  const { t } = useTranslation();
+  const offlineReason = useIsOffline() ? t('connection.actionDisabled') : null;
+  const { kind, lookup, memberTransfer, eTransfer } = flow;
+  const { recipient } = lookup;
+
+  if (kind === 'etransfer') {
+    const amountReason = eTransfer.amountFeedback.error && t('transfers.form.lowerAmount');
+    const disabledReason = offlineReason ?? amountReason;
+    return (
+      <Button
+        label={t('transfers.review.open')}
+        onPress={eTransfer.submitForm}
+        isDisabled={disabledReason !== null}
+        disabledReason={disabledReason}
+      />
+    );
+  }
+
+  if (!recipient) {
+    return (
+      <SubmitButton
+        label={t('transfers.lookup.submit')}
+        action={lookup.search}
+        onPress={lookup.submitForm}
+      />
+    );
+  }
+
+  const isAmountValid = memberTransfer.amountCents > 0 && !memberTransfer.amountFeedback.error;
+  return (
+    <Button
+      label={t(
+        memberTransfer.amountCents > 0 ? 'transfers.review.open' : 'transfers.keypad.prompt',
+      )}
+      onPress={() => memberTransfer.submitForm(recipient)}
+      isDisabled={offlineReason !== null || !isAmountValid}
+      disabledReason={offlineReason}
+    />
+  );
+}
