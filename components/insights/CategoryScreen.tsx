@@ -41,7 +41,9 @@ export function CategoryScreen({ category, period }: CategoryScreenProps): React
 
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={title} />} footer={budgetButton}>
-      <OfflineBanner updatedAt={result.updatedAt} style={styles.inset} />
+      {result.status === 'ready' && (
+        <OfflineBanner updatedAt={result.updatedAt} style={styles.inset} />
+      )}
       <QueryView result={result} skeleton={<SkeletonRows style={styles.inset} />}>
         {(insights) => (
           <HistoryList

@@ -16,7 +16,7 @@ import { TypeGroupChips } from './TypeGroupChips';
 export function HistoryControls({ history }: { history: FilteredHistory }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { filters, applyFilters } = history;
+  const { result, filters, applyFilters } = history;
   const filterCount = countFilters(filters);
   const title = t('transactions.filters.title');
 
@@ -47,7 +47,9 @@ export function HistoryControls({ history }: { history: FilteredHistory }): Reac
         onChange={(typeGroup) => applyFilters({ ...filters, typeGroup })}
       />
       <ActiveFilterChips filters={filters} onChange={applyFilters} />
-      <OfflineBanner updatedAt={history.result.updatedAt} style={styles.banner} />
+      {result.status === 'ready' && (
+        <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />
+      )}
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title}>
         <FilterForm initialFilters={filters} onApply={applyAndClose} />
       </Sheet>

@@ -29,6 +29,9 @@ export function TransactionRow({ row, variant = 'grouped' }: TransactionRowProps
     if (row.type === 'advance' && row.payday && variant === 'grouped') {
       return t('transactions.row.deductedOn', { date: formatDate(row.payday) });
     }
+    if (row.type === 'shortfall_cover' || row.type === 'shortfall_repayment') {
+      return t('transactions.row.shortfall');
+    }
     return row.note ?? subtitle;
   }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { spendingCategorySchema, type SpendingCategory } from '@/domain/categories';
 import type { Language } from '@/domain/language';
-import { parseAmountToCents, positiveAmountSchema } from '@/domain/money';
+import { createTypedAmountSchema, positiveAmountSchema } from '@/domain/money';
 
 export interface BudgetFormInput {
   category: SpendingCategory;
@@ -19,10 +19,7 @@ export function createBudgetFormSchema(
   return z
     .object({
       category: spendingCategorySchema,
-      limit: z
-        .string()
-        .transform((text) => parseAmountToCents(text, language))
-        .pipe(positiveAmountSchema),
+      limit: createTypedAmountSchema(language, positiveAmountSchema),
     })
     .transform(({ category, limit }) => ({ category, limitCents: limit }));
 }

@@ -58,6 +58,7 @@ export const transactions = {
     dispute: { open: 'Under review', approved: 'Report approved', declined: 'Report declined' },
     deductedOn: 'Deducted on {{date}}',
     cashback: '{{amount}} back',
+    shortfall: 'Charge above your balance',
     refunded: 'Refunded',
     partlyRefunded: 'Partly refunded',
   },

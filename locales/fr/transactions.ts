@@ -54,6 +54,7 @@ export const transactions: Translation<typeof english> = {
     dispute: { open: 'À l’étude', approved: 'Signalement accepté', declined: 'Signalement refusé' },
     deductedOn: 'Déduite le {{date}}',
     cashback: 'Remise de {{amount}}',
+    shortfall: 'Prélèvement supérieur au solde',
     refunded: 'Remboursée',
     partlyRefunded: 'Remboursée en partie',
   },

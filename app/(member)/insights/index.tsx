@@ -16,7 +16,7 @@ export default function InsightsRoute(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('insights.title')} />}>
-      <OfflineBanner updatedAt={result.updatedAt} />
+      {result.status === 'ready' && <OfflineBanner updatedAt={result.updatedAt} />}
       <PeriodControls selection={selection} />
       <QueryView result={result} skeleton={<InsightsSkeleton />}>
         {(insights) => <InsightsOverview period={selection.period} insights={insights} />}

@@ -5,7 +5,12 @@ import { createEstablishedCardholder, getServerDaysAgo } from '@/tests/fixtures/
 import { createTestMember } from '@/tests/fixtures/members';
 import { createTestOffer } from '@/tests/fixtures/offers';
 import { recordShift, runPayday, sendDeposit, takeAdvance } from '@/tests/fixtures/pay';
-import { createPostedPurchase, preparePurchase, testMerchants } from '@/tests/fixtures/purchases';
+import {
+  createCardholder,
+  createPostedPurchase,
+  preparePurchase,
+  testMerchants,
+} from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { sendToMember, submitETransfer } from '@/tests/fixtures/transfers';
 import type { Scenes } from '../scene';
@@ -34,7 +39,7 @@ async function createEverydayHistory(language) {
 }
 
 async function createUnusualHistory(language) {
-  const member = await createEstablishedCardholder({ language, balanceCents: 12_347_678 });
+  const member = await createCardholder(sharedServer, { language, balanceCents: 12_347_678 });
   const { card } = member;
 
   const hotelHold = preparePurchase(sharedServer, card, testMerchants.hotel);

@@ -31,7 +31,7 @@ export default function TransactionRoute(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader right={shareButton} />}>
-      <OfflineBanner updatedAt={result.updatedAt} />
+      {result.status === 'ready' && <OfflineBanner updatedAt={result.updatedAt} />}
       <TransactionQueryView result={result}>
         {(row) => (
           <>
