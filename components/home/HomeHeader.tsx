@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Avatar } from '@/components/common';
+import { AppText, Avatar, Skeleton } from '@/components/common';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { maxFontScales } from '@/constants/fonts';
-import { spacing } from '@/constants/layout';
+import { sizes, spacing } from '@/constants/layout';
 import { getFirstName } from '@/domain/members/names';
 import { useMember } from '@/hooks/account/useAccount';
 import { useNow } from '@/hooks/common/useNow';
@@ -22,7 +22,11 @@ export function HomeHeader(): ReactElement {
 
   return (
     <View style={styles.header}>
-      <Avatar name={displayName} />
+      {displayName ? (
+        <Avatar name={displayName} />
+      ) : (
+        <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} />
+      )}
       <View accessible role="heading" style={styles.greeting}>
         <AppText variant="caption" tone="muted" maxFontSizeMultiplier={maxFontScales.heading}>
           {t(`home.greeting.${dayPeriod}`)}

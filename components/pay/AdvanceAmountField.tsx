@@ -9,10 +9,11 @@ import { getToneColor } from '@/constants/theme';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useTheme } from '@/hooks/common/useTheme';
 import type { AdvanceAmount } from '@/hooks/pay/useAdvanceAmount';
+import { TypedCurrencySymbol } from './TypedCurrencySymbol';
 
 const MAX_TEXT_LENGTH = 12;
 /** More characters than this overflow a 320-point screen at the large size. */
-const MAX_LARGE_TEXT_LENGTH = 6;
+const MAX_LARGE_TEXT_LENGTH = 5;
 
 /** The formatted amount, over a text input that takes its place while the member types. */
 export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): ReactElement {
@@ -22,11 +23,11 @@ export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): React
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
-  const { amountCents, error, typedText } = amount;
+  const { amountCents, error, isIncomplete, typedText } = amount;
   const isEditing = isFocused || typedText !== '';
   const formattedAmount = formatMoney(amountCents ?? 0, { omitZeroCents: true });
-  const size = (typedText || formattedAmount).length > MAX_LARGE_TEXT_LENGTH ? 'small' : 'large';
-  const tone = error ? 'negative' : 'default';
+  const size = (typedText || formattedAmount).length > MAX_LARGE_TEXT_LENGTH ? 'medium' : 'large';
+  const tone = error && !isIncomplete ? 'negative' : 'default';
 
   function finishEditing(): void {
     setIsFocused(false);
@@ -45,6 +46,7 @@ export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): React
         <View aria-hidden style={isEditing && styles.invisible}>
           <Amount cents={amountCents ?? 0} size="large" tone={tone} align="center" />
         </View>
+        <TypedCurrencySymbol typedText={typedText} fontSize={amountFontSizes[size]} />
         <BareTextInput
           ref={inputRef}
           aria-label={t('pay.amount.fieldLabel')}

@@ -24,7 +24,7 @@ export function AdvanceAmountPicker({
 }: AdvanceAmountPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { amountCents, error, selectAmount } = amount;
+  const { amountCents, error, isIncomplete, selectAmount } = amount;
   const limits = {
     minimum: formatMoney(MIN_ADVANCE_CENTS),
     available: formatMoney(availableCents),
@@ -38,9 +38,9 @@ export function AdvanceAmountPicker({
         {error ? (
           <Badge
             icon={CircleAlert}
-            tone="negative"
+            tone={isIncomplete ? 'muted' : 'negative'}
             label={t(`pay.amount.errors.${error}`, limits)}
-            isAlert
+            isAlert={!isIncomplete}
           />
         ) : (
           <Badge icon={Zap} tone="positive" label={t('pay.amount.instant')} />

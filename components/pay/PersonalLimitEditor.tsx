@@ -102,7 +102,11 @@ export function PersonalLimitEditor({ summary }: { summary: PaySummary }): React
                 : 'paySettings.personalLimit.availableWithLimit',
             )}
             value={formatMoney(
-              calculateAvailableCents(currentPeriod, employer.earlyAccessPct, typedLimitCents),
+              calculateAvailableCents(
+                currentPeriod,
+                employer.earlyAccessPct,
+                typedLimitCents ?? initialLimitCents,
+              ),
             )}
             isEmphasized
           />

@@ -12,6 +12,8 @@ export interface AdvanceAmount {
   /** null while `typedText` is not an amount. */
   amountCents: number | null;
   error: AdvanceAmountError | null;
+  /** True while more digits could still correct `error`, as for "1" on the way to "120". */
+  isIncomplete: boolean;
   /** Overrides the selected amount unless it is empty. */
   typedText: string;
   setTypedText: (text: string) => void;
@@ -28,6 +30,7 @@ export function useAdvanceAmount(availableCents: number): AdvanceAmount {
   const amountCents = typedText
     ? parseAmountToCents(typedText, language)
     : (selectedCents ?? getInitialAdvanceCents(availableCents));
+  const error = getAdvanceAmountError(amountCents, availableCents);
 
   function selectAmount(cents: number): void {
     Keyboard.dismiss();
@@ -41,7 +44,8 @@ export function useAdvanceAmount(availableCents: number): AdvanceAmount {
 
   return {
     amountCents,
-    error: getAdvanceAmountError(amountCents, availableCents),
+    error,
+    isIncomplete: error === 'below_minimum' && typedText !== '',
     typedText,
     setTypedText,
     commitTypedText,

@@ -8,8 +8,8 @@ import { useFormatters } from '@/hooks/common/useFormatters';
 import { useToast } from '@/hooks/common/useToast';
 
 interface PersonalLimitForm {
-  form: UseFormReturn<{ limit: string }, unknown, { limit: number }>;
-  /** null while the field does not hold a valid limit. */
+  form: UseFormReturn<{ limit: string }, unknown, { limit: number | null }>;
+  /** null while the field is empty or invalid. */
   typedLimitCents: number | null;
   updatePreferences: ReturnType<typeof useUpdatePreferences>;
   selectPreset: (cents: number) => void;
@@ -25,7 +25,8 @@ export function usePersonalLimitForm(
   const { language, formatMoney } = useFormatters();
   const toast = useToast();
   const formatLimit = (cents: number): string => formatMoney(cents, { omitZeroCents: true });
-  const limitSchema = createTypedAmountSchema(language, nonNegativeAmountSchema);
+  const noLimitSchema = z.literal('').transform(() => null);
+  const limitSchema = noLimitSchema.or(createTypedAmountSchema(language, nonNegativeAmountSchema));
 
   const form = useForm({
     resolver: standardSchemaResolver(z.object({ limit: limitSchema })),

@@ -43,7 +43,7 @@ export const earnings = {
   deposit: '{{date}} · in your wallet',
   advance: {
     pending: '{{date}} · comes off {{payday}}',
-    deducted: '{{date}} · deducted on {{payday}}',
+    deducted: '{{date}} · deducted on payday',
   },
   activity: 'Shifts and payments',
   breakdown: {

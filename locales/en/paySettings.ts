@@ -38,6 +38,6 @@ export const paySettings = {
     save: 'Save limit',
     remove: 'Remove limit',
     saved: 'Your limit is {{amount}} per pay period',
-    removed: 'Your personal limit was removed',
+    removed: 'You have no personal limit',
   },
 };

@@ -33,7 +33,7 @@ export const earnings: Translation<typeof english> = {
   deposit: '{{date}} · dans le portefeuille',
   advance: {
     pending: '{{date}} · à déduire le {{payday}}',
-    deducted: '{{date}} · déduite le {{payday}}',
+    deducted: '{{date}} · déduite de la paie',
   },
   activity: 'Quarts et versements',
   breakdown: {

@@ -42,6 +42,6 @@ export const paySettings: Translation<typeof english> = {
     save: 'Enregistrer la limite',
     remove: 'Retirer la limite',
     saved: 'Votre limite est de {{amount}} par période',
-    removed: 'Votre limite personnelle a été retirée',
+    removed: 'Vous n’avez pas de limite personnelle',
   },
 };

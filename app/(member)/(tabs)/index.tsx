@@ -45,6 +45,8 @@ export default function HomeRoute(): ReactElement {
           </>
         )}
       </QueryView>
+      {/* Home is the only way to the card lock, so a failed query must not hide it. */}
+      {home.status === 'error' && <HomeActions />}
     </Screen>
   );
 }

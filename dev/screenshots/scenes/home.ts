@@ -1,0 +1,83 @@
+import { delayFirestore, disconnectNetwork } from '@/dev/browser/network';
+import { signIn } from '@/dev/browser/signIn';
+import { employers } from '@/domain/employers/employer';
+import { createInactiveCard } from '@/tests/fixtures/cards';
+import { createTestMember } from '@/tests/fixtures/members';
+import { recordShift } from '@/tests/fixtures/pay';
+import {
+  createWorkerAwaitingPayday,
+  createWorkerWithPayHistory,
+} from '@/tests/fixtures/payHistory';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
+import type { Scenes } from '../scene';
+
+export const scenes: Scenes = {
+  async main({ page, t, capture }) {
+    await signIn(page, await createWorkerWithPayHistory());
+    const balanceLabel = page.getByText(t('home.balance.title'));
+    await balanceLabel.waitFor();
+    await capture('home');
+
+    await balanceLabel.click();
+    await capture('home-hidden');
+
+    await balanceLabel.click();
+    await disconnectNetwork(page);
+    await page.getByText(t('home.offlineMessage')).waitFor();
+    await capture('home-offline');
+  },
+
+  async newMember({ page, t, capture }) {
+    const member = await createTestMember(sharedServer);
+    await createInactiveCard(sharedServer, member);
+    const resumeFirestore = await delayFirestore(page);
+    await signIn(page, member);
+    await capture('home-loading');
+
+    await resumeFirestore();
+    await page.getByText(t('home.activateCard.title')).waitFor();
+    await capture('home-empty');
+
+    const employerRef = sharedServer.database.getRef(employers, member.employerId);
+    await employerRef.update({ earlyAccessPct: -1 });
+    try {
+      await page.getByText(t('common.loadFailedTitle')).waitFor();
+    } finally {
+      await employerRef.update({ earlyAccessPct: 50 });
+    }
+    await capture('home-error');
+  },
+
+  async incomingPay({ page, t, capture }) {
+    await signIn(page, await createWorkerAwaitingPayday());
+    await page.getByText(t('home.incomingPay.title')).waitFor();
+    await capture('home-incoming-pay');
+
+    await page.getByText(t('home.incomingPay.title')).click();
+    await page.getByText(t('earnings.activity')).waitFor();
+    await capture('earnings-incoming-pay');
+  },
+
+  async largeValues({ page, t, capture }) {
+    const member = await createTestMember(sharedServer, {
+      displayName: 'Marie-Alexandrine-Geneviève-Anastasia de la Tour-Beauchemins',
+      balanceCents: 12_345_678,
+    });
+    await recordShift(sharedServer, member, { grossCents: 24_691_356 });
+    await signIn(page, member);
+    await page.getByText(t('home.available')).waitFor();
+    await capture('home-large');
+
+    await page.getByRole('button', { name: t('home.getPay') }).click();
+    await page.getByText(t('pay.amount.max')).click();
+    await capture('pay-large');
+
+    await page.getByRole('button', { name: t('common.continue') }).click();
+    await page.getByRole('dialog').waitFor();
+    await capture('pay-confirmation-large');
+
+    await page.goto('/earnings');
+    await page.getByText(t('earnings.totals.deposits')).waitFor();
+    await capture('earnings-large');
+  },
+};

@@ -1,0 +1,135 @@
+import {
+  delayCallable,
+  delayFirestore,
+  disconnectNetwork,
+  dropCallableResponse,
+  failCallable,
+} from '@/dev/browser/network';
+import { signIn } from '@/dev/browser/signIn';
+import { formatCents } from '@/domain/money';
+import {
+  createTestWorker,
+  endAgreement,
+  offboardWorker,
+  recordShift,
+  setPreferences,
+  takeAdvance,
+} from '@/tests/fixtures/pay';
+import {
+  createWorkerWithCarryover,
+  createWorkerWithPayHistory,
+  createWorkerWithWages,
+} from '@/tests/fixtures/payHistory';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
+import type { Scenes } from '../scene';
+
+export const scenes: Scenes = {
+  async advance({ page, t, capture }) {
+    const clickButton = (name) => page.getByRole('button', { name }).click();
+    const amountField = page.getByLabel(t('pay.amount.fieldLabel'), { exact: true });
+    await signIn(page, await createWorkerWithPayHistory());
+    await clickButton(t('home.getPay'));
+
+    await amountField.fill('500');
+    await amountField.blur();
+    await capture('pay-over-limit');
+
+    await amountField.fill('120');
+    await capture('pay-typing');
+
+    await amountField.blur();
+    await capture('pay');
+
+    await clickButton(t('pay.explanation.title'));
+    await capture('pay-explanation');
+
+    await clickButton(t('pay.explanation.dismiss'));
+    await clickButton(t('common.continue'));
+    await capture('pay-confirmation');
+
+    const resumeCall = await delayCallable(page, 'createAdvance');
+    await clickButton(t('pay.confirmation.submit', { amount: '' }));
+    await capture('pay-pending');
+
+    await resumeCall();
+    await page.getByText(t('pay.receipt.inWallet')).waitFor();
+    await capture('pay-receipt');
+  },
+
+  async failures({ page, t, capture }) {
+    const clickButton = (name) => page.getByRole('button', { name }).click();
+    await signIn(page, await createWorkerWithWages());
+    await clickButton(t('home.getPay'));
+
+    const reconnect = await disconnectNetwork(page);
+    await page.getByText(t('connection.actionDisabled')).waitFor();
+    await capture('pay-offline');
+
+    await reconnect();
+    const stopFailing = await failCallable(page, 'createAdvance', {
+      errorCode: 'pay_period_changed',
+    });
+    await clickButton(t('common.continue'));
+    await clickButton(t('pay.confirmation.submit', { amount: '' }));
+    await page.getByText(t('errors.byCode.pay_period_changed')).waitFor();
+    await capture('pay-refused');
+
+    await stopFailing();
+    await dropCallableResponse(page, 'createAdvance');
+    await clickButton(t('pay.confirmation.review'));
+    await clickButton(t('common.continue'));
+    await clickButton(t('pay.confirmation.submit', { amount: '' }));
+    await page.getByText(t('pay.confirmation.leave')).waitFor();
+    await capture('pay-unresolved');
+
+    await clickButton(t('pay.confirmation.leave'));
+    await capture('home-unresolved');
+  },
+
+  async blockers({ page, t, language, capture }) {
+    async function captureBlocker(blocker) {
+      await page.getByRole('heading', { name: t(`pay.blockers.${blocker}.title`) }).waitFor();
+      await capture(`pay-${blocker.replaceAll('_', '-')}`);
+    }
+    const member = await createTestWorker(sharedServer);
+    const resumeFirestore = await delayFirestore(page);
+    await signIn(page, member);
+    await page.goto('/get-pay');
+    await page.getByRole('heading', { name: t('pay.title') }).waitFor();
+    await capture('pay-loading');
+
+    await recordShift(sharedServer, member, { status: 'recorded' });
+    await resumeFirestore();
+    await page
+      .getByText(t('pay.breakdown.unapproved', { amount: formatCents(20_000, language) }))
+      .waitFor();
+    await captureBlocker('no_approved_shifts');
+
+    await recordShift(sharedServer, member, { grossCents: 800 });
+    await captureBlocker('below_minimum');
+
+    await recordShift(sharedServer, member);
+    await takeAdvance(sharedServer, member, 10_400);
+    await captureBlocker('limit_reached');
+
+    await setPreferences(sharedServer, member, { personalLimitCents: 10_000 });
+    await captureBlocker('personal_limit_reached');
+
+    await endAgreement(sharedServer, member.employer);
+    await captureBlocker('agreement_inactive');
+
+    await offboardWorker(sharedServer, member);
+    await captureBlocker('member_inactive');
+  },
+
+  async carryover({ page, t, capture }) {
+    await signIn(page, await createWorkerWithCarryover());
+    await page.getByRole('button', { name: t('home.getPay') }).click();
+    await capture('pay-carried-over');
+
+    await page.getByRole('button', { name: t('pay.seeEarnings') }).click();
+    await page.getByRole('button', { name: t('common.previousPeriod') }).click();
+    await page.getByText(t('earnings.activity')).scrollIntoViewIfNeeded();
+    await capture('earnings-carryover');
+  },
+};

@@ -1,0 +1,41 @@
+import { listConsoleProblems } from '@/dev/browser/previewPage';
+import { signIn } from '@/dev/browser/signIn';
+import { importCsv, runCli } from '@/tests/fixtures/cli';
+import { getToday } from '@/tests/fixtures/employers';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { createAdminAndWorker } from '@/tests/fixtures/staff';
+import { getBalanceCents } from '@/tests/fixtures/wallets';
+import { openPreview } from './support/openPreview';
+
+test('a timesheet becomes early pay and then a payday, with no refresh', async () => {
+  const { admin, worker } = await createAdminAndWorker(sharedServer);
+  const page = await openPreview();
+  const getButton = (name) => page.getByRole('button', { name });
+  await signIn(page, worker);
+  await page.getByText('Available to take now$0.00').waitFor();
+
+  const timesheet = [
+    'Shift ID,Contact,Date,Hours,Gross pay',
+    `1001,${worker.contact},${getToday(sharedServer)},8,200.00`,
+  ];
+  expect(await importCsv(admin, ['import-shifts', '--yes'], timesheet)).toMatchObject({
+    exitCode: 0,
+  });
+  await page.getByText('Available to take now$100.00').waitFor();
+
+  await getButton('Get pay').click();
+  await page.getByLabel('Amount', { exact: true }).fill('40');
+  await getButton('Continue').click();
+  await getButton('Confirm and get $40.00').click();
+  await page.getByText('New balance$40.00').waitFor();
+  await getButton('Done').click();
+  await getButton('Wallet balance, $40.00').waitFor();
+
+  const settleArguments = ['settle', '--period', admin.employer.openPeriodStart, '--yes'];
+  expect(await runCli(admin, settleArguments)).toMatchObject({ exitCode: 0 });
+  await page.getByText('+$160.00').waitFor();
+  await getButton('Wallet balance, $200.00').waitFor();
+
+  expect(await getBalanceCents(sharedServer, worker)).toBe(20_000);
+  expect(await listConsoleProblems(page)).toEqual([]);
+});
