@@ -33,6 +33,14 @@ const interactiveSettings: FakeDeviceSettings = {
   notificationPresenter: { permission: 'granted' },
 };
 
+// A multiline field grows with its text on a phone. A browser needs a style for that.
+if (!isPhone) {
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
+
 disableReachabilityProbe();
 globalThis.fakeDevice = createFakeDevice(globalThis.fakeDeviceSettings ?? interactiveSettings);
 

@@ -9,8 +9,7 @@ import { usePermission } from '@/hooks/common/usePermission';
 
 interface AlertPermissionBannerProps {
   /** What the member gains on this screen by allowing alerts. */
-  title: string;
-  message?: string;
+  title?: string;
   /** Without it, the banner disappears once the member has refused. */
   isDenialShown?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -19,7 +18,6 @@ interface AlertPermissionBannerProps {
 /** Offers alerts in context. The system prompt appears only after a press, never at launch. */
 export function AlertPermissionBanner({
   title,
-  message,
   isDenialShown = false,
   style,
 }: AlertPermissionBannerProps): ReactElement | null {
@@ -31,7 +29,15 @@ export function AlertPermissionBanner({
   };
 
   if (state === 'undetermined') {
-    return <Banner icon={BellRing} title={title} message={message} action={action} style={style} />;
+    return (
+      <Banner
+        icon={BellRing}
+        title={title ?? t('notifications.permission.askTitle')}
+        message={t('notifications.permission.askMessage')}
+        action={action}
+        style={style}
+      />
+    );
   }
   const isDenied = state === 'denied' || state === 'blocked';
   if (!isDenied || !isDenialShown) return null;

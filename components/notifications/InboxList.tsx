@@ -49,15 +49,11 @@ export function InboxList({ list }: { list: PagedList<MemberNotification> }): Re
           <InboxRow notification={item} />
         )
       }
-      ListHeaderComponent={
-        <AlertPermissionBanner
-          title={t('notifications.permission.askTitle')}
-          message={t('notifications.permission.askMessage')}
-        />
-      }
+      ListHeaderComponent={<AlertPermissionBanner />}
       ListFooterComponent={<PagedListFooter list={list} />}
       onEndReached={list.loadNextPage}
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: sizes.listRow }}
+      // By default, a new notification would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -17,6 +17,7 @@ export function ChatEntryRow({ entry }: { entry: ChatEntry }): ReactElement {
   const styles = useStyles();
   const { formatRelativeDate, formatTime } = useFormatters();
   const { body, fromAgent, sentAt, startsDay, startsGroup } = entry;
+  const hasFailed = entry.status === 'failed';
   const time = formatTime(sentAt);
 
   return (
@@ -37,9 +38,13 @@ export function ChatEntryRow({ entry }: { entry: ChatEntry }): ReactElement {
           time,
           body,
         })}
-        style={[styles.bubble, fromAgent ? styles.agentBubble : styles.memberBubble]}
+        style={[
+          styles.bubble,
+          fromAgent ? styles.agentBubble : styles.memberBubble,
+          hasFailed && styles.failedBubble,
+        ]}
       >
-        <AppText selectable variant="detail" tone={fromAgent ? 'default' : 'onAccent'}>
+        <AppText selectable variant="detail" tone={fromAgent || hasFailed ? 'default' : 'onAccent'}>
           {body}
         </AppText>
       </View>
@@ -68,4 +73,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accent,
     borderBottomRightRadius: SENDER_CORNER_RADIUS,
   },
+  failedBubble: { backgroundColor: colors.negativeTint },
 }));

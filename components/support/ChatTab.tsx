@@ -27,12 +27,13 @@ export function ChatTab(): ReactElement {
   const timeline = useChatTimeline();
   const isOffline = useIsOffline();
   const isLoaded = timeline.status === 'ready';
-  useMarkRepliesRead();
+  const isLive = isLoaded && !isOffline;
+  useMarkRepliesRead(isLive);
 
   return (
     <Screen
       header={<HelpHeader tab="chat" />}
-      footer={<MessageComposer canSend={isLoaded && !isOffline} />}
+      footer={<MessageComposer canSend={isLive} />}
       isScrollable={false}
     >
       {isLoaded && <OfflineBanner message={t('support.chat.offline')} style={styles.banner} />}

@@ -27,7 +27,9 @@ export function EmailTab(): ReactElement {
 
   const footer = (
     <>
-      <InlineMessage message={sendEmail.errorMessage} align="center" />
+      {!sendEmail.disabledReason && (
+        <InlineMessage message={sendEmail.errorMessage} align="center" />
+      )}
       <Button
         label={t('support.email.send')}
         onPress={submitForm}

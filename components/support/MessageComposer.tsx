@@ -41,7 +41,6 @@ export function MessageComposer({ canSend }: { canSend: boolean }): ReactElement
           placeholder={t('support.chat.fieldLabel')}
           value={draft}
           onChangeText={(chatDraft) => useSupportStore.setState({ chatDraft })}
-          numberOfLines={draft ? undefined : 1}
           style={styles.input}
         />
         <IconButton

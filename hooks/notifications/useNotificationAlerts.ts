@@ -37,7 +37,7 @@ export function useNotificationAlerts(isLocked: boolean): void {
   const openTarget = useEffectEvent((target: AlertTarget) => {
     if (target.memberId !== memberId) return;
     markRead([target.notificationId]);
-    router.push(target.path as Href);
+    router.navigate(target.path as Href);
   });
 
   useEffect(() => push.onMessage((notification) => showAlert(notification)), [push]);

@@ -15,15 +15,15 @@ export function useUnreadReplyCount(): number {
   return useUnreadReplies()?.length ?? 0;
 }
 
-/** Marks the notifications of support's replies read while the calling screen is visible. */
-export function useMarkRepliesRead(): void {
+/** Marks the notifications of support's replies read while the member can see a current thread. */
+export function useMarkRepliesRead(isThreadCurrent: boolean): void {
   const replies = useUnreadReplies();
   const markRead = useMarkRead();
-  const isLocked = useLockStore((state) => state.isLocked);
+  const isAppVisible = useLockStore(({ isAppActive, isLocked }) => isAppActive && !isLocked);
 
   useFocusEffect(
     useCallback(() => {
-      if (replies?.length && !isLocked) markRead(replies.map(({ id }) => id));
-    }, [replies, isLocked, markRead]),
+      if (replies?.length && isThreadCurrent && isAppVisible) markRead(replies.map(({ id }) => id));
+    }, [replies, isThreadCurrent, isAppVisible, markRead]),
   );
 }

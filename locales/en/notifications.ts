@@ -5,10 +5,10 @@ const kinds = {
   deposit: { title: 'Deposits', hint: 'Tips, bonuses, shift pay and refunds' },
   payday: { title: 'Payday', hint: 'When your pay arrives' },
   purchase: { title: 'Purchases', hint: 'Each time your card is used' },
-  decline: { title: 'Declined purchases', hint: 'With the reason why' },
+  decline: { title: 'Declined purchases', hint: 'With the reason for each one' },
   cashback: { title: 'Cash back', hint: 'When it reaches your wallet' },
   transfer_received: { title: 'Money received', hint: 'When a member sends you money' },
-  etransfer_outcome: { title: 'e-Transfers', hint: 'When one is deposited or comes back' },
+  etransfer_outcome: { title: 'e-Transfers', hint: 'When deposited or returned' },
   support_reply: { title: 'Chat replies', hint: 'When support answers you' },
   dispute_outcome: { title: 'Problem reports', hint: 'When we’ve made a decision' },
 } satisfies Record<NotificationKind, { title: string; hint: string }>;
@@ -20,12 +20,12 @@ export const notifications = {
   inbox: {
     unread: 'Unread',
     markAllRead: 'Mark all read',
-    emptyTitle: 'Nothing here yet',
+    emptyTitle: 'No notifications yet',
     emptyMessage: 'When you get paid, use your card or hear from support, you’ll see it here.',
   },
   permission: {
     askTitle: 'Know when your money moves',
-    askMessage: 'Get alerts for pay, tips and purchases.',
+    askMessage: 'Get alerts while Sunup is open.',
     ask: 'Turn on',
     deniedTitle: 'Alerts are off on this phone',
     deniedMessage: 'Everything still shows under the bell on Home.',
@@ -83,7 +83,7 @@ export const notifications = {
     },
     cashback: {
       title: 'You got {{amount}} in cash back',
-      body: 'Your purchase at {{name}} earned it.',
+      body: 'Earned at {{name}}.',
     },
     supportReply: { title: 'Sunup support replied', body: 'Open the chat to read the message.' },
     dispute: {

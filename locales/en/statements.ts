@@ -12,7 +12,8 @@ export const statements = {
   title: 'Statements',
   detailTitle: 'Statement',
   proofTitle: 'Proof of income',
-  proofMessage: 'Share any month as a PDF with a landlord or a lender.',
+  proofMessage:
+    'Share any month as a PDF. It shows your income, your balances and every transaction.',
   inProgress: 'In progress',
   summary: 'Summary',
   openingBalance: 'Opening balance',
@@ -24,7 +25,7 @@ export const statements = {
   incomeTotal: 'Total income',
   incomeKinds,
   entries: 'Transactions',
-  noEntries: 'No money moved in this month.',
+  noEntries: 'No transactions for this month.',
   adjustments: { credit: 'Amount returned', debit: 'Amount added' },
   share: 'Share PDF',
   pdf: {

@@ -24,7 +24,7 @@ export const support = {
     offline: 'Your draft stays here until you can send it.',
     tooLong: 'Too long to send: {{length}} of {{maxLength}} characters.',
     unsupportedText: 'This has a character we can’t send. Try retyping what you pasted.',
-    alertOffer: 'Get an alert when we reply',
+    alertOffer: 'Know when we reply',
   },
   email: {
     replyToLabel: 'Your email',
@@ -90,7 +90,7 @@ export const support = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Sunup ran into a problem. Your money is safe. Restart the app to continue.',
+    message: 'Your money is safe. Restart the app to continue.',
     restart: 'Restart Sunup',
     contacts: 'If it keeps happening, we’re here to help:',
   },

@@ -8,12 +8,12 @@ export const notifications: Translation<typeof english> = {
   inbox: {
     unread: 'Non lue',
     markAllRead: 'Tout marquer comme lu',
-    emptyTitle: 'Rien pour l’instant',
+    emptyTitle: 'Aucune notification pour l’instant',
     emptyMessage: 'Vos dépôts, vos achats et les réponses du soutien s’afficheront ici.',
   },
   permission: {
     askTitle: 'Suivez votre argent en direct',
-    askMessage: 'Recevez une alerte pour la paie, les pourboires et les achats.',
+    askMessage: 'Recevez des alertes quand l’appli est ouverte.',
     ask: 'Activer',
     deniedTitle: 'Les alertes sont désactivées sur ce téléphone',
     deniedMessage: 'Tout s’affiche quand même sous la cloche, à l’accueil.',
@@ -88,7 +88,7 @@ export const notifications: Translation<typeof english> = {
     },
     cashback: {
       title: 'Vous avez reçu une remise de {{amount}}',
-      body: 'Votre achat chez {{name}} y donnait droit.',
+      body: 'Pour votre achat chez {{name}}.',
     },
     supportReply: {
       title: 'Le soutien Sunup vous a répondu',

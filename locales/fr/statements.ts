@@ -5,7 +5,8 @@ export const statements: Translation<typeof english> = {
   title: 'Relevés',
   detailTitle: 'Relevé',
   proofTitle: 'Preuve de revenu',
-  proofMessage: 'Transmettez le mois de votre choix en PDF à un propriétaire ou à un prêteur.',
+  proofMessage:
+    'Partagez le mois de votre choix en PDF. On y voit votre revenu, vos soldes et toutes vos opérations.',
   inProgress: 'En cours',
   summary: 'Sommaire',
   openingBalance: 'Solde d’ouverture',

@@ -27,7 +27,7 @@ export const support: Translation<typeof english> = {
     offline: 'Votre brouillon reste ici en attendant.',
     tooLong: 'Message trop long\u00A0: {{length}} caractères sur {{maxLength}}.',
     unsupportedText: 'Un caractère ne peut pas être envoyé. Retapez le texte que vous avez collé.',
-    alertOffer: 'Recevez une alerte dès notre réponse',
+    alertOffer: 'Ne manquez pas notre réponse',
   },
   email: {
     replyToLabel: 'Votre courriel',
@@ -64,7 +64,7 @@ export const support: Translation<typeof english> = {
       question: 'Que se passe-t-il le jour de la paie?',
       answer:
         'Votre paie est déposée dans votre portefeuille, moins ce que vous avez pris d’avance. Si vous avez pris plus que cette paie, le reste est déduit de la suivante. Rien n’est jamais retiré de votre portefeuille ce jour-là.',
-      action: 'Voir vos gains',
+      action: 'Voir vos revenus',
     },
     holds: {
       question: 'Pourquoi un achat est-il en attente ou plus élevé que prévu?',

@@ -85,11 +85,18 @@ function renderEntry(entry: StatementEntry, { language, getEntryTitle }: RenderC
   </tr>`;
 }
 
-function renderEntries({ entries }: Statement, context: RenderContext): Markup {
-  const { t } = context;
-  if (entries.length === 0) return html`<p class="muted">${t('statements.noEntries')}</p>`;
+/** The head of the table repeats on each page, so it also identifies the statement. */
+function renderEntries({ entries, memberName, month }: Statement, context: RenderContext): Markup {
+  const { t, language } = context;
+  if (entries.length === 0) return html`<p>${t('statements.noEntries')}</p>`;
   return html`<table>
     <thead>
+      <tr>
+        <th colspan="5" class="table-title">
+          <span>${memberName} · ${formatMonthTitle(month, language)}</span>
+          <h2>${t('statements.entries')}</h2>
+        </th>
+      </tr>
       <tr>
         <th>${t('statements.pdf.date')}</th>
         <th class="description">${t('statements.pdf.description')}</th>
@@ -131,13 +138,12 @@ export function renderStatementHtml(statement: Statement, context: RenderContext
         ${renderAccount(statement, context)}
         ${statement.isFinal ? '' : html`<p class="notice">${t('statements.pdf.inProgress')}</p>`}
         ${renderTotals(statement, context)}
-        <h2>${t('statements.entries')}</h2>
-        ${renderEntries(statement, context)}
-        <footer>
+        <aside>
           <p>${t('statements.pdf.incomeNote')}</p>
           <p>${t('statements.pdf.amountNote', { timeZone: statement.timeZone })}</p>
           <p>${t('statements.pdf.contactNote', contacts)}</p>
-        </footer>
+        </aside>
+        ${renderEntries(statement, context)}
       </body>
     </html>`.source;
 }

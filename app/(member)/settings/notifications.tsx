@@ -14,11 +14,7 @@ export default function NotificationSettingsRoute(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t('notifications.settings.title')} />}>
       {member.data && <OfflineBanner message={t('notifications.settings.offline')} />}
-      <AlertPermissionBanner
-        title={t('notifications.permission.askTitle')}
-        message={t('notifications.permission.askMessage')}
-        isDenialShown
-      />
+      <AlertPermissionBanner isDenialShown />
       <QueryView result={member} skeleton={<SkeletonRows rowCount={7} />}>
         {({ preferences }) => (
           <NotificationSwitches mutedKinds={preferences.mutedNotificationKinds} />

@@ -1,0 +1,76 @@
+import { delayCallable, disconnectNetwork, failCallable } from '@/dev/browser/network';
+import { signIn } from '@/dev/browser/signIn';
+import { TEST_PASSWORD, testWorkers } from '@/dev/testLogins';
+import { createTestEmployer } from '@/tests/fixtures/employers';
+import { createTestMember } from '@/tests/fixtures/members';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { creditWallet } from '@/tests/fixtures/wallets';
+import type { Scenes } from '../scene';
+
+/** Prints the document that the preview opens in place of the share sheet. */
+async function savePdf(page, t, name) {
+  const popup = page.waitForEvent('popup');
+  await page.getByRole('button', { name: t('statements.share') }).click();
+  const documentPage = await popup;
+  await documentPage.waitForLoadState();
+  await documentPage.pdf({ path: `screenshots/${name}.pdf`, preferCSSPageSize: true });
+  await documentPage.close();
+}
+
+export const scenes: Scenes = {
+  async months({ page, t, language, capture }) {
+    const shareButton = page.getByRole('button', { name: t('statements.share') });
+    const previousButton = page.getByRole('button', { name: t('common.previousPeriod') });
+    await signIn(page, { contact: testWorkers.maya.contact, password: TEST_PASSWORD });
+    await page.goto('/statements');
+    const currentMonthRow = page.getByRole('button', { name: t('statements.inProgress') });
+    await currentMonthRow.waitFor();
+    await capture('statements');
+
+    const resumeLoading = await delayCallable(page, 'getStatement');
+    await currentMonthRow.click();
+    await capture('statement-loading');
+    await resumeLoading();
+    await shareButton.waitFor();
+    await capture('statement-in-progress');
+
+    await previousButton.click();
+    await page.getByText(t('statements.closingBalance')).waitFor();
+    await capture('statement');
+    await savePdf(page, t, `statement.${language}`);
+    await page.getByText(t('statements.income')).hover();
+    await page.mouse.wheel(0, 520);
+    await capture('statement-entries');
+
+    await failCallable(page, 'getStatement', { errorCode: 'unavailable' });
+    await previousButton.click();
+    await page.getByText(t('common.loadFailedTitle')).waitFor();
+    await capture('statement-error');
+    await disconnectNetwork(page);
+    await capture('statement-offline');
+  },
+
+  async extremes({ page, t, language, capture }) {
+    const member = await createTestMember(sharedServer, {
+      language,
+      displayName: 'Marie-Alexandrine de la Rochefoucauld-Beauchemin-Villeneuve',
+      employer: await createTestEmployer(sharedServer, {
+        name: 'Coopérative <b>hôtelière</b> & touristique du Bas-Saint-Laurent',
+      }),
+    });
+    await signIn(page, member);
+    await page.goto('/statements');
+    const currentMonthRow = page.getByRole('button', { name: t('statements.inProgress') });
+    await currentMonthRow.click();
+    await page.getByText(t('statements.noEntries')).waitFor();
+    await capture('statement-empty');
+
+    await page.goBack();
+    await creditWallet(sharedServer, member, 12_345_678);
+    await currentMonthRow.click();
+    await page.getByText(t('statements.share')).waitFor();
+    await page.getByText(t('statements.noEntries')).waitFor({ state: 'hidden' });
+    await capture('statement-extremes');
+    await savePdf(page, t, `statement-extremes.${language}`);
+  },
+};

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { Linking } from 'react-native';
+import { sendSupportEmail } from '@/functions/src/support/sendSupportEmail';
+import { createTestMember, generatePhoneNumber } from '@/tests/fixtures/members';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { pressControl, typeInField } from './interactions';
+import { renderApp } from './renderApp';
+
+async function writeEmail(member) {
+  await renderApp({ member, url: '/help?tab=email' });
+  await typeInField('Subject', 'Missing tip');
+  await typeInField('Message', 'Friday’s tip is missing.');
+}
+
+test('a phone member must enter a reply address', async () => {
+  await writeEmail(await createTestMember(sharedServer, { contact: generatePhoneNumber() }));
+
+  await pressControl('Send email');
+
+  expect(
+    await screen.findByText('Enter the email address where you want our reply.'),
+  ).toBeOnTheScreen();
+});
+
+test('a sent email leaves no draft', async () => {
+  await writeEmail(await createTestMember(sharedServer));
+
+  await pressControl('Send email');
+  await screen.findByText('Your email is on its way');
+  await pressControl('Chat', 'tab');
+  await pressControl('Email', 'tab');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('a refused email keeps its draft after the member leaves the form', async () => {
+  const member = await createTestMember(sharedServer);
+  for (const subject of ['One', 'Two', 'Three', 'Four', 'Five']) {
+    await sendSupportEmail(sharedServer, member.caller, {
+      idempotencyKey: randomUUID(),
+      subject,
+      body: 'Hello',
+    });
+  }
+  await writeEmail(member);
+
+  await pressControl('Send email');
+  await screen.findByText(/^That’s too many tries for now/);
+  await pressControl('Chat', 'tab');
+  await pressControl('Email', 'tab');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Friday’s tip is missing.');
+});
+
+test('the phone button dials the configured number', async () => {
+  Linking.openURL.mockResolvedValue(undefined);
+  await renderApp({ member: await createTestMember(sharedServer), url: '/help' });
+
+  await pressControl('Call support at (800) 555-0199');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+18005550199');
+});
+
+test('a common question expands to its answer', async () => {
+  await renderApp({ member: await createTestMember(sharedServer), url: '/help/questions' });
+
+  await pressControl('How much can I send?');
+
+  expect(await screen.findByText(/up to \$3,000 a day and \$10,000 a month/)).toBeOnTheScreen();
+});
