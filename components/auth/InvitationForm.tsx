@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField, TextLink } from '@/components/common';
+import { spacing } from '@/constants/layout';
 import { formatInvitationCode } from '@/domain/auth/invitationCode';
 import { useInvitationForm } from '@/hooks/auth/useSignUp';
 import { usePasteText } from '@/hooks/common/usePasteText';
@@ -32,6 +33,7 @@ export function InvitationForm({ initialCode }: { initialCode: string }): ReactE
         enterKeyHint="go"
         onChange={action.reset}
         onSubmitEditing={submitForm}
+        containerStyle={styles.field}
         style={styles.code}
       />
       <SubmitButton label={t('common.continue')} action={action} onPress={submitForm} />
@@ -39,4 +41,7 @@ export function InvitationForm({ initialCode }: { initialCode: string }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: 2 } });
+const styles = StyleSheet.create({
+  field: { marginBottom: spacing.xs },
+  code: { letterSpacing: 2 },
+});

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmationSheet } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Sheet } from '@/components/common';
+import { spacing } from '@/constants/layout';
 import { formatContact } from '@/domain/contact';
 import { useSignedInInvitationLink } from '@/hooks/auth/useSignedInInvitationLink';
 import { useSignOut } from '@/hooks/auth/useSignOut';
@@ -22,15 +23,20 @@ export function InvitationLinkSheet(): ReactElement | null {
   }
 
   return (
-    <ConfirmationSheet
+    <Sheet
       isOpen={invitationCode !== null}
       onClose={dismissLink}
-      onConfirm={openInvitation}
-      icon={UserRoundCheck}
       title={t('signUp.signedIn.title')}
-      message={t('signUp.signedIn.message', { contact: formatContact(contact) })}
-      confirmLabel={t('signUp.signedIn.signOut')}
-      cancelLabel={t('signUp.signedIn.stay')}
-    />
+    >
+      <AppText variant="detail" tone="muted" align="center">
+        {t('signUp.signedIn.message', { contact: formatContact(contact) })}
+      </AppText>
+      <View style={styles.buttons}>
+        <Button label={t('signUp.signedIn.stay')} onPress={dismissLink} />
+        <Button label={t('signUp.signedIn.signOut')} variant="text" onPress={openInvitation} />
+      </View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: spacing.xs, marginTop: spacing.sm } });

@@ -30,7 +30,7 @@ export function SignUpCodeStep({ invitation, delivery }: SignUpCodeStepProps): R
   const { contact } = delivery;
   const { form, action, submitForm } = useSignUpCodeForm({ invitationCode, contact });
   const resend = useSignUpCodeRequest(invitationCode, () => {
-    form.reset();
+    form.resetField('verificationCode');
     action.reset();
     toast.success(t('auth.code.resent'));
   });

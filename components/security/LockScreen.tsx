@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SignOutSheet } from '@/components/auth/SignOutSheet';
 import {
   AppText,
@@ -15,15 +15,11 @@ import { spacing } from '@/constants/layout';
 import { getFirstName } from '@/domain/members/names';
 import { useMember } from '@/hooks/account/useAccount';
 import { useBiometricKind } from '@/hooks/security/useBiometricKind';
+import { useLockedInput } from '@/hooks/security/useLockedInput';
 import { useUnlockPrompt } from '@/hooks/security/useUnlockPrompt';
 import { unlockApp } from '@/stores/lockStore';
 import { biometricIcons } from './biometricIcons';
 import { PasswordConfirmationSheet } from './PasswordConfirmationSheet';
-
-function exitApp(): boolean {
-  BackHandler.exitApp();
-  return true;
-}
 
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,12 +27,7 @@ export function LockScreen(): ReactElement {
   const kind = useBiometricKind();
   const { showPrompt, hasFailed } = useUnlockPrompt();
   const [openSheet, setOpenSheet] = useState<'password' | 'signOut' | 'forgot' | null>(null);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
-    return () => subscription.remove();
-  }, []);
+  useLockedInput({ isKeyboardAllowed: openSheet === 'password' });
 
   const signOutLink = (
     <TextLink

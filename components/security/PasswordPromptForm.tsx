@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Button, FormTextField } from '@/components/common';
+import { durationsMs } from '@/constants/motion';
 import { usePasswordPromptForm } from '@/hooks/security/usePasswordPromptForm';
 
 interface PasswordPromptFormProps {
@@ -19,6 +20,12 @@ export function PasswordPromptForm({
   const { form, action, submitForm } = usePasswordPromptForm(onConfirmed);
   const isIncorrect = action.refusal?.errorCode === 'credentials_invalid';
 
+  // The keyboard waits for the sheet to rise, so that the two animations do not compete.
+  useEffect(() => {
+    const timeout = setTimeout(() => form.setFocus('password'), durationsMs.slow);
+    return () => clearTimeout(timeout);
+  }, [form]);
+
   return (
     <>
       <FormTextField
@@ -28,7 +35,6 @@ export function PasswordPromptForm({
         label={t('auth.signIn.passwordLabel')}
         invalidMessage={t('auth.signIn.passwordMissing')}
         error={isIncorrect ? t('security.passwordPrompt.incorrect') : action.errorMessage}
-        autoFocus
         enterKeyHint="done"
         onChange={action.reset}
         onSubmitEditing={submitForm}

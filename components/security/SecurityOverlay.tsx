@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetHost, Wordmark } from '@/components/common';
-import { LockScreenContext } from '@/hooks/common/useAnnouncement';
 import { createThemedStyles } from '@/hooks/common/useTheme';
+import { LockScreenContext } from '@/hooks/security/useIsBehindLockScreen';
 import { useLockTimeout } from '@/hooks/security/useLockTimeout';
 import { useLockStore } from '@/stores/lockStore';
 import { LockScreen } from './LockScreen';

@@ -1,6 +1,6 @@
-import { addEventListener, getLinkingURL, parse } from 'expo-linking';
+import { addEventListener, getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
-import { invitationCodeSchema } from '@/domain/auth/invitationCode';
+import { formatInvitationCode, invitationCodeSchema } from '@/domain/auth/invitationCode';
 import { useSessionStore } from '@/stores/sessionStore';
 
 interface InvitationLink {
@@ -10,9 +10,9 @@ interface InvitationLink {
 
 function findOtherInvitationCode(url: string | null): string | null {
   const { session } = useSessionStore.getState();
-  if (!session || !url?.includes('/welcome?')) return null;
+  if (!session || !url?.includes('/welcome?code=')) return null;
 
-  const code = invitationCodeSchema.safeParse(parse(url).queryParams?.code).data ?? null;
+  const code = invitationCodeSchema.safeParse(formatInvitationCode(url)).data ?? null;
   // Android delivers the link of the sign-up again when it restores the app from recents.
   return code === session.acceptedInvitationCode ? null : code;
 }

@@ -1,17 +1,13 @@
-import { createContext, useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useLockStore } from '@/stores/lockStore';
+import { useIsBehindLockScreen } from '@/hooks/security/useIsBehindLockScreen';
 
-/** True within the lock screen. Announcements from elsewhere wait until the app is unlocked. */
-export const LockScreenContext = createContext(false);
-
-/** Has the screen reader speak `message` when it appears or changes. */
+/** Has the screen reader speak `message` when it appears or changes, or else once the app unlocks. */
 export function useAnnouncement(message: string | null | undefined): void {
-  const isInLockScreen = useContext(LockScreenContext);
-  const isMuted = useLockStore((state) => state.isLocked) && !isInLockScreen;
+  const isBehindLockScreen = useIsBehindLockScreen();
 
   useEffect(() => {
-    if (message && !isMuted) AccessibilityInfo.announceForAccessibility(message);
-  }, [message, isMuted]);
+    if (message && !isBehindLockScreen) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isBehindLockScreen]);
 }

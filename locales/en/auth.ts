@@ -36,7 +36,7 @@ export const auth = {
   },
   newPassword: {
     label: 'New password',
-    hint: 'At least {{minLength}} characters. A few words are easy to remember.',
+    hint: 'At least {{minLength}} characters. A few words work well.',
     tooShort: 'Use at least {{minLength}} characters.',
     tooLong: 'Use at most {{maxLength}} characters.',
     save: 'Save new password',

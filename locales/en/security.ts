@@ -4,8 +4,7 @@ export const security = {
     method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'fingerprint or face' },
     notEnrolled: 'Set this up in your phone’s settings first',
     offerTitle: 'Unlock with {{method}}?',
-    offerMessage:
-      'Sunup will lock when you close it or leave for five minutes. You won’t need your password to send money.',
+    offerMessage: 'Sunup locks while you’re away, and you can send money without your password.',
     turnOn: 'Turn on',
     turnOnPrompt: 'Confirm it’s you',
     turnedOn: 'Sunup now unlocks with {{method}}',

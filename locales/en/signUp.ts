@@ -11,14 +11,14 @@ export const signUp = {
     title: 'You’re already signed in',
     message:
       'This phone is signed in as {{contact}}. If the invitation is for someone else, sign out first.',
-    signOut: 'Sign out and continue',
+    signOut: 'Switch accounts',
     stay: 'Stay signed in',
   },
   invitedBy: 'Invited by',
   contact: {
     phone: {
       title: 'Confirm your number',
-      description: 'Your invitation went to the number ending in <strong>{{hint}}</strong>.',
+      description: 'Enter your number that ends in <strong>{{hint}}</strong>.',
       label: 'Mobile number',
       invalid: 'Enter your 10-digit mobile number.',
     },

@@ -41,7 +41,7 @@ export const auth: Translation<typeof english> = {
   },
   newPassword: {
     label: 'Nouveau mot de passe',
-    hint: 'Au moins {{minLength}} caractères. Quelques mots se retiennent bien.',
+    hint: 'Au moins {{minLength}} caractères, comme une courte phrase.',
     tooShort: 'Utilisez au moins {{minLength}} caractères.',
     tooLong: 'Utilisez au plus {{maxLength}} caractères.',
     save: 'Changer le mot de passe',

@@ -8,7 +8,7 @@ export const security: Translation<typeof english> = {
     notEnrolled: 'À configurer d’abord dans les réglages du téléphone',
     offerTitle: 'Déverrouiller avec {{method}}?',
     offerMessage:
-      'L’appli se verrouillera à sa fermeture ou après cinq minutes d’absence. Plus besoin de mot de passe pour envoyer de l’argent.',
+      'L’appli se verrouille en votre absence, et vous envoyez de l’argent sans mot de passe.',
     turnOn: 'Activer',
     turnOnPrompt: 'Confirmez votre identité',
     turnedOn: 'Sunup se déverrouille maintenant avec {{method}}',

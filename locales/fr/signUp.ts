@@ -21,8 +21,7 @@ export const signUp: Translation<typeof english> = {
   contact: {
     phone: {
       title: 'Confirmez votre numéro',
-      description:
-        'L’invitation a été envoyée au numéro se terminant par <strong>{{hint}}</strong>.',
+      description: 'Entrez celui qui se termine par <strong>{{hint}}</strong>.',
       label: 'Numéro de cellulaire',
       invalid: 'Entrez votre numéro de cellulaire à 10 chiffres.',
     },

@@ -76,16 +76,12 @@ export const scenes: Scenes = {
     await capture('auth-reset-invalid');
   },
 
-  async session({ page, t, language, capture }) {
+  async revoked({ page, t, language, capture }) {
     const member = await createTestMember(sharedServer, {
       contact: generatePhoneNumber(),
       language,
     });
     await signIn(page, member);
-    await page.goto('/welcome?code=7KQ4M-2XH9P');
-    await page.getByText(t('signUp.signedIn.title')).waitFor();
-    await capture('auth-already-signed-in');
-
     await sharedServer.database
       .getRef(members, member.id)
       .update({ sessionsRevokedAt: new Date(Date.now() + 1_000) });

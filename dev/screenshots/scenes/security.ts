@@ -18,26 +18,28 @@ export const scenes: Scenes = {
     await page.evaluate('fakeDevice.biometrics.isOwnerRecognized = true');
     await page.getByRole('button', { name: t('security.biometrics.turnOn'), exact: true }).click();
     await page.getByText(t('security.biometrics.turnedOn', { method: 'Face ID' })).waitFor();
-    await page.reload();
+    await page.goto('/welcome?code=7KQ4M-2XH9P');
     await page.getByText(t('security.lock.title', { name: 'Maya' })).waitFor();
     await capture('security-lock');
 
-    const reconnect = await disconnectNetwork(page);
-    await page.getByRole('button', { name: t('settings.signOut.action') }).click();
+    await page.getByRole('button', { name: t('security.lock.usePassword') }).click();
+    await page.locator('input:focus').waitFor();
+    await capture('security-password');
+    await page.keyboard.type('wrong password');
+    await page.getByRole('button', { name: t('security.lock.unlock') }).click();
+    await page.getByText(t('security.passwordPrompt.incorrect')).waitFor();
+    await capture('security-password-refused');
+
+    await disconnectNetwork(page);
+    await page.getByRole('button', { name: t('auth.signIn.forgotPassword') }).click();
     await page.getByText(t('settings.signOut.offline')).waitFor();
     await capture('security-sign-out-offline');
     await page.getByRole('button', { name: t('common.cancel') }).click();
-    await reconnect();
 
-    const passwordField = page.getByLabel(t('auth.signIn.passwordLabel'), { exact: true });
-    await page.getByRole('button', { name: t('security.lock.usePassword') }).click();
-    await passwordField.fill('wrong password');
-    await passwordField.press('Enter');
-    await page.getByText(t('security.passwordPrompt.incorrect')).waitFor();
-    await capture('security-password-refused');
-    await passwordField.fill(member.password);
-    await passwordField.press('Enter');
-    await page.getByText(t('security.lock.description')).waitFor({ state: 'detached' });
+    await page.evaluate('fakeDevice.biometrics.isOwnerRecognized = true');
+    await page.getByRole('button', { name: 'Face ID' }).click();
+    await page.getByText(t('signUp.signedIn.title')).waitFor();
+    await capture('security-link-after-unlock');
 
     await page.evaluate(`
       Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
