@@ -2,7 +2,6 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Banner, Button, FormTextField, navigateBack, TextLink } from '@/components/common';
 import type { ActivationRequest } from '@/hooks/activation/useCardActivation';
@@ -69,11 +68,8 @@ export function CodeEntryStep({
           onPress={onScanCode}
         />
       )}
-      <View style={styles.skip}>
-        <Button variant="text" label={t('activation.skip')} onPress={navigateBack} />
-      </View>
+
+      <Button variant="text" label={t('activation.skip')} onPress={navigateBack} />
     </ActivationScreen>
   );
 }
-
-const styles = StyleSheet.create({ skip: { flexGrow: 1, justifyContent: 'flex-end' } });

@@ -26,7 +26,7 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   function handleCameraError(): void {
-    toast.error(t('activation.form.cameraFailed'));
+    toast.error(t('activation.scanner.cameraFailed'));
     onTypeCode();
   }
 

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmationSheet } from '@/components/common';
 import type { Card } from '@/domain/card/card';
@@ -29,10 +29,14 @@ export function ReportLostSheet({ card, isOpen, onClose }: ReportLostSheetProps)
     onClose();
   }
 
+  // A pending sheet cannot be dismissed, so it closes while a response is overdue. A failure reopens it.
+  useEffect(() => {
+    if (isOpen && report.isConfirming) onClose();
+  }, [isOpen, report.isConfirming, onClose]);
+
   return (
     <ConfirmationSheet
-      // A pending sheet cannot be dismissed, so the screen's banner reports an overdue response.
-      isOpen={isOpen && !report.isConfirming}
+      isOpen={isOpen || report.errorMessage !== null}
       onClose={closeSheet}
       onConfirm={() => report.submit({ request: {} })}
       isDestructive

@@ -5,7 +5,7 @@ export const activation = {
   intro: {
     title: 'Got your card?',
     message:
-      'Scan the QR code on the back to start spending. We’ll ask to use your camera, only to read that code.',
+      'Scan the QR code on the back to start spending. We’ll ask to use your camera for that.',
     scan: 'Scan my card',
   },
   scanner: {
@@ -16,6 +16,7 @@ export const activation = {
     activating: 'Activating your card…',
     unrecognizedCode: 'That isn’t a Sunup QR code. Look for the one on the back of your card.',
     scanAgain: 'Scan again',
+    cameraFailed: 'Your camera didn’t start. Type the code instead.',
   },
   form: {
     title: 'Type your code',
@@ -26,7 +27,6 @@ export const activation = {
     scanInstead: 'Scan the QR code instead',
     cameraOff: 'Camera access is off. Typing the code works just as well.',
     turnOnCamera: 'Turn on',
-    cameraFailed: 'Your camera didn’t start. Type the code instead.',
   },
   lockout: {
     title: 'Activation is paused',

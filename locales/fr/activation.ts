@@ -8,7 +8,7 @@ export const activation: Translation<typeof english> = {
   intro: {
     title: 'Vous avez votre carte?',
     message:
-      'Balayez le code QR au dos pour commencer à payer. Nous demanderons l’accès à l’appareil photo, seulement pour lire ce code.',
+      'Balayez le code QR au dos pour commencer à payer. Nous demanderons l’accès à l’appareil photo pour le lire.',
     scan: 'Balayer le code QR',
   },
   scanner: {
@@ -19,6 +19,7 @@ export const activation: Translation<typeof english> = {
     activating: 'Activation de votre carte…',
     unrecognizedCode: 'Ce n’est pas un code QR Sunup. Cherchez celui au dos de votre carte.',
     scanAgain: 'Balayer de nouveau',
+    cameraFailed: 'L’appareil photo n’a pas démarré. Saisissez plutôt le code.',
   },
   form: {
     title: 'Saisissez votre code',
@@ -29,7 +30,6 @@ export const activation: Translation<typeof english> = {
     scanInstead: 'Balayer plutôt le code QR',
     cameraOff: 'L’accès à l’appareil photo est désactivé. Saisir le code fonctionne aussi bien.',
     turnOnCamera: 'Autoriser',
-    cameraFailed: 'L’appareil photo n’a pas démarré. Saisissez plutôt le code.',
   },
   lockout: {
     title: 'L’activation est suspendue',
