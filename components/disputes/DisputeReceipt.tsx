@@ -19,7 +19,7 @@ export function DisputeReceipt({ row }: { row: WalletTransaction }): ReactElemen
   return (
     <Screen footer={<Button label={t('common.done')} onPress={openTransaction} />}>
       <EmptyState
-        illustration={<SunIllustration size="large" isRising hasCheck />}
+        illustration={<SunIllustration size="small" isRising hasCheck />}
         title={t('disputes.sentTitle')}
         message={t('disputes.sentMessage')}
       />

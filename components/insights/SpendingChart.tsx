@@ -46,6 +46,7 @@ export function SpendingChart({
   // The stroke is thinner than a thumb, so the whole outer band of the chart takes the tap.
   const tap = Gesture.Tap()
     .withTestId('chart-tap')
+    .maxDistance(spacing.md)
     .runOnJS(true)
     .onEnd(({ x, y }) => {
       const [offsetX, offsetY] = [x - RING_CENTER, y - RING_CENTER];

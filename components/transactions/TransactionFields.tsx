@@ -30,6 +30,7 @@ export function TransactionFields({ row }: { row: WalletTransaction }): ReactEle
   const { subtitle } = getTitle(row);
   const isSubtitleKind = subtitle === t(`transactions.kinds.${getTransactionKind(row)}`);
   const nameField = row.merchant ? 'merchant' : 'sender';
+  const isCategoryEditable = canEditCategory(row);
 
   return (
     <RowGroup>
@@ -48,9 +49,8 @@ export function TransactionFields({ row }: { row: WalletTransaction }): ReactEle
       {row.note !== undefined && (
         <DetailRow label={t('transactions.fields.note')} value={row.note} />
       )}
-      {canEditCategory(row) ? (
-        <CategoryField row={row} />
-      ) : (
+      {isCategoryEditable && <CategoryField row={row} />}
+      {!isCategoryEditable && row.type === 'refund' && (
         <DetailRow
           label={t('transactions.fields.category')}
           value={t(`transactions.categories.${row.category}`)}

@@ -36,7 +36,7 @@ export const disputes = {
     open: 'We’re reviewing your report',
     approved: 'We approved your report',
     declined: 'We couldn’t approve your report',
-    openMessage: 'We’ll notify you when we’ve decided. There’s nothing more to do.',
+    openMessage: 'We’ll notify you when we’ve decided.',
     credited: 'We added {{amount}} to your wallet.',
     alreadyRefunded: 'The merchant had already refunded you, so there was nothing left to credit.',
     reportedOn: 'You reported on {{date}}',

@@ -38,7 +38,7 @@ export const disputes: Translation<typeof english> = {
     open: 'Votre signalement est à l’étude',
     approved: 'Nous avons accepté votre signalement',
     declined: 'Nous n’avons pas pu accepter votre signalement',
-    openMessage: 'Nous vous aviserons de notre décision. Vous n’avez rien d’autre à faire.',
+    openMessage: 'Nous vous aviserons de notre décision.',
     credited: 'Nous avons versé {{amount}} dans votre portefeuille.',
     alreadyRefunded: 'Le commerçant vous avait déjà remboursé : il ne restait rien à créditer.',
     reportedOn: 'Votre signalement du {{date}}',

@@ -87,8 +87,8 @@ export const scenes: Scenes = {
 
     await pressButton(page, t('transactions.filters.title'));
     await capture('transactions-filters');
-    await pressButton(page, t('transactions.filters.datePresets.custom'));
     await pressButton(page, t('transactions.categories.dining'));
+    await pressButton(page, t('transactions.filters.datePresets.custom'));
     await capture('transactions-filters-custom');
     await pressButton(page, t('transactions.filters.apply'));
     await page.getByRole('button', { name: 'Café Boréal' }).waitFor();
