@@ -9,7 +9,7 @@ async function createWalletWithBalance(balanceCents) {
   const server = createTestServer();
   const member = await createTestMember(server, { balanceCents });
 
-  async function postPurchase(fields, options) {
+  function postPurchase(fields, options) {
     return commitPosting(server, member, {
       row: {
         id: 'purchase',
@@ -18,7 +18,6 @@ async function createWalletWithBalance(balanceCents) {
         status: 'pending',
         ...fields,
       },
-      previousRow: await server.database.findDocument(transactions, 'purchase'),
       counterpartyAccount: 'provider:card',
       ...options,
     });
@@ -72,6 +71,15 @@ test('moves the balance by the difference when a row changes', async () => {
   const wallet = await postPurchase({ amountCents: -2_400, status: 'posted' });
 
   expect(wallet.balanceCents).toBe(2_600);
+});
+
+test('does not commit a second posting of a row that the caller did not read', async () => {
+  const { postPurchase } = await createWalletWithBalance(5_000);
+  await postPurchase({ amountCents: -2_000 });
+
+  await expect(postPurchase({ amountCents: -2_000 }, { previousRow: null })).rejects.toThrow(
+    'ALREADY_EXISTS',
+  );
 });
 
 test('returns the amount when a row is reversed', async () => {

@@ -24,22 +24,16 @@ export interface Posting {
   allowShortfall?: boolean;
 }
 
-function saveRow(
-  transaction: DatabaseTransaction,
-  wallet: Wallet,
-  fields: RowFields,
-): WalletTransaction {
+function buildRow(wallet: Wallet, fields: RowFields, now: Date): WalletTransaction {
   const name = fields.merchant ?? fields.counterpartyName;
-  const row: WalletTransaction = {
+  return {
     cashbackCents: 0,
-    createdAt: transaction.now,
+    createdAt: now,
     ...fields,
     walletId: wallet.id,
     memberId: wallet.memberId,
     searchName: name && normalizeSearchText(name),
   };
-  transaction.set(transactions, row);
-  return row;
 }
 
 /** Writes the row that covers (positive `amountCents`) or repays (negative) a shortfall. */
@@ -49,14 +43,16 @@ function addShortfallRow(
   relatedTransactionId: string,
   amountCents: number,
 ): void {
-  const row = saveRow(transaction, wallet, {
+  const fields: RowFields = {
     id: randomUUID(),
     type: amountCents > 0 ? 'shortfall_cover' : 'shortfall_repayment',
     amountCents,
     status: 'posted',
     category: 'transfer',
     relatedTransactionId,
-  });
+  };
+  const row = buildRow(wallet, fields, transaction.now);
+  transaction.create(transactions, row);
   addJournalEntry(transaction, row, providerAccounts.shortfall, amountCents);
 }
 
@@ -82,11 +78,11 @@ export function postToWallet(
     );
   }
 
-  const rowShortfallCents = (previousRow?.shortfallCents ?? 0) + uncoveredCents;
-  const savedRow = saveRow(transaction, wallet, {
-    ...row,
-    shortfallCents: rowShortfallCents || undefined,
-  });
+  const shortfallCents = (previousRow?.shortfallCents ?? 0) + uncoveredCents || undefined;
+  const savedRow = buildRow(wallet, { ...row, shortfallCents }, transaction.now);
+  // `create` fails the commit for a row that exists but was not read, which would be paid twice.
+  if (previousRow) transaction.set(transactions, savedRow);
+  else transaction.create(transactions, savedRow);
   if (changeCents === 0) return wallet;
   addJournalEntry(transaction, savedRow, counterpartyAccount, changeCents);
 
