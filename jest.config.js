@@ -4,6 +4,7 @@ const expoPreset = require('jest-expo/jest-preset');
 
 // Jest runs CommonJS, so it must compile the packages that ship only ES modules.
 const esmOnlyPackages = [
+  '@notifee',
   '@formatjs',
   'copy-anything',
   'is-network-error',

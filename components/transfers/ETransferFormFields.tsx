@@ -1,9 +1,10 @@
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type TextInputProps } from 'react-native';
-import { Chip, FormTextField } from '@/components/common';
+import { Chip, FormTextField, Icon } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { normalizeContact } from '@/domain/contact';
 import { MAX_NAME_LENGTH } from '@/domain/text';
@@ -85,6 +86,7 @@ export function ETransferFormFields({ eTransfer }: { eTransfer: ETransferForm })
         error={amountFeedback.error}
         invalidMessage={t('transfers.form.amountInvalid')}
         inputMode="decimal"
+        trailing={<Icon icon={DollarSign} size={18} tone="muted" />}
       />
       <RemainingLimitsPanel limits={eTransfer.limits} />
       <FormTextField

@@ -18,6 +18,7 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
   const { draft, call, isSubmitted, closeReview, sendDraft } = review;
   const amount = formatMoney(draft?.amountCents ?? 0);
   const confirmLabel = t('transfers.review.confirm', { amount });
+  const isAmountRefused = call.refusal?.details.availableCents !== undefined;
   const navigateHome = (): void => router.dismissTo('/');
 
   return (
@@ -43,15 +44,17 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
           </>
         ) : (
           <View>
+            {!isAmountRefused && (
+              <Button
+                label={confirmLabel}
+                onPress={() => runAfterConfirmation(sendDraft)}
+                isPending={isSubmitted}
+                isDisabled={!isSubmitted && call.disabledReason !== null}
+                disabledReason={call.disabledReason}
+              />
+            )}
             <Button
-              label={confirmLabel}
-              onPress={() => runAfterConfirmation(sendDraft)}
-              isPending={isSubmitted}
-              isDisabled={!isSubmitted && call.disabledReason !== null}
-              disabledReason={call.disabledReason}
-            />
-            <Button
-              variant="text"
+              variant={isAmountRefused ? 'primary' : 'text'}
               label={t('common.edit')}
               onPress={closeReview}
               isDisabled={isSubmitted}
