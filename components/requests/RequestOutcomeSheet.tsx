@@ -1,6 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Sheet } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, IconCircle, Sheet } from '@/components/common';
+import { spacing } from '@/constants/layout';
 import { useRequestText } from '@/hooks/requests/useRequestText';
 import {
   isUnresolved,
@@ -15,23 +19,33 @@ export function RequestOutcomeSheet(): ReactElement {
   const request = usePendingRequestStore(({ requests }) =>
     requests.find((candidate) => !isUnresolved(candidate)),
   );
+  const isCompleted = request?.status === 'completed';
+  const title = t(isCompleted ? 'requests.completedTitle' : 'requests.cancelledTitle');
 
   function dismissOutcome(): void {
     if (request) void removePendingRequest(request.idempotencyKey);
   }
 
   return (
-    <Sheet
-      isOpen={request !== undefined}
-      onClose={dismissOutcome}
-      title={t(
-        request?.status === 'completed' ? 'requests.completedTitle' : 'requests.cancelledTitle',
-      )}
-    >
-      <AppText tone="muted" align="center">
-        {request && getRequestText(request)}
-      </AppText>
+    <Sheet isOpen={request !== undefined} onClose={dismissOutcome} aria-label={title}>
+      <View style={styles.summary}>
+        <IconCircle
+          icon={isCompleted ? Check : X}
+          tone={isCompleted ? 'positive' : 'warning'}
+          size={56}
+        />
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText tone="muted" align="center">
+          {request && getRequestText(request)}
+        </AppText>
+      </View>
       <Button label={t('common.done')} onPress={dismissOutcome} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+});

@@ -12,8 +12,6 @@ export function useConnectionMonitor(): void {
   const memberId = useSessionStore((state) => state.session?.memberId);
 
   useEffect(() => {
-    // NetInfo's own probe polls a third-party host, which says nothing about Sunup's server.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
     return NetInfo.addEventListener(({ isConnected }) => {
       const hasNetwork = isConnected !== false;
       if (hasNetwork && !useConnectionStore.getState().hasNetwork)

@@ -35,8 +35,8 @@ export function combineResults<Data extends object>(results: {
   return {
     status: 'ready',
     data: Object.fromEntries(entries.map(([name, result]) => [name, result.data])) as Data,
-    // Firestore advances all listeners together, so the latest confirmation covers every result.
-    updatedAt: new Date(Math.max(...entries.map(([, result]) => Number(result.updatedAt)))),
+    // Saved results can date from different days, and the oldest must not pass for recent.
+    updatedAt: new Date(Math.min(...entries.map(([, result]) => Number(result.updatedAt)))),
     retry,
   };
 }

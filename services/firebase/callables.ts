@@ -1,7 +1,8 @@
-import { httpsCallable } from 'firebase/functions';
+import { FunctionsError, httpsCallable } from 'firebase/functions';
 import type { CallableName, InputOf, ResponseOf } from '@/domain/api';
 import { parseRefusal } from '@/domain/errors';
 import type { FirebaseClient } from './client';
+import { reconnectFirestore } from './reachability';
 import { endSession } from './session';
 
 const CALL_TIMEOUT_MS = 15_000;
@@ -23,6 +24,10 @@ export async function callFunction<Name extends CallableName>(
     const { data } = await call(input);
     return data;
   } catch (error) {
+    // Firestore is slow to detect a connection that has stalled. Reconnecting tests it now.
+    if (error instanceof FunctionsError && error.code === 'functions/deadline-exceeded')
+      void reconnectFirestore(firebase.firestore);
+
     const refusal = parseRefusal(error);
     if (refusal.errorCode === 'unauthenticated') await endSession(firebase, 'revoked');
     throw refusal;

@@ -70,7 +70,7 @@ export async function sendIdempotentRequest<Name extends IdempotentCallableName>
         break;
       }
     }
-    void setPendingRequestStatus(idempotencyKey, 'confirming');
+    if (attemptIndex === 0) void setPendingRequestStatus(idempotencyKey, 'confirming');
     await waitMilliseconds(RETRY_DELAY_MS);
   }
 
