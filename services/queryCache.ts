@@ -24,6 +24,8 @@ export function createCachePersistence(): Omit<PersistQueryClientOptions, 'query
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
       key: 'sunup.queryCache',
+      // A delayed write would be lost if the app closed right after a change.
+      throttleTime: 0,
       // superjson restores Date values.
       serialize: superjson.stringify,
       deserialize: superjson.parse,
