@@ -5,6 +5,7 @@ import { METRO_PORT, PREVIEW_URL } from '@/dev/runner/metro';
 import { localeByLanguage, type Language } from '@/domain/language';
 
 import { emulateOnlineStatus } from './network';
+import { removeAbandonedListeners } from './abandonedListeners';
 
 const screens = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 54, bottom: 34 } },
@@ -53,6 +54,7 @@ export async function createPreviewPage(
     ({ port }) => port === String(METRO_PORT),
     () => {},
   );
+  removeAbandonedListeners(page);
   return page;
 }
 
