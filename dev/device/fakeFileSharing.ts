@@ -14,6 +14,9 @@ export function createFakeFileSharing(settings?: Partial<FakeFileSharing>): Fake
       if (Platform.OS !== 'web') return;
       window.open(URL.createObjectURL(new Blob([document.html], { type: 'text/html' })));
     },
+    deleteSharedFiles() {
+      this.sharedDocuments = [];
+    },
     ...settings,
   };
 }

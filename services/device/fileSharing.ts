@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -20,13 +20,26 @@ export interface PdfDocument {
 export interface FileSharing {
   /** Renders the document on Letter pages and opens the share sheet. */
   sharePdf(document: PdfDocument): Promise<void>;
+  /** Not part of `sharePdf`, because the receiving app may read a file after the sheet has closed. */
+  deleteSharedFiles(): void;
+}
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
 }
 
 export const expoFileSharing: FileSharing = {
   async sharePdf({ fileName, html }) {
     const { uri } = await printToFileAsync({ html, margins });
-    const namedFile = new File(Paths.cache, fileName);
+    const directory = getSharedDirectory();
+    directory.create({ idempotent: true });
+    const namedFile = new File(directory, fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -139,9 +139,9 @@ export function renderStatementHtml(statement: Statement, context: RenderContext
         ${statement.isFinal ? '' : html`<p class="notice">${t('statements.pdf.inProgress')}</p>`}
         ${renderTotals(statement, context)}
         <aside>
-          <p>${t('statements.pdf.incomeNote')}</p>
-          <p>${t('statements.pdf.amountNote', { timeZone: statement.timeZone })}</p>
-          <p>${t('statements.pdf.contactNote', contacts)}</p>
+          ${t('statements.pdf.incomeNote')}
+          ${t('statements.pdf.amountNote', { timeZone: statement.timeZone })}
+          ${t('statements.pdf.contactNote', contacts)}
         </aside>
         ${renderEntries(statement, context)}
       </body>

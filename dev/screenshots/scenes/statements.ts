@@ -1,11 +1,28 @@
 import { delayCallable, disconnectNetwork, failCallable } from '@/dev/browser/network';
 import { signIn } from '@/dev/browser/signIn';
-import { TEST_PASSWORD, testWorkers } from '@/dev/testLogins';
 import { createTestEmployer } from '@/tests/fixtures/employers';
 import { createTestMember } from '@/tests/fixtures/members';
+import { sendDeposit } from '@/tests/fixtures/pay';
+import { createCardholder, preparePurchase, testMerchants } from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { getServerMonthsAgo } from '@/tests/fixtures/statements';
 import { creditWallet } from '@/tests/fixtures/wallets';
 import type { Scenes } from '../scene';
+
+/** Creates a member whose statement for last month fills two pages. */
+async function createMemberWithHistory(language) {
+  const member = await createCardholder(getServerMonthsAgo(3), { language, balanceCents: 57_523 });
+  const merchants = Object.values(testMerchants).slice(0, 12);
+  for (const [index, merchant] of merchants.entries()) {
+    await creditWallet(getServerMonthsAgo(1, index * 2 + 1), member, 6_150 + index * 425);
+    await preparePurchase(getServerMonthsAgo(1, index * 2 + 2), member.card, merchant).capture(
+      1_203 + index * 611,
+    );
+  }
+  await sendDeposit(getServerMonthsAgo(1, 26), member, { kind: 'bonus', amountCents: 15_000 });
+  await sendDeposit(sharedServer, member);
+  return member;
+}
 
 /** Prints the document that the preview opens in place of the share sheet. */
 async function savePdf(page, t, name) {
@@ -21,7 +38,7 @@ export const scenes: Scenes = {
   async months({ page, t, language, capture }) {
     const shareButton = page.getByRole('button', { name: t('statements.share') });
     const previousButton = page.getByRole('button', { name: t('common.previousPeriod') });
-    await signIn(page, { contact: testWorkers.maya.contact, password: TEST_PASSWORD });
+    await signIn(page, await createMemberWithHistory(language));
     await page.goto('/statements');
     const currentMonthRow = page.getByRole('button', { name: t('statements.inProgress') });
     await currentMonthRow.waitFor();

@@ -1,6 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getToday } from '@/tests/fixtures/employers';
-import { subMonths } from 'date-fns/subMonths';
 import { pressControl } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
 import { createTestMember } from '@/tests/fixtures/members';
@@ -11,12 +9,8 @@ import {
   testMerchants,
 } from '@/tests/fixtures/purchases';
 import { getSharedServerAt, sharedServer } from '@/tests/fixtures/sharedServer';
+import { getServerMonthsAgo } from '@/tests/fixtures/statements';
 import { creditWallet } from '@/tests/fixtures/wallets';
-
-function getServerMonthsAgo(monthCount) {
-  const currentMonth = getToday(sharedServer).slice(0, 'YYYY-MM'.length);
-  return getSharedServerAt(subMonths(new Date(`${currentMonth}-15T12:00Z`), monthCount));
-}
 
 async function openCurrentStatement(member, device) {
   const app = await renderApp({ member, device, url: '/statements' });
