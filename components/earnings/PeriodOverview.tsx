@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount, AppText, Divider, Skeleton } from '@/components/common';
-import { maxFontScales } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 import { sumCents } from '@/domain/money';
 import { calculateTakenCents } from '@/domain/pay/availability';
@@ -23,7 +22,6 @@ export function PeriodOverview({ earnings, summary }: PeriodOverviewProps): Reac
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const formatHours = useHoursFormatter();
-  const isStacked = useWindowDimensions().fontScale > maxFontScales.heading;
   const { period, shifts, deposits } = earnings;
   const totals = [
     { name: 'deposits', cents: sumCents(deposits.map(({ amountCents }) => amountCents)) },
@@ -51,13 +49,13 @@ export function PeriodOverview({ earnings, summary }: PeriodOverviewProps): Reac
         today={summary.today}
       />
       <Divider />
-      <View style={[styles.totals, !isStacked && styles.totalsRow]}>
+      <View style={styles.totals}>
         {totals.map(({ name, cents }) => (
-          <View key={name} accessible style={styles.total}>
+          <View key={name} accessible>
             <AppText variant="caption" tone="muted">
               {t(`earnings.totals.${name}`)}
             </AppText>
-            <AppText variant="detail" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="detail" weight="semibold">
               {formatMoney(cents)}
             </AppText>
           </View>
@@ -87,7 +85,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   amount: { maxWidth: '100%' },
-  totals: { gap: spacing.md },
-  totalsRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  total: { flexShrink: 1, justifyContent: 'space-between' },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+  },
 });

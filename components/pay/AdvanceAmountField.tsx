@@ -50,7 +50,7 @@ export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): React
         <BareTextInput
           ref={inputRef}
           aria-label={t('pay.amount.fieldLabel')}
-          aria-valuetext={typedText || formattedAmount}
+          accessibilityValue={{ text: typedText || formattedAmount }}
           value={typedText}
           placeholder={isFocused ? formattedAmount : undefined}
           onChangeText={amount.setTypedText}

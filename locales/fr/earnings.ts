@@ -10,8 +10,8 @@ export const earnings: Translation<typeof english> = {
     paid: 'Versée le {{date}}',
   },
   totals: {
-    deposits: 'Pourboires et extras',
-    taken: 'Paie anticipée',
+    deposits: 'Pourboires, extras',
+    taken: 'Déjà obtenu',
     left: 'Reste à recevoir',
     paid: 'Paie versée',
   },

@@ -37,6 +37,6 @@ test('check 6, Payday: $200 of wages with a $40 advance posts $160 and shows the
   await pressControl('Earnings', 'tab');
   await pressControl('Previous period');
   expect(
-    await screen.findByRole('button', { name: /^Early pay, .* deducted on payday, \+\$40\.00$/ }),
+    await screen.findByLabelText(/^Early pay, .* deducted on payday, \+\$40\.00$/),
   ).toBeOnTheScreen();
 });

@@ -7,6 +7,9 @@ import { createAdminAndWorker } from '@/tests/fixtures/staff';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
 import { openPreview } from './support/openPreview';
 
+/** The test starts two CLI processes as well as the browser. */
+jest.setTimeout(240_000);
+
 test('a timesheet becomes early pay and then a payday, with no refresh', async () => {
   const { admin, worker } = await createAdminAndWorker(sharedServer);
   const page = await openPreview();
