@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BrandHeader } from '@/components/auth/BrandHeader';
 import { ContactField } from '@/components/auth/ContactField';
+import { ExistingPasswordField } from '@/components/auth/ExistingPasswordField';
 import { QuestionLink } from '@/components/auth/QuestionLink';
 import { StepHeading } from '@/components/auth/StepHeading';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { Banner, FormTextField, Screen, TextLink } from '@/components/common';
+import { Banner, Screen, TextLink } from '@/components/common';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -51,12 +52,9 @@ export default function SignInRoute(): ReactElement {
         onChange={action.reset}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <ExistingPasswordField
         control={form.control}
         name="password"
-        isPassword
-        label={t('auth.signIn.passwordLabel')}
-        invalidMessage={t('auth.signIn.passwordMissing')}
         error={action.errorMessage}
         enterKeyHint="go"
         onChange={action.reset}

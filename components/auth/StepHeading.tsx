@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common';
 import { spacing } from '@/constants/layout';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface StepHeadingProps {
   title: string;
-  /** A translated sentence, which may mark one part with `<strong>`. */
+  /** A translated sentence, which may mark a contact with `<strong>`. */
   description: string;
 }
 
@@ -19,7 +21,7 @@ export function StepHeading({ title, description }: StepHeadingProps): ReactElem
       </AppText>
       <AppText tone="muted">
         {leadingText}
-        {strongText ? <AppText>{strongText}</AppText> : null}
+        {strongText ? <AppText>{strongText.replaceAll(' ', NO_BREAK_SPACE)}</AppText> : null}
         {trailingText}
       </AppText>
     </View>

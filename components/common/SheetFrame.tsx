@@ -10,6 +10,7 @@ import { radii, spacing } from '@/constants/layout';
 import { timings } from '@/constants/motion';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { createThemedStyles } from '@/hooks/common/useTheme';
+import { useIsBehindLockScreen } from '@/hooks/security/useIsBehindLockScreen';
 
 import { AppText } from './AppText';
 import { RegisterSheetContext } from './SheetHost';
@@ -43,6 +44,7 @@ export function SheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const registerSheet = useContext(RegisterSheetContext);
+  const isBehindLockScreen = useIsBehindLockScreen();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
@@ -69,6 +71,7 @@ export function SheetFrame({
   }, [isOpen, registerSheet]);
 
   useEffect(() => {
+    if (isBehindLockScreen) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return isOpen;

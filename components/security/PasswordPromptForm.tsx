@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExistingPasswordField } from '@/components/auth/ExistingPasswordField';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { Button, FormTextField } from '@/components/common';
+import { Button } from '@/components/common';
 import { durationsMs } from '@/constants/motion';
 import { usePasswordPromptForm } from '@/hooks/security/usePasswordPromptForm';
 
@@ -28,12 +29,9 @@ export function PasswordPromptForm({
 
   return (
     <>
-      <FormTextField
+      <ExistingPasswordField
         control={form.control}
         name="password"
-        isPassword
-        label={t('auth.signIn.passwordLabel')}
-        invalidMessage={t('auth.signIn.passwordMissing')}
         error={isIncorrect ? t('security.passwordPrompt.incorrect') : action.errorMessage}
         enterKeyHint="done"
         onChange={action.reset}

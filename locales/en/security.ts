@@ -2,7 +2,7 @@ export const security = {
   biometrics: {
     settingTitle: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'Fingerprint or face' },
     method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'fingerprint or face' },
-    notEnrolled: 'Set this up in your phone’s settings first',
+    notEnrolled: 'Set it up on your phone first',
     offerTitle: 'Unlock with {{method}}?',
     offerMessage: 'Sunup locks while you’re away, and you can send money without your password.',
     turnOn: 'Turn on',

@@ -85,8 +85,8 @@ export const settings = {
         action: 'See transactions',
       },
       unsettled_pay: {
-        title: 'You have pay to be settled',
-        message: 'Wait for your last payday, move that money out, then come back here.',
+        title: 'You still have a payday coming',
+        message: 'Wait for your last pay, move that money out, then come back here.',
         action: 'See earnings',
       },
       open_dispute: {

@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const auth: Translation<typeof english> = {
   signIn: {
     title: 'Bon retour',
-    description: 'Connectez-vous pour voir votre paie.',
+    description: 'Connectez-vous à votre compte.',
     contactLabel: 'Numéro de cellulaire ou courriel',
     contactInvalid: 'Entrez un numéro de cellulaire à 10 chiffres ou une adresse courriel.',
     passwordLabel: 'Mot de passe',
@@ -50,7 +50,7 @@ export const auth: Translation<typeof english> = {
   passwordReset: {
     title: 'Réinitialisez votre mot de passe',
     description: 'Nous enverrons un code à 6 chiffres au numéro ou au courriel de votre compte.',
-    codeTitle: 'Choisissez un nouveau mot de passe',
+    codeTitle: 'Votre nouveau mot de passe',
     codeDescription:
       'Si un compte est lié à <strong>{{contact}}</strong>, nous y avons envoyé un code à 6 chiffres.',
     noAccess: 'Vous n’avez plus accès à ce numéro ou à ce courriel? Appelez-nous au {{phone}}.',

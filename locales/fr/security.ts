@@ -5,8 +5,8 @@ export const security: Translation<typeof english> = {
   biometrics: {
     settingTitle: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'Empreinte ou visage' },
     method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'la biométrie' },
-    notEnrolled: 'À configurer d’abord dans les réglages du téléphone',
-    offerTitle: 'Déverrouiller avec {{method}}?',
+    notEnrolled: 'À configurer sur le téléphone',
+    offerTitle: 'Ouvrir avec {{method}}?',
     offerMessage:
       'L’appli se verrouille en votre absence, et vous envoyez de l’argent sans mot de passe.',
     turnOn: 'Activer',
@@ -20,7 +20,7 @@ export const security: Translation<typeof english> = {
     unlockWith: 'Ouvrir avec {{method}}',
     unlock: 'Déverrouiller Sunup',
     usePassword: 'Utiliser le mot de passe',
-    notRecognized: 'Réessayez ou utilisez votre mot de passe.',
+    notRecognized: 'Toujours verrouillée. Réessayez.',
     forgotPassword:
       'Déconnectez-vous, puis touchez «\u00A0Mot de passe oublié?\u00A0» pour en choisir un nouveau.',
   },

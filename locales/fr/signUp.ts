@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const signUp: Translation<typeof english> = {
   welcome: {
     title: 'Quart terminé?\nPaie en poche.',
-    description: 'Salaire et pourboires, à chaque quart.\nSans frais ni intérêts.',
+    description: 'Paie et pourboires à chaque quart.\nSans frais ni intérêts.',
     codeLabel: 'Code d’invitation de l’employeur',
     codeInvalid: 'Entrez les 10 caractères reçus par texto ou par courriel.',
     codeUsed: 'Cette invitation a déjà servi. Si c’était vous, connectez-vous.',

@@ -2,16 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ExistingPasswordField } from '@/components/auth/ExistingPasswordField';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import {
-  AppText,
-  FormTextField,
-  navigateBack,
-  Screen,
-  ScreenHeader,
-  TextLink,
-} from '@/components/common';
+import { AppText, navigateBack, Screen, ScreenHeader, TextLink } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useChangePasswordForm } from '@/hooks/settings/useChangePasswordForm';
 
@@ -30,12 +24,10 @@ export default function ChangePasswordRoute(): ReactElement {
       <AppText tone="muted" style={styles.description}>
         {t('settings.password.description')}
       </AppText>
-      <FormTextField
+      <ExistingPasswordField
         control={form.control}
         name="currentPassword"
-        isPassword
         label={t('settings.password.current')}
-        invalidMessage={t('auth.signIn.passwordMissing')}
         error={isIncorrect ? t('security.passwordPrompt.incorrect') : null}
         autoFocus
         enterKeyHint="next"

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
+import { useSessionStore } from '@/stores/sessionStore';
 import { openDeepLink } from '@/tests/app/auth/deepLinks';
 import { confirmSignOut } from '@/tests/app/auth/signOut';
 import { setAppState } from '@/tests/app/support/deviceEvents';
@@ -117,10 +118,12 @@ test('a deep link opens its screen behind the lock', async () => {
   expect(screen.getByText(LOCK_MESSAGE)).toBeVisible();
 });
 
-test('Android back leaves the locked app', async () => {
+test('Android back leaves the locked app, even with a sheet open behind it', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const exitApp = jest.spyOn(BackHandler, 'exitApp');
   await renderLockedApp();
+  await openDeepLink('sunup://welcome?code=7KQ4M-2XH9P');
+  await screen.findByText('Stay signed in', { includeHiddenElements: true });
   const [, latestListener] = addListener.mock.lastCall;
 
   const isHandled = latestListener();
@@ -157,4 +160,19 @@ test('turning Face ID on asks for a password that is no longer recent', async ()
   await pressControl('Confirm password');
 
   expect(await screen.findByRole('switch', { name: 'Face ID', checked: true })).toBeOnTheScreen();
+});
+
+test('closing the password sheet before the server answers confirms nothing', async () => {
+  await renderWithFaceId('/settings');
+  await screen.findByText('Face ID');
+  expirePasswordEntry();
+  const expiredSession = useSessionStore.getState().session;
+  await pressControl('Face ID', 'switch');
+  await typeInField('Password', 'correct horse battery');
+
+  fireEvent.press(screen.getByText('Confirm password'));
+  fireEvent.press(screen.getByLabelText('Close'));
+
+  await waitFor(() => expect(useSessionStore.getState().session).not.toBe(expiredSession));
+  expect(await screen.findByRole('switch', { name: 'Face ID' })).not.toBeChecked();
 });

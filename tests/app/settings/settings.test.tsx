@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { members } from '@/domain/members/member';
+import { updateSession } from '@/stores/sessionStore';
 import { confirmSignOut } from '@/tests/app/auth/signOut';
 import { pressControl, submitSignInForm, typeInField } from '@/tests/app/support/interactions';
-import { renderApp } from '@/tests/app/support/renderApp';
+import { readDeviceStorage, renderApp } from '@/tests/app/support/renderApp';
 import { createTestMember } from '@/tests/fixtures/members';
 import { waitForVerificationCode } from '@/tests/fixtures/messages';
 import { recordShift } from '@/tests/fixtures/pay';
@@ -78,6 +79,18 @@ describe('Change password', () => {
     await submitSignInForm({ contact: member.contact, password: 'a new long password' });
 
     expect(await screen.findByText('$50.00')).toBeOnTheScreen();
+  });
+
+  test('this phone stays signed in when the revocation arrives before the response', async () => {
+    const { app, member } = await openSettings();
+    app.network.interceptCalls('setPassword', 'holdResponse');
+
+    await submitPasswords(member.password);
+    await waitFor(async () => expect(await readDeviceStorage()).toMatch(/sessionsRevokedAt\W+\d/));
+    // `auth_time` has whole seconds, so a sign-in in the second of the revocation would stay valid.
+    act(() => updateSession({ authTimeMs: 0 }));
+
+    expect(screen.getByLabelText('Current password')).toBeOnTheScreen();
   });
 
   test('this phone stays signed in when the response is lost', async () => {
