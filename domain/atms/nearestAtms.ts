@@ -16,8 +16,10 @@ const MAX_RESULT_COUNT = 15;
 const MAX_EXTRA_DISTANCE_KM = 25;
 
 const QUERY_LIMIT = 20;
-const PARALLEL_QUERY_COUNT = 6;
-const MIN_INITIAL_CELL_HEIGHT_KM = 1.5;
+const PARALLEL_QUERY_COUNT = 4;
+/** The first cells around the origin cover a region, so a few queries suffice where ATMs are sparse. */
+const COARSE_CELL_HEIGHT_KM = 80;
+const FINE_CELL_HEIGHT_KM = 2.5;
 /** ATMs in a smaller cell are at one site, so any `QUERY_LIMIT` of them are as near as the rest. */
 const MIN_CELL_HEIGHT_KM = 0.01;
 
@@ -45,14 +47,13 @@ export function selectNearestAtms(origin: Position, candidates: Atm[]): NearbyAt
   return sortedAtms.filter(({ distanceKm }) => distanceKm <= radiusKm).slice(0, MAX_RESULT_COUNT);
 }
 
-/** Divides `cell` into cells that are small at `origin` and grow with their distance from it. */
-function partitionCell(origin: Position, cell: GeohashCell): GeohashCell[] {
-  const maxHeightKm = Math.max(
-    MIN_INITIAL_CELL_HEIGHT_KM,
-    4 * calculateCellDistanceKm(origin, cell),
-  );
-  if (getCellHeightKm(cell) <= maxHeightKm) return [cell];
-  return splitCell(cell).flatMap((quadrant) => partitionCell(origin, quadrant));
+/** Divides `cell` into cells of at most `heightKm` at `origin` that grow with their distance from it. */
+function partitionCell(origin: Position, cell: GeohashCell, heightKm: number): GeohashCell[] {
+  return splitCell(cell).flatMap((quadrant) => {
+    const maxHeightKm = Math.max(heightKm, 4 * calculateCellDistanceKm(origin, quadrant));
+    const isTooLarge = getCellHeightKm(quadrant) > maxHeightKm;
+    return isTooLarge ? partitionCell(origin, quadrant, heightKm) : [quadrant];
+  });
 }
 
 /** Returns the `cells` that reach within `radiusKm` of `origin`, nearest first. */
@@ -77,21 +78,22 @@ export async function findNearestAtms(
   origin: Position,
   listAtmsInRange: ListAtmsInRange,
 ): Promise<NearbyAtm[]> {
+  const coarseCells = partitionCell(origin, ROOT_CELL, COARSE_CELL_HEIGHT_KM);
   let nearestAtms: NearbyAtm[] = [];
-  let queue = selectCellsInRadius(origin, partitionCell(origin, ROOT_CELL), MAX_ATM_DISTANCE_KM);
+  let queue = selectCellsInRadius(origin, coarseCells, MAX_ATM_DISTANCE_KM);
 
   while (queue.length > 0) {
     const cells = queue.splice(0, PARALLEL_QUERY_COUNT);
     const pages = await Promise.all(
       cells.map((cell) => listAtmsInRange(getGeohashRange(cell), QUERY_LIMIT)),
     );
-    const quadrants = cells
+    const finerCells = cells
       .filter((_, index) => pages[index]?.length === QUERY_LIMIT)
       .filter((cell) => getCellHeightKm(cell) > MIN_CELL_HEIGHT_KM)
-      .flatMap(splitCell);
+      .flatMap((cell) => partitionCell(origin, cell, FINE_CELL_HEIGHT_KM));
 
     nearestAtms = selectNearestAtms(origin, [...nearestAtms, ...pages.flat()]);
-    queue = selectCellsInRadius(origin, [...queue, ...quadrants], getSearchRadiusKm(nearestAtms));
+    queue = selectCellsInRadius(origin, [...queue, ...finerCells], getSearchRadiusKm(nearestAtms));
   }
   return nearestAtms;
 }
