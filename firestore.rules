@@ -122,7 +122,7 @@ service cloud.firestore {
       function isValidMessage(message) {
         return hasExactly(message, ['id', 'memberId', 'fromAgent', 'body', 'sentAt'])
           && message.id == messageId
-          && isText(messageId, 36)
+          && messageId.matches('[A-Za-z0-9_-]{1,36}')
           && message.fromAgent == false
           && isText(message.body, 2000)
           && message.sentAt == request.time;

@@ -30,6 +30,8 @@ const disputeSchema = z.object({
   declineReason: z.string().nullable(),
   createdAt: timestampSchema,
   resolvedAt: timestampSchema.nullable(),
+  /** Identifies the request that resolved the dispute. */
+  resolutionId: z.string().optional(),
 });
 export type Dispute = z.infer<typeof disputeSchema>;
 

@@ -28,6 +28,6 @@ test.each([
   expect(await isMessageAllowed(fields)).toBe(false);
 });
 
-test('denies a document ID longer than a UUID', async () => {
-  expect(await isMessageAllowed({}, 'a'.repeat(37))).toBe(false);
+test.each(['a'.repeat(37), 'line\nbreak'])('denies the document ID %j', async (id) => {
+  expect(await isMessageAllowed({}, id)).toBe(false);
 });

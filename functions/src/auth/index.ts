@@ -24,6 +24,6 @@ export const authArea = {
     validateInvitation,
     verifySignUpCode,
   },
-  scheduledJobs: { expireInvitations: { schedule: 'every 60 minutes', run: expireInvitations } },
+  scheduledJobs: { expireInvitations: { schedule: 'every 1 hours', run: expireInvitations } },
   outboxTasks: [authUserDeletionTask, messageTask],
 } satisfies Area;

@@ -16,6 +16,7 @@ import { processBatch } from '../callables/processBatch';
 import { orderCard } from '../card/orderCard';
 import type { DatabaseTransaction } from '../database/DatabaseTransaction';
 import type { Dependencies } from '../dependencies';
+import { assertAgreementActive } from '../employers/assertAgreementActive';
 import { hashWithSecret } from '../hashing';
 import { getMemberContactId, memberContacts } from '../members/memberContacts';
 import { enqueueOutboxMessage } from '../outbox/outboxMessage';
@@ -53,9 +54,7 @@ async function inviteWorker(
 ): Promise<InvitedWorker> {
   const { contact, displayName, language } = worker;
   const employerId = employer.id;
-  if (!employer.agreementActive) {
-    throw new RefusalError('agreement_inactive', `Employer ${employerId} has no agreement`);
-  }
+  assertAgreementActive(employer);
   await assertNotStaffContact(auth, contact);
 
   const code = generateCode(INVITATION_CODE_ALPHABET, INVITATION_CODE_LENGTH);
@@ -71,6 +70,8 @@ async function inviteWorker(
         reservation: database.getRef(memberReservations, reservationId),
       },
     });
+    const isCommitted = reservation?.invitationId === invitationId;
+    if (isCommitted) return { memberId: reservation.memberId, invitationCode };
     if (memberContact) {
       const { member } = await transaction.read({
         required: { member: database.getRef(members, memberContact.memberId) },

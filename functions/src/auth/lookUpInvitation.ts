@@ -5,6 +5,7 @@ import { members } from '@/domain/members/member';
 import type { PublicCaller } from '../callables/caller';
 import { countAttempt, type RateLimit } from '../callables/rateLimit';
 import type { Dependencies } from '../dependencies';
+import { assertAgreementActive } from '../employers/assertAgreementActive';
 import { hashWithSecret } from '../hashing';
 import {
   assertInvitationUnexpired,
@@ -60,8 +61,6 @@ export async function lookUpInvitation(
   if (invitation.status === 'accepted') return { invitation, employer };
 
   assertInvitationUnexpired(invitation, clock.getCurrentTime());
-  if (!employer.agreementActive) {
-    throw new RefusalError('agreement_inactive', `Employer ${employer.id} has no agreement`);
-  }
+  assertAgreementActive(employer);
   return { invitation, employer };
 }

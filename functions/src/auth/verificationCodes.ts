@@ -70,17 +70,20 @@ export async function issueVerificationCode(
 ): Promise<string> {
   const id = getVerificationCodeId(settings, scope);
   const code = generateCode('0123456789', VERIFICATION_CODE_LENGTH);
+  const codeHash = hashVerificationCode(settings, id, code);
 
   await database.runTransaction(async (transaction) => {
     const { previousCode } = await transaction.read({
       optional: { previousCode: database.getRef(verificationCodes, id) },
     });
+    const isCommitted = previousCode?.codeHash === codeHash;
+    if (isCommitted) return;
     const issueTimes = previousCode?.issueTimes ?? [];
     assertResendAllowed(issueTimes, transaction.now);
 
     transaction.set(verificationCodes, {
       id,
-      codeHash: hashVerificationCode(settings, id, code),
+      codeHash,
       attemptCount: 0,
       expiresAt: addMinutes(transaction.now, VERIFICATION_CODE_VALIDITY_MINUTES),
       issueTimes: [...issueTimes, transaction.now].slice(-MAX_CODES_PER_HOUR),

@@ -17,8 +17,8 @@ export const auditEvents = defineCollection(
   }),
 );
 
-// At 3 bytes per UTF-16 code unit, this stays below Firestore's limit of 1 MiB per document.
-const MAX_REQUEST_JSON_LENGTH = 300_000;
+// A Firestore document holds at most 1 MiB.
+const MAX_REQUEST_JSON_BYTES = 900_000;
 
 /** Records who made a staff request and when. It runs before the handler, so a crash leaves a record. */
 export async function recordStaffAction(
@@ -28,11 +28,12 @@ export async function recordStaffAction(
   request: unknown,
 ): Promise<void> {
   const id = randomUUID();
-  await database.getRef(auditEvents, id).create({
+  await database.getRef(auditEvents, id).set({
     id,
     ...caller,
     callableName,
-    requestJson: JSON.stringify(request).slice(0, MAX_REQUEST_JSON_LENGTH),
+    // `String.slice` could split a surrogate pair, which Firestore cannot store.
+    requestJson: Buffer.from(JSON.stringify(request)).toString('utf8', 0, MAX_REQUEST_JSON_BYTES),
     createdAt: clock.getCurrentTime(),
   });
 }

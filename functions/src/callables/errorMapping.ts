@@ -2,8 +2,10 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 import { RefusalError, type ErrorCode } from '@/domain/errors';
 
+// The Admin SDK retries a transaction after these statuses, and throws the last one after five attempts.
 const transientGrpcStatuses = new Set<unknown>([
   GrpcStatus.ABORTED,
+  GrpcStatus.CANCELLED,
   GrpcStatus.DEADLINE_EXCEEDED,
   GrpcStatus.RESOURCE_EXHAUSTED,
   GrpcStatus.UNAVAILABLE,

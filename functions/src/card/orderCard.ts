@@ -34,8 +34,11 @@ export const cardOrderTask: OutboxTask<z.infer<typeof cardOrderSchema>> = {
 };
 
 /** Creates an inactive card that the issuer does not know yet, and returns its ID. */
-export function createCard(transaction: DatabaseTransaction, memberId: string): string {
-  const cardId = randomUUID();
+export function createCard(
+  transaction: DatabaseTransaction,
+  memberId: string,
+  cardId: string = randomUUID(),
+): string {
   transaction.create(cards, {
     id: cardId,
     walletId: memberId,
@@ -55,8 +58,9 @@ export function createCard(transaction: DatabaseTransaction, memberId: string): 
 export function orderCard(
   transaction: DatabaseTransaction,
   cardholder: Pick<Member, 'id' | 'employerId' | 'displayName'>,
+  cardId: string = randomUUID(),
 ): string {
-  const cardId = createCard(transaction, cardholder.id);
+  createCard(transaction, cardholder.id, cardId);
   enqueueOutboxMessage(transaction, cardOrderTask, {
     cardId,
     memberId: cardholder.id,

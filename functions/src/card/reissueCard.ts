@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { RequestOf, ResponseOf } from '@/domain/api';
 import { RefusalError } from '@/domain/errors';
 import { members } from '@/domain/members/member';
@@ -12,6 +13,8 @@ export function reissueCard(
   _caller: StaffCaller,
   { memberId }: RequestOf<'reissueCard'>,
 ): Promise<ResponseOf<'reissueCard'>> {
+  const replacementCardId = randomUUID();
+
   return database.runTransaction(async (transaction) => {
     const { member } = await transaction.read({
       optional: { member: database.getRef(members, memberId) },
@@ -20,10 +23,12 @@ export function reissueCard(
     if (member.status === 'closed') {
       throw new RefusalError('member_inactive', `Member ${memberId} is closed`);
     }
+    const isCommitted = member.pendingCardId === replacementCardId;
+    if (isCommitted) return { replacementCardId };
     const pendingCard = await readCard(database, transaction, member.pendingCardId);
 
     applyCardAction(transaction, pendingCard, 'replace');
-    const replacementCardId = orderCard(transaction, member);
+    orderCard(transaction, member, replacementCardId);
     transaction.update(members, memberId, { pendingCardId: replacementCardId });
     return { replacementCardId };
   });

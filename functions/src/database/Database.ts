@@ -52,12 +52,15 @@ export class Database {
     return document;
   }
 
-  /** Firestore reruns `operation` after contention, so it must have no effect outside the transaction. */
+  /**
+   * Firestore reruns `operation` after contention, and after a commit whose response was lost. It must
+   * therefore have no effect outside the transaction, and recognize its own committed writes.
+   */
   runTransaction<Result>(
     operation: (transaction: DatabaseTransaction) => Promise<Result>,
   ): Promise<Result> {
     return this.firestore.runTransaction((transaction) =>
-      operation(new DatabaseTransaction(this, transaction, this.clock.getCurrentTime())),
+      operation(new DatabaseTransaction(this, transaction, this.clock)),
     );
   }
 }

@@ -1,5 +1,6 @@
 import type { DocumentData, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import type { Collection, StoredDocument } from '@/domain/collection';
+import type { Clock } from '../gateways/clock';
 import type { Database } from './Database';
 
 type References<Documents> = { [Name in keyof Documents]: DocumentReference<Documents[Name]> };
@@ -16,14 +17,21 @@ export type ReadResult<Required, Optional> = Required & {
 
 /** A Firestore transaction with typed writes and one timestamp for everything that it commits. */
 export class DatabaseTransaction {
-  readonly now: Date;
   private readonly database: Database;
   private readonly transaction: Transaction;
+  private readonly clock: Clock;
+  private timestamp: Date | undefined;
 
-  constructor(database: Database, transaction: Transaction, now: Date) {
+  constructor(database: Database, transaction: Transaction, clock: Clock) {
     this.database = database;
     this.transaction = transaction;
-    this.now = now;
+    this.clock = clock;
+  }
+
+  /** Fixed at first use. The reads hold their locks by then, so a wallet's entries are in commit order. */
+  get now(): Date {
+    this.timestamp ??= this.clock.getCurrentTime();
+    return this.timestamp;
   }
 
   /** Reads all the documents in one round trip. */

@@ -39,7 +39,7 @@ test('with a snapshot, ignores a write between two pages', async () => {
   const { readTime } = await items.get();
 
   const pageIds = await items.firestore.runTransaction(
-    (snapshot) => listPageIds(items, { snapshot }, () => items.doc('d').set({ id: 'd' })),
+    (transaction) => listPageIds(items, { transaction }, () => items.doc('d').set({ id: 'd' })),
     { readOnly: true, readTime },
   );
 

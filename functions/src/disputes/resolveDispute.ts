@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { RequestOf, ResponseOf } from '@/domain/api';
 import { disputes } from '@/domain/disputes/dispute';
 import { RefusalError } from '@/domain/errors';
@@ -16,6 +17,7 @@ export function resolveDispute(
   request: RequestOf<'resolveDispute'>,
 ): Promise<ResponseOf<'resolveDispute'>> {
   const { disputeId, outcome } = request;
+  const resolutionId = randomUUID();
 
   return database.runTransaction(async (transaction) => {
     const { dispute } = await transaction.read({
@@ -24,6 +26,8 @@ export function resolveDispute(
     if (!dispute) {
       throw new RefusalError('dispute_not_found', `Dispute ${disputeId} does not exist`);
     }
+    const isCommitted = dispute.resolutionId === resolutionId;
+    if (isCommitted) return { creditedCents: dispute.creditedCents };
     if (dispute.status !== 'open') {
       throw new RefusalError('dispute_final', `Dispute ${disputeId} is already ${dispute.status}`);
     }
@@ -47,6 +51,7 @@ export function resolveDispute(
       creditedCents,
       declineReason: outcome === 'declined' ? request.reason : null,
       resolvedAt: transaction.now,
+      resolutionId,
     });
     addNotification(transaction, dispute.memberId, {
       kind: 'dispute_outcome',

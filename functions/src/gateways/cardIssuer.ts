@@ -27,12 +27,12 @@ export interface CardIssuerGateway {
 export function createHttpCardIssuerGateway(endpoint: ProviderEndpoint): CardIssuerGateway {
   return {
     async orderCard(order) {
-      const response = await postSignedRequest(endpoint, {
+      const responseBody = await postSignedRequest(endpoint, {
         messageId: order.cardId,
         type: 'card.order',
         data: order,
       });
-      return issuedCardSchema.parse(await response.json());
+      return issuedCardSchema.parse(JSON.parse(responseBody));
     },
   };
 }

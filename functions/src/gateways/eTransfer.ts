@@ -35,20 +35,20 @@ export interface ETransferGateway {
 export function createHttpETransferGateway(endpoint: ProviderEndpoint): ETransferGateway {
   return {
     async sendTransfer(order) {
-      const response = await postSignedRequest(endpoint, {
+      const responseBody = await postSignedRequest(endpoint, {
         messageId: `send-${order.transferId}`,
         type: 'etransfer.send',
         data: order,
       });
-      return providerReportSchema.parse(await response.json());
+      return providerReportSchema.parse(JSON.parse(responseBody));
     },
     async cancelTransfer(transferId) {
-      const response = await postSignedRequest(endpoint, {
+      const responseBody = await postSignedRequest(endpoint, {
         messageId: `cancel-${transferId}`,
         type: 'etransfer.cancel',
         data: { transferId },
       });
-      return finalReportSchema.parse(await response.json());
+      return finalReportSchema.parse(JSON.parse(responseBody));
     },
   };
 }

@@ -15,7 +15,7 @@ export interface EmailGateway {
 }
 
 interface SmtpSettings {
-  /** An smtp:// or smtps:// URL with credentials. */
+  /** An smtps:// URL with credentials. smtp:// falls back to clear text without ?requireTLS=true. */
   url: string;
   from: string;
 }

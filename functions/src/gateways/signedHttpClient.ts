@@ -16,13 +16,13 @@ interface ProviderRequest {
 }
 
 /**
- * Posts a request signed to the Standard Webhooks specification. It throws after a timeout or a
- * status other than 2xx; the provider may still have acted on the request.
+ * Posts a request signed to the Standard Webhooks specification and returns the response body. It
+ * throws after a timeout or a status other than 2xx; the provider may still have acted on it.
  */
 export async function postSignedRequest(
   endpoint: ProviderEndpoint,
   { messageId, type, data }: ProviderRequest,
-): Promise<Response> {
+): Promise<string> {
   const body = JSON.stringify({ type, data });
   const sentAt = new Date();
   const response = await fetch(endpoint.url, {
@@ -37,7 +37,10 @@ export async function postSignedRequest(
     redirect: 'error',
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
-  if (!response.ok)
+  // fetch keeps the connection open until the body has been read.
+  const responseBody = await response.text();
+  if (!response.ok) {
     throw new Error(`Provider answered ${type} with HTTP status ${response.status}`);
-  return response;
+  }
+  return responseBody;
 }

@@ -30,3 +30,10 @@ test('logs the job, the document and the cause of a failure', async () => {
     ['testJob failed for document a', new Error('Unexpected')],
   ]);
 });
+
+test('processes the other documents when one does not match its schema', async () => {
+  const server = createTestServer();
+  await server.database.firestore.doc('employers/malformed').create({ name: 7 });
+
+  expect(await runJobWithOneFailure(server)).toEqual({ processedCount: 2, failedCount: 2 });
+});

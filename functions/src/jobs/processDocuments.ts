@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { StoredDocument } from '@/domain/collection';
 import { mapByKey } from '../database/mapByKey';
 import { iteratePages } from '../database/paging';
@@ -24,22 +24,19 @@ export async function processDocuments<Document extends StoredDocument>(
 ): Promise<JobResult> {
   const result: JobResult = { processedCount: 0, failedCount: 0 };
 
-  async function processAndCount(document: Document): Promise<void> {
+  async function processAndCount(snapshot: QueryDocumentSnapshot<Document>): Promise<void> {
     try {
-      await processDocument(document);
+      // `data` parses the document, so a malformed one fails here and not for its whole page.
+      await processDocument(snapshot.data());
       result.processedCount += 1;
     } catch (error) {
-      logger.error(`${name} failed for document ${document.id}`, error);
+      logger.error(`${name} failed for document ${snapshot.id}`, error);
       result.failedCount += 1;
     }
   }
 
   for await (const page of iteratePages(query)) {
-    await mapByKey(page, getOwnerId, processAndCount);
+    await mapByKey(page, (snapshot) => snapshot.get('memberId') ?? snapshot.id, processAndCount);
   }
   return result;
-}
-
-function getOwnerId(document: StoredDocument & { memberId?: string }): string {
-  return document.memberId ?? document.id;
 }

@@ -14,6 +14,7 @@ export async function logReconciliation(dependencies: Dependencies): Promise<voi
     shortfallTotalCents: sumCents(report.shortfalls.map(({ shortfallCents }) => shortfallCents)),
   });
   for (const employer of report.employers) logger.info('Employer account total', employer);
-  for (const account of report.closedAccounts)
+  for (const account of report.closedAccounts) {
     logger.info('Closed account needs a payout', account);
+  }
 }

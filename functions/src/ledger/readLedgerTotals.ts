@@ -22,13 +22,13 @@ export interface LedgerTotals {
  */
 export async function readLedgerTotals(database: Database): Promise<LedgerTotals> {
   const { readTime } = await database.getCollection(wallets).limit(1).get();
-  return database.firestore.runTransaction((snapshot) => sumLedger(database, snapshot), {
+  return database.firestore.runTransaction((transaction) => sumLedger(database, transaction), {
     readOnly: true,
     readTime,
   });
 }
 
-async function sumLedger(database: Database, snapshot: Transaction): Promise<LedgerTotals> {
+async function sumLedger(database: Database, transaction: Transaction): Promise<LedgerTotals> {
   const totals: LedgerTotals = {
     walletById: new Map(),
     journalCentsByAccount: new Map(),
@@ -40,8 +40,8 @@ async function sumLedger(database: Database, snapshot: Transaction): Promise<Led
     query: Query<Document>,
     visitDocument: (document: Document) => void,
   ): Promise<void> {
-    for await (const page of iteratePages(query, { pageSize: PAGE_SIZE, snapshot })) {
-      page.forEach(visitDocument);
+    for await (const page of iteratePages(query, { pageSize: PAGE_SIZE, transaction })) {
+      for (const snapshot of page) visitDocument(snapshot.data());
     }
   }
 

@@ -4,11 +4,10 @@ import { transactions } from '@/domain/transactions/transaction';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
 import { createTestMember } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
-import { commitPosting, creditWallet } from '@/tests/fixtures/wallets';
+import { commitPosting, creditWallet, listWalletMismatches } from '@/tests/fixtures/wallets';
 import { journalEntries } from './journal';
 import { logReconciliation } from './logReconciliation';
 import { reconcileLedger } from './reconcileLedger';
-import { findWalletMismatch } from './reconcileWallet';
 
 let server;
 let member;
@@ -62,29 +61,31 @@ test('leaves a failed row out of the history total', async () => {
   expect((await reconcileLedger(server)).mismatches).toEqual([]);
 });
 
-test.each([
+describe.each([
   ['balanceCents', wallets, { balanceCents: 5_001 }],
   ['journalCents', journalEntries, { amountCents: 5_001 }],
   ['historyCents', transactions, { amountCents: 5_001 }],
-])('reports a wallet whose %s is one cent off', async (field, collection, changes) => {
-  const report = await runWithCorruption(collection, (reference) => reference.update(changes));
+])('a wallet whose %s is one cent off', (field, collection, changes) => {
+  const applyChanges = (reference) => reference.update(changes);
+  const totals = { balanceCents: 5_000, journalCents: 5_000, historyCents: 5_000, [field]: 5_001 };
 
-  const consistentTotals = { balanceCents: 5_000, journalCents: 5_000, historyCents: 5_000 };
-  expect(report.mismatches).toEqual([{ walletId: member.id, ...consistentTotals, [field]: 5_001 }]);
+  test('is reported', async () => {
+    const report = await runWithCorruption(collection, applyChanges);
+
+    expect(report.mismatches).toEqual([{ walletId: member.id, ...totals }]);
+  });
+
+  test('is found by the check that follows every test', async () => {
+    const mismatches = await runWithCorruption(collection, applyChanges, listWalletMismatches);
+
+    expect(mismatches).toMatchObject([totals]);
+  });
 });
 
 test('reports money whose wallet document is missing', async () => {
   const report = await runWithCorruption(wallets, (reference) => reference.delete());
 
   expect(report.mismatches).toMatchObject([{ balanceCents: 0, journalCents: 5_000 }]);
-});
-
-test('findWalletMismatch reports the totals of one wallet', async () => {
-  const mismatch = await runWithCorruption(wallets, addOneCent, () =>
-    findWalletMismatch(server.database, member.id),
-  );
-
-  expect(mismatch).toMatchObject({ balanceCents: 5_001, journalCents: 5_000, historyCents: 5_000 });
 });
 
 test('the daily job logs a mismatch as an error', async () => {

@@ -6,7 +6,6 @@ import { listDocuments } from '../database/paging';
 import type { Dependencies } from '../dependencies';
 import { getEmployerAccount, getWalletAccount } from './journal';
 import { readLedgerTotals, type LedgerTotals } from './readLedgerTotals';
-import { isWalletConsistent } from './reconcileWallet';
 
 const WALLET_ACCOUNT_PREFIX = getWalletAccount('');
 
@@ -64,4 +63,8 @@ function listWalletTotals(ledger: LedgerTotals): WalletTotals[] {
     journalCents: journalCentsByAccount.get(getWalletAccount(walletId)) ?? 0,
     historyCents: historyCentsByWalletId.get(walletId) ?? 0,
   }));
+}
+
+function isWalletConsistent({ balanceCents, journalCents, historyCents }: WalletTotals): boolean {
+  return balanceCents >= 0 && balanceCents === journalCents && balanceCents === historyCents;
 }

@@ -37,7 +37,7 @@ export async function assertNetPayComplete(
     .where('netPayCents', '==', null);
   let missingCount = 0;
   for await (const page of iteratePages(query)) {
-    missingCount += page.filter((payPeriod) => isNetPayMissing(payPeriod, employer)).length;
+    missingCount += page.filter((snapshot) => isNetPayMissing(snapshot.data(), employer)).length;
   }
   if (missingCount === 0) return;
 

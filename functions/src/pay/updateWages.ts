@@ -35,8 +35,9 @@ export async function updateWages(
     getPayablePeriod(employer, row.date),
   );
   const approvedCents = getApprovedCents(row);
-  if (storedShift?.status !== 'approved')
+  if (storedShift?.status !== 'approved') {
     return addWages(transaction, payablePeriod, approvedCents);
+  }
 
   const storedDates = getPeriodContaining(employer, storedShift.payPeriodStart);
   const storedPeriod = await readPayPeriod(database, transaction, member, storedDates);

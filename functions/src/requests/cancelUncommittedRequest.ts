@@ -17,12 +17,13 @@ export function cancelUncommittedRequest(
     });
     if (record?.status === 'completed') return { status: 'completed', response: record.response };
 
-    if (!record)
+    if (!record) {
       transaction.create(idempotencyRecords, {
         id,
         status: 'cancelled',
         createdAt: transaction.now,
       });
+    }
     return { status: 'cancelled' };
   });
 }

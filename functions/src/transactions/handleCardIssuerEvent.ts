@@ -16,6 +16,7 @@ import { runWebhookTransaction } from '../webhooks/runWebhookTransaction';
 import { applyAuthorization, type CardPurchase } from './applyAuthorization';
 import { applyCapture } from './applyCapture';
 import { applyRefund } from './applyRefund';
+import { getEventAuthorizationId } from './getEventAuthorizationId';
 import { cardAuthorizations, getPurchaseId } from './purchase';
 import { updatePurchase } from './updatePurchase';
 
@@ -89,12 +90,13 @@ async function applyEvent(
 }
 
 /** Applies a card issuer's event once. An authorization takes two read round trips and one commit. */
-export function handleCardIssuerEvent(
+export async function handleCardIssuerEvent(
   dependencies: Dependencies,
   eventId: string,
   event: CardEvent,
 ): Promise<CardEventResponse> {
   const { database } = dependencies;
+  const authorizationId = await getEventAuthorizationId(database, eventId, event);
   const optional = {
     issuerCard: database.getRef(issuerCards, getIssuerCardId(event.issuerCardRef)),
     offerMerchant: database.getRef(offerMerchants, getOfferMerchantId(event.merchant.id)),
@@ -108,8 +110,7 @@ export function handleCardIssuerEvent(
 
       const purchase = await readEventPurchase(database, transaction, event, {
         ...issuerCard,
-        // An event without an `authorizationId` is a purchase of its own.
-        authorizationId: event.authorizationId ?? eventId,
+        authorizationId,
         offerId: offerMerchant?.offerId,
       });
       if (!purchase) return rejectEvent(dependencies, event, 'card_inactive');

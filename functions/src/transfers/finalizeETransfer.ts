@@ -62,8 +62,9 @@ export async function finalizeETransfer(
     previousRow: row,
     counterpartyAccount: providerAccounts.eTransfer,
   });
-  if (!isCompleted)
+  if (!isCompleted) {
     transaction.update(eTransferUsage, memberId, subtractFromUsage(usage, transfer));
+  }
   transaction.set(transfers, {
     ...transfer,
     status,

@@ -21,10 +21,12 @@ function verifyAndParseBody(secret: string, { body, headers }: WebhookRequest): 
   try {
     return new Webhook(secret).verify(body, headers);
   } catch (error) {
-    if (error instanceof WebhookVerificationError)
+    if (error instanceof WebhookVerificationError) {
       throw new RefusalError('unauthenticated', error.message);
-    if (error instanceof SyntaxError)
+    }
+    if (error instanceof SyntaxError) {
       throw new RefusalError('invalid_request', 'The body is not valid JSON');
+    }
     throw error;
   }
 }

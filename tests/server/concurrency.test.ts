@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { toRefusal } from '@/functions/src/callables/errorMapping';
+import { setCardLocked } from '@/tests/fixtures/cards';
 import { createTestMember } from '@/tests/fixtures/members';
+import { recordShift, runPayday, takeAdvance } from '@/tests/fixtures/pay';
+import { createCardholder, preparePurchase } from '@/tests/fixtures/purchases';
 import { createTestServer, deliverOutbox } from '@/tests/fixtures/testServer';
 import {
   createMemberWithETransfer,
@@ -11,7 +15,6 @@ import {
   submitETransfer,
 } from '@/tests/fixtures/transfers';
 import { creditWallet, getBalanceCents } from '@/tests/fixtures/wallets';
-import { toRefusal } from '../callables/errorMapping';
 
 /** Returns `ok` or the error code. After a contention abort it retries with the same key, as the app does. */
 async function getOutcome(request, idempotencyKey) {
@@ -28,15 +31,60 @@ function runConcurrently(requests) {
   return Promise.all(requests.map((request) => getOutcome(request, randomUUID())));
 }
 
-test('debits once after a double tap', async () => {
+test('debits once for 20 simultaneous requests with one key', async () => {
   const server = createTestServer();
   const { sender, recipient } = await createSenderAndRecipient(server);
   const idempotencyKey = randomUUID();
   const sendTransfer = () => sendToMember(server, sender, recipient, { idempotencyKey });
 
-  await runConcurrently([sendTransfer, sendTransfer]);
+  const outcomes = await runConcurrently(Array(20).fill(sendTransfer));
 
+  expect(outcomes).toEqual(Array(20).fill('ok'));
   expect(await getBalanceCents(server, sender)).toBe(3_000);
+});
+
+test('accepts 5 of 20 simultaneous debits when the balance covers 5', async () => {
+  const server = createTestServer();
+  const { sender, recipient } = await createSenderAndRecipient(server);
+  const sendTransfer = (idempotencyKey) =>
+    sendToMember(server, sender, recipient, { idempotencyKey, amountCents: 1_000 });
+
+  const outcomes = await runConcurrently(Array(20).fill(sendTransfer));
+
+  expect(outcomes.sort()).toEqual([
+    ...Array(15).fill('insufficient_funds'),
+    ...Array(5).fill('ok'),
+  ]);
+  expect(await getBalanceCents(server, recipient)).toBe(5_000);
+});
+
+test('pays exactly the wages when an advance races their settlement', async () => {
+  const server = createTestServer();
+  const member = await createTestMember(server);
+  await recordShift(server, member, { grossCents: 20_000 });
+
+  await runConcurrently([
+    () => runPayday(server, member.employer),
+    (idempotencyKey) =>
+      takeAdvance(server, member, 4_000, { idempotencyKey, payPeriodStart: '2026-12-28' }),
+  ]);
+
+  expect(await getBalanceCents(server, member)).toBe(20_000);
+});
+
+test('holds money only if it approves an authorization that races a lock', async () => {
+  const server = createTestServer();
+  const member = await createCardholder(server, { balanceCents: 10_000 });
+
+  const [response] = await Promise.all([
+    preparePurchase(server, member.card).authorize(2_000),
+    setCardLocked(server, member, true),
+  ]);
+
+  expect([
+    { approved: true, balanceCents: 8_000 },
+    { approved: false, declineReason: 'card_locked', balanceCents: 10_000 },
+  ]).toContainEqual({ ...response, balanceCents: await getBalanceCents(server, member) });
 });
 
 test('posts simultaneous transfers in both directions', async () => {
