@@ -14,6 +14,8 @@ import {
 } from './ringGeometry';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+/** The cover is one dash around the ring and one equal gap, which the sweep moves into view. */
+const DASH_PERIOD = 2 * CIRCUMFERENCE;
 const circleProps = { cx: RING_CENTER, cy: RING_CENTER, r: RING_RADIUS, fill: 'none' };
 
 /** Draws `slices`, and sweeps them in on mount by withdrawing a ring in the background colour. */
@@ -21,7 +23,7 @@ export function SpendingRing({ slices }: { slices: ChartSlice[] }): ReactElement
   const { colors } = useTheme();
   const sweepProgress = useSharedValue(0);
   const coverProps = useAnimatedProps(() => ({
-    strokeDashoffset: CIRCUMFERENCE * (3 - sweepProgress.get()),
+    strokeDashoffset: DASH_PERIOD - CIRCUMFERENCE * sweepProgress.get(),
     strokeOpacity: sweepProgress.get() < 1 ? 1 : 0,
   }));
 
@@ -50,7 +52,7 @@ export function SpendingRing({ slices }: { slices: ChartSlice[] }): ReactElement
           {...circleProps}
           animatedProps={coverProps}
           stroke={colors.background}
-          strokeDasharray={[CIRCUMFERENCE, 2 * CIRCUMFERENCE]}
+          strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
           strokeWidth={STROKE_WIDTH + 2}
         />
       </G>

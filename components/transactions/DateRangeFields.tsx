@@ -47,10 +47,8 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps): Reac
           maxDate={today}
           language={language}
           theme={theme}
-          onSelect={(date) => {
-            setEditedBound(null);
-            onChange(setRangeBound(range, editedBound, date));
-          }}
+          onSelect={(date) => onChange(setRangeBound(range, editedBound, date))}
+          onClose={() => setEditedBound(null)}
         />
       )}
     </>

@@ -15,18 +15,24 @@ const STATUS_OPTIONS = ['pending', 'posted', 'failed', 'reversed'] as const;
 
 interface FilterFormProps {
   initialFilters: TransactionFilters;
-  onApply: (filters: TransactionFilters) => void;
+  onChange: (filters: TransactionFilters) => void;
+  onDone: () => void;
 }
 
-/** The content of the filter sheet. Nothing is queried until the member applies the filters. */
-export function FilterForm({ initialFilters, onApply }: FilterFormProps): ReactElement {
+/** The content of the filter sheet. A choice applies at once, so dismissing the sheet keeps it. */
+export function FilterForm({ initialFilters, onChange, onDone }: FilterFormProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useFormatters();
   const [filters, setFilters] = useState(initialFilters);
   const { dates } = filters;
 
+  function replaceFilters(nextFilters: TransactionFilters): void {
+    setFilters(nextFilters);
+    onChange(nextFilters);
+  }
+
   function updateFilters(changes: TransactionFilters): void {
-    setFilters({ ...filters, ...changes });
+    replaceFilters({ ...filters, ...changes });
   }
 
   function selectDates(option: DatePreset | 'custom' | undefined): void {
@@ -72,12 +78,12 @@ export function FilterForm({ initialFilters, onApply }: FilterFormProps): ReactE
         <Button
           variant="secondary"
           label={t('transactions.filters.clear')}
-          onPress={() => onApply({})}
+          onPress={() => replaceFilters({})}
           style={styles.button}
         />
         <Button
-          label={t('transactions.filters.apply')}
-          onPress={() => onApply(filters)}
+          label={t('transactions.filters.showResults')}
+          onPress={onDone}
           style={styles.button}
         />
       </View>

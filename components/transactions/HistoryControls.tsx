@@ -6,7 +6,7 @@ import { IconButton, SearchField, Sheet } from '@/components/common';
 import { OfflineBanner } from '@/components/connection/OfflineBanner';
 import { spacing } from '@/constants/layout';
 import { MAX_NAME_LENGTH } from '@/domain/text';
-import { countFilters, type TransactionFilters } from '@/domain/transactions/filters';
+import { countFilters } from '@/domain/transactions/filters';
 import type { FilteredHistory } from '@/hooks/transactions/useFilteredHistory';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { FilterForm } from './FilterForm';
@@ -20,8 +20,7 @@ export function HistoryControls({ history }: { history: FilteredHistory }): Reac
   const filterCount = countFilters(filters);
   const title = t('transactions.filters.title');
 
-  function applyAndClose(nextFilters: TransactionFilters): void {
-    applyFilters(nextFilters);
+  function closeSheet(): void {
     setIsSheetOpen(false);
   }
 
@@ -50,8 +49,8 @@ export function HistoryControls({ history }: { history: FilteredHistory }): Reac
       {result.status === 'ready' && (
         <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />
       )}
-      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title}>
-        <FilterForm initialFilters={filters} onApply={applyAndClose} />
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={title}>
+        <FilterForm initialFilters={filters} onChange={applyFilters} onDone={closeSheet} />
       </Sheet>
     </View>
   );

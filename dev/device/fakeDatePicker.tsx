@@ -3,9 +3,11 @@ import { TextField } from '@/components/common';
 import { calendarDateSchema } from '@/domain/calendar';
 import type { CalendarProps, DatePicker } from '@/services/device/datePicker';
 
-function TypedDateField({ maxDate, onSelect }: CalendarProps): ReactElement {
+function TypedDateField({ maxDate, onSelect, onClose }: CalendarProps): ReactElement {
   function selectValidDate(text: string): void {
-    if (calendarDateSchema.safeParse(text).success && text <= maxDate) onSelect(text);
+    if (!calendarDateSchema.safeParse(text).success || text > maxDate) return;
+    onSelect(text);
+    onClose();
   }
 
   return <TextField autoFocus label="YYYY-MM-DD" onChangeText={selectValidDate} />;

@@ -15,7 +15,7 @@ export const TYPE_GROUPS = [
 ] as const;
 export type TypeGroup = (typeof TYPE_GROUPS)[number];
 
-export const typesByGroup: Record<TypeGroup, TransactionType[]> = {
+const typesByGroup: Record<TypeGroup, TransactionType[]> = {
   moneyIn: ['deposit', 'advance', 'p2p_in', 'cashback', 'refund', 'shortfall_cover'],
   purchases: ['card_purchase'],
   transfers: ['p2p_in', 'p2p_out', 'etransfer_out'],

@@ -79,7 +79,7 @@ export const transactions = {
     active_other: 'Filters, {{count}} applied',
     remove: 'Remove filter: {{label}}',
     clear: 'Clear all',
-    apply: 'Show results',
+    showResults: 'Show results',
     dates: 'Dates',
     startDate: 'From',
     endDate: 'To',

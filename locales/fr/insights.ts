@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const insights: Translation<typeof english> = {
   title: 'Analyse',
   units: { week: 'Par semaine', month: 'Par mois' },
-  spent: { week: 'Dépensé cette semaine', month: 'Dépensé ce mois-ci', past: 'Dépensé' },
+  spent: { week: 'Cette semaine', month: 'Ce mois-ci', past: 'Dépenses' },
   chartLabel: 'Dépenses par catégorie : {{slices}}',
   percent: '{{percent}} %',
   underOnePercent: '< 1 %',

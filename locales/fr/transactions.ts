@@ -67,7 +67,7 @@ export const transactions: Translation<typeof english> = {
     noMatchTitle: 'Aucun résultat',
     noSearchMatch: 'Essayez les premières lettres du nom d’un commerce ou d’une personne.',
     noFilterMatch: 'Aucune opération ne correspond à ces filtres. Essayez d’en retirer un.',
-    showAll: 'Voir toutes les opérations',
+    showAll: 'Voir vos opérations',
   },
   filters: {
     title: 'Filtres',
@@ -75,7 +75,7 @@ export const transactions: Translation<typeof english> = {
     active_other: 'Filtres, {{count}} appliqués',
     remove: 'Retirer le filtre : {{label}}',
     clear: 'Tout effacer',
-    apply: 'Afficher',
+    showResults: 'Afficher',
     dates: 'Dates',
     startDate: 'Du',
     endDate: 'Au',

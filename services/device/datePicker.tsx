@@ -5,17 +5,20 @@ import type { Theme } from '@/constants/theme';
 import { getLocalDate, toLocalMidnight, type CalendarDate } from '@/domain/calendar';
 import { localeByLanguage, type Language } from '@/domain/language';
 
+const IS_INLINE = Platform.OS === 'ios';
+
 export interface CalendarProps {
   date: CalendarDate;
   maxDate: CalendarDate;
   language: Language;
   theme: Theme;
-  /** Called with the chosen date, or with `date` if the member cancels. */
   onSelect: (date: CalendarDate) => void;
+  /** Called when the dialog has closed. It must unmount the calendar. */
+  onClose: () => void;
 }
 
 export interface DatePicker {
-  /** A calendar in place on iOS and a dialog on Android. Unmount it after `onSelect`. */
+  /** A calendar in place on iOS and a dialog on Android. */
   Calendar: ComponentType<CalendarProps>;
 }
 
@@ -26,20 +29,20 @@ function SystemCalendar(props: CalendarProps): ReactElement {
   useEffect(() => {
     latestProps.current = props;
   });
-  const selectDate = useCallback(
-    (_event: unknown, instant: Date) => latestProps.current.onSelect(getLocalDate(instant)),
-    [],
-  );
-  const keepDate = useCallback(() => latestProps.current.onSelect(latestProps.current.date), []);
+  const selectDate = useCallback((_event: unknown, instant: Date) => {
+    latestProps.current.onSelect(getLocalDate(instant));
+    if (!IS_INLINE) latestProps.current.onClose();
+  }, []);
+  const closeCalendar = useCallback(() => latestProps.current.onClose(), []);
 
   return (
     <DateTimePicker
       accentColor={theme.colors.accentText}
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      display={IS_INLINE ? 'inline' : 'default'}
       locale={localeByLanguage[language]}
       maximumDate={toLocalMidnight(maxDate)}
       mode="date"
-      onDismiss={keepDate}
+      onDismiss={closeCalendar}
       onValueChange={selectDate}
       themeVariant={theme.scheme}
       value={toLocalMidnight(date)}

@@ -90,7 +90,7 @@ export const scenes: Scenes = {
     await pressButton(page, t('transactions.categories.dining'));
     await pressButton(page, t('transactions.filters.datePresets.custom'));
     await capture('transactions-filters-custom');
-    await pressButton(page, t('transactions.filters.apply'));
+    await pressButton(page, t('transactions.filters.showResults'));
     await page.getByRole('button', { name: 'Café Boréal' }).waitFor();
     await capture('transactions-filtered');
 
