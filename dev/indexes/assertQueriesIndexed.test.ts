@@ -1,0 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { createDevDependencies } from '@/dev/server/createDevDependencies';
+import { assertQueriesIndexed } from './assertQueriesIndexed';
+
+test('names the missing index of a query that the emulator ran', async () => {
+  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  const { firestore } = createDevDependencies({ projectId }).database;
+  await firestore.collection('shifts').where('memberId', '==', 'member').orderBy('hours').get();
+  await firestore.terminate();
+
+  await expect(assertQueriesIndexed(projectId)).rejects.toThrow(/"shifts".*"memberId".*"hours"/);
+});
