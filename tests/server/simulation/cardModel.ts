@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { addHours } from 'date-fns/addHours';
+
+export function addPurchase(member, merchant) {
+  const purchase = {
+    authorizationId: randomUUID(),
+    merchant,
+    approvedCents: 0,
+    isDeclined: false,
+    releasedCents: 0,
+    capturedCents: 0,
+    refundedCents: 0,
+    disputeStatus: null,
+    disputeCreditCents: 0,
+    cashbackCents: 0,
+    holdExpiresAt: null,
+    cashbackDueAt: null,
+  };
+  member.purchases.push(purchase);
+  return purchase;
+}
+
+export function getHoldCents({ approvedCents, releasedCents, capturedCents }) {
+  return capturedCents > 0 ? 0 : Math.max(0, approvedCents - releasedCents);
+}
+
+export function getNetPaidCents({ capturedCents, refundedCents, disputeCreditCents }) {
+  return Math.max(0, capturedCents - refundedCents - disputeCreditCents);
+}
+
+function getEarnedCashbackCents(purchase) {
+  const { cashbackBasisPoints = 0 } = purchase.merchant;
+  return Math.floor((getNetPaidCents(purchase) * cashbackBasisPoints) / 10_000);
+}
+
+export function getPurchaseEffectCents(purchase) {
+  const { capturedCents, refundedCents, disputeCreditCents, cashbackCents } = purchase;
+  const creditCents = refundedCents + disputeCreditCents + cashbackCents;
+  return creditCents - capturedCents - getHoldCents(purchase);
+}
+
+/** Applies an authorization request, and returns whether it must be approved. */
+export function applyAuthorization(purchase, amountCents, { balanceCents, isCardLocked }) {
+  if (purchase.isDeclined) return false;
+  if (amountCents <= purchase.approvedCents || purchase.capturedCents > 0) return true;
+
+  const increaseCents =
+    getHoldCents({ ...purchase, approvedCents: amountCents }) - getHoldCents(purchase);
+  if (isCardLocked || increaseCents > balanceCents) {
+    purchase.isDeclined = purchase.approvedCents === 0;
+    return false;
+  }
+  purchase.approvedCents = amountCents;
+  return true;
+}
+
+export function applyRefund(purchase, amountCents) {
+  purchase.refundedCents += amountCents;
+  purchase.disputeCreditCents = Math.max(0, purchase.disputeCreditCents - amountCents);
+}
+
+/** Returns the purchases to which a refund without an `authorizationId` may belong. */
+export function listDisputedMatches(member, merchant, amountCents) {
+  return member.purchases.filter(
+    (purchase) =>
+      purchase.merchant === merchant &&
+      ['open', 'approved'].includes(purchase.disputeStatus) &&
+      [purchase.capturedCents - purchase.refundedCents, purchase.disputeCreditCents].includes(
+        amountCents,
+      ),
+  );
+}
+
+/** Takes back unearned cash back, and starts or ends the deadlines. Call it after every change. */
+export function updateDerivedState(purchase, now) {
+  const { holdDays, cashbackDays } = purchase.merchant;
+  const earnedCents = getEarnedCashbackCents(purchase);
+  purchase.cashbackCents = Math.min(purchase.cashbackCents, earnedCents);
+
+  if (getHoldCents(purchase) === 0) purchase.holdExpiresAt = null;
+  else purchase.holdExpiresAt ??= addHours(now, holdDays * 24);
+
+  if (purchase.cashbackCents === earnedCents) purchase.cashbackDueAt = null;
+  else purchase.cashbackDueAt ??= addHours(now, cashbackDays * 24);
+}
+
+export function applyDeadlines(purchase, now) {
+  if (purchase.holdExpiresAt && purchase.holdExpiresAt <= now) {
+    purchase.releasedCents = purchase.approvedCents;
+  }
+  if (purchase.cashbackDueAt && purchase.cashbackDueAt <= now) {
+    purchase.cashbackCents = getEarnedCashbackCents(purchase);
+  }
+  updateDerivedState(purchase, now);
+}
