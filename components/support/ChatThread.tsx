@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { EmptyState } from '@/components/common';
 import { AlertPermissionBanner } from '@/components/notifications/AlertPermissionBanner';
 import { PagedListFooter } from '@/components/queries/PagedListFooter';
@@ -14,6 +15,7 @@ import { ChatEntryRow } from './ChatEntryRow';
 export function ChatThread({ list }: { list: PagedList<ChatEntry> }): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<ChatEntry>>(null);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [latestEntry] = list.items;
   const [latestIdAtMount] = useState(latestEntry?.id);
   const newEntry = latestEntry?.id === latestIdAtMount ? undefined : latestEntry;
@@ -38,6 +40,8 @@ export function ChatThread({ list }: { list: PagedList<ChatEntry> }): ReactEleme
     );
   }
 
+  const isAwaitingReply = !latestEntry.fromAgent && latestEntry.status === 'sent';
+
   // An inverted list keeps its position when the keyboard opens and when older messages load.
   return (
     <FlatList
@@ -46,7 +50,7 @@ export function ChatThread({ list }: { list: PagedList<ChatEntry> }): ReactEleme
       data={list.items}
       renderItem={({ item }) => <ChatEntryRow entry={item} />}
       ListHeaderComponent={
-        !latestEntry.fromAgent && latestEntry.status === 'sent' ? (
+        isAwaitingReply && !isKeyboardVisible ? (
           <AlertPermissionBanner title={t('support.chat.alertOffer')} style={styles.alertOffer} />
         ) : null
       }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   CopyableDetailRow,
@@ -36,6 +37,7 @@ export function EmailReceipt({ receipt, onWriteAnother }: EmailReceiptProps): Re
         illustration={<SunIllustration isRising hasCheck />}
         title={t('support.email.sentTitle')}
         message={t('support.email.replyToAccount', { email: receipt.replyToEmail })}
+        style={styles.summary}
       />
       <RowGroup>
         <CopyableDetailRow label={t('support.email.referenceLabel')} value={receipt.reference} />
@@ -43,3 +45,5 @@ export function EmailReceipt({ receipt, onWriteAnother }: EmailReceiptProps): Re
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingVertical: 0 } });

@@ -12,8 +12,8 @@ export const notifications: Translation<typeof english> = {
     emptyMessage: 'Vos dépôts, vos achats et les réponses du soutien s’afficheront ici.',
   },
   permission: {
-    askTitle: 'Suivez votre argent en direct',
-    askMessage: 'Recevez des alertes quand l’appli est ouverte.',
+    askTitle: 'Suivez votre argent',
+    askMessage: 'Des alertes quand l’appli est ouverte.',
     ask: 'Activer',
     deniedTitle: 'Les alertes sont désactivées sur ce téléphone',
     deniedMessage: 'Tout s’affiche quand même sous la cloche, à l’accueil.',

@@ -27,7 +27,7 @@ export const support: Translation<typeof english> = {
     offline: 'Votre brouillon reste ici en attendant.',
     tooLong: 'Message trop long\u00A0: {{length}} caractères sur {{maxLength}}.',
     unsupportedText: 'Un caractère ne peut pas être envoyé. Retapez le texte que vous avez collé.',
-    alertOffer: 'Ne manquez pas notre réponse',
+    alertOffer: 'Restez au courant',
   },
   email: {
     replyToLabel: 'Votre courriel',

@@ -52,12 +52,12 @@ export const scenes: Scenes = {
     await page.getByText(t('notifications.inbox.emptyTitle')).waitFor();
     await capture('notifications-empty');
 
-    for (const [index, event] of eventsNewestFirst.entries()) {
+    for (const [index, event] of [...eventsNewestFirst.entries()].reverse()) {
       await addTestNotifications(getSharedServerAt(subHours(new Date(), 1 + index * 5)), member, [
         event,
       ]);
     }
-    await page.getByText(t('notifications.events.payday.title')).waitFor();
+    await page.getByText(t('notifications.events.payAvailable.body')).waitFor();
     await capture('notifications-unread');
 
     await page.getByRole('button', { name: t('notifications.permission.ask') }).click();
@@ -71,7 +71,7 @@ export const scenes: Scenes = {
     await capture('notifications-inbox');
 
     const reconnect = await disconnectNetwork(page);
-    await page.getByText(t('notifications.events.payday.title')).hover();
+    await page.getByText(t('notifications.events.payAvailable.body')).hover();
     await page.mouse.wheel(0, 2_000);
     await capture('notifications-offline');
     await reconnect();

@@ -91,10 +91,10 @@ export const scenes: Scenes = {
     const firstMessage = page.getByText(question);
     await pWaitFor(
       async () => {
-        await page.mouse.wheel(0, -600);
+        await page.mouse.wheel(0, -3_000);
         return firstMessage.isVisible();
       },
-      { timeout: 30_000 },
+      { interval: 1_000, timeout: 30_000 },
     );
     await page.getByRole('heading', { name: t('dates.today') }).scrollIntoViewIfNeeded();
     await capture('support-chat-oldest');
