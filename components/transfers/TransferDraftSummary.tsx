@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, DetailRow, InlineMessage, RowGroup } from '@/components/common';
+import { Amount, DetailRow, RowGroup } from '@/components/common';
 import type { TransferDraft } from '@/domain/transfers/draft';
 import { TRANSFER_FEE_CENTS } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -26,7 +26,6 @@ export function TransferDraftSummary({ draft }: { draft: TransferDraft }): React
         )}
         <DetailRow label={t('transfers.receipt.fee')} value={formatMoney(TRANSFER_FEE_CENTS)} />
       </RowGroup>
-      <InlineMessage tone="muted" message={t(`transfers.review.notice.${draft.kind}`)} />
     </>
   );
 }

@@ -16,6 +16,7 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
   const { formatMoney } = useFormatters();
   const { runAfterConfirmation, sheetProps: passwordPrompt } = usePasswordConfirmation();
   const { draft, call, isSubmitted, closeReview, sendDraft } = review;
+  const kind = draft?.kind ?? 'member';
   const amount = formatMoney(draft?.amountCents ?? 0);
   const confirmLabel = t('transfers.review.confirm', { amount });
   const isAmountRefused = call.refusal?.details.availableCents !== undefined;
@@ -27,15 +28,16 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
         isOpen={draft !== null && !passwordPrompt.isOpen && !call.isSuccess}
         isDismissable={!call.isPending || call.isConfirming}
         onClose={call.isConfirming ? navigateHome : closeReview}
-        title={t(`transfers.review.title.${draft?.kind ?? 'member'}`)}
+        title={t(`transfers.review.title.${kind}`)}
       >
         {draft && <TransferDraftSummary draft={draft} />}
+        {!call.errorMessage && !call.isConfirming && (
+          <InlineMessage tone="muted" message={t(`transfers.review.notice.${kind}`)} />
+        )}
         <InlineMessage message={call.errorMessage} />
         {call.isConfirming ? (
           <>
-            <UnresolvedRequestBanner
-              name={draft?.kind === 'member' ? 'memberTransfer' : 'eTransfer'}
-            />
+            <UnresolvedRequestBanner name={kind === 'member' ? 'memberTransfer' : 'eTransfer'} />
             <Button
               variant="secondary"
               label={t('transfers.review.leave')}

@@ -34,10 +34,14 @@ export function useConnectionMonitor(): void {
   }, [firestore]);
 
   useEffect(() => {
-    useConnectionStore.setState({ isServerReachable: true });
     if (!memberId) return undefined;
-    return watchServerReachability(firestore, memberId, (isServerReachable) =>
+    const stopWatching = watchServerReachability(firestore, memberId, (isServerReachable) =>
       useConnectionStore.setState({ isServerReachable }),
     );
+    return () => {
+      stopWatching();
+      // Without a listener, nothing else would end the offline state.
+      useConnectionStore.setState({ isServerReachable: true });
+    };
   }, [firestore, memberId]);
 }
