@@ -77,7 +77,10 @@ export const scenes: Scenes = {
     await stopFailing();
     await dropCallableResponse(page, 'createAdvance');
     await clickButton(t('pay.confirmation.review'));
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
     await clickButton(t('common.continue'));
+    await capture('pay-first-confirmation');
+
     await clickButton(t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('pay.confirmation.leave')).waitFor();
     await capture('pay-unresolved');
