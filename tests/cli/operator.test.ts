@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { atms } from '@/domain/atms/atm';
+import { addCalendarDays } from '@/domain/calendar';
 import { partnerOffers } from '@/domain/rewards/offer';
 import { listDocuments } from '@/functions/src/database/paging';
 import { importCsv, runCli } from '@/tests/fixtures/cli';
+import { getToday } from '@/tests/fixtures/employers';
 import { createTestMember, generateEmail } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createTestAdmin, createTestStaff } from '@/tests/fixtures/staff';
@@ -18,8 +20,8 @@ function listByField(collection, field, value) {
 }
 
 test('creates an employer and prints its first payday', async () => {
-  const options =
-    '--time-zone America/Halifax --frequency weekly --first-period 2090-01-02 --payday-offset 4 --early-access 40';
+  const today = getToday(sharedServer);
+  const options = `--time-zone America/Halifax --frequency weekly --first-period ${today} --payday-offset 4 --early-access 40`;
 
   const { stdout } = await runCli(operator, [
     'create-employer',
@@ -27,7 +29,9 @@ test('creates an employer and prints its first payday', async () => {
     ...options.split(' '),
   ]);
 
-  expect(stdout).toContain('Created Quay Café, whose first payday is 2090-01-12.');
+  expect(stdout).toContain(
+    `Created Quay Café, whose first payday is ${addCalendarDays(today, 10)}.`,
+  );
 });
 
 test('ends an agreement', async () => {
