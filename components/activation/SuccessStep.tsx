@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +35,6 @@ export function SuccessStep({ card }: { card: Card }): ReactElement {
       footer={
         <>
           <Button
-            icon={SmartphoneNfc}
             label={t('card.mobileWallet.add')}
             onPress={mobileWallet.addCard}
             isPending={mobileWallet.isPending}

@@ -8,8 +8,8 @@ export const atms = {
   distance: { metres: '{{value, number}} m', kilometres: '{{value, number}} km' },
   directions: 'Directions to {{name}}, {{address}}, {{distance}} away',
   directionsFailed: 'We couldn’t open a maps app on this phone.',
-  savedResults: 'These are your saved ATMs. There may be closer ones.',
-  farAway: 'There’s no free ATM close by. These are the nearest ones.',
+  savedResults: 'Saved list. There may be closer ATMs.',
+  farAway: 'None close by. These are the nearest.',
   prompt: {
     undetermined: {
       title: 'Find a free ATM near you',

@@ -11,8 +11,8 @@ export const atms: Translation<typeof english> = {
   distance: { metres: '{{value, number}} m', kilometres: '{{value, number}} km' },
   directions: 'Itinéraire vers {{name}}, {{address}}, à {{distance}}',
   directionsFailed: 'Impossible d’ouvrir une appli de navigation sur ce téléphone.',
-  savedResults: 'Voici vos guichets enregistrés. Il y en a peut-être de plus proches.',
-  farAway: 'Aucun guichet sans frais à proximité. Voici les plus proches.',
+  savedResults: 'Liste enregistrée. Il y a peut-être des guichets plus proches.',
+  farAway: 'Aucun à proximité. Voici les plus proches.',
   prompt: {
     undetermined: {
       title: 'Trouvez un guichet près de vous',

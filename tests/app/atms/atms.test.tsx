@@ -34,7 +34,7 @@ async function openAtms(location) {
 }
 
 async function findAtmLabels() {
-  const rows = await screen.findAllByRole('link');
+  const rows = await screen.findAllByLabelText(/^Directions to/);
   return rows.map((row) => row.props.accessibilityLabel);
 }
 
