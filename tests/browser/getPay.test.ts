@@ -1,3 +1,4 @@
+import pWaitFor from 'p-wait-for';
 import { listConsoleProblems } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
 import { importCsv, runCli } from '@/tests/fixtures/cli';
@@ -9,6 +10,15 @@ import { openPreview } from './support/openPreview';
 
 /** The test starts two CLI processes as well as the browser. */
 jest.setTimeout(240_000);
+
+/** Playwright would otherwise scroll to a control of a sheet that is still rising, and miss it. */
+async function clickWhenInViewport(locator) {
+  await pWaitFor(async () => {
+    const { y, height } = await locator.boundingBox();
+    return y + height <= locator.page().viewportSize().height;
+  });
+  await locator.click();
+}
 
 test('a timesheet becomes early pay and then a payday, with no refresh', async () => {
   const { admin, worker } = await createAdminAndWorker(sharedServer);
@@ -29,7 +39,7 @@ test('a timesheet becomes early pay and then a payday, with no refresh', async (
   await getButton('Get pay').click();
   await page.getByLabel('Amount', { exact: true }).fill('40');
   await getButton('Continue').click();
-  await getButton('Confirm and get $40.00').click();
+  await clickWhenInViewport(getButton('Confirm and get $40.00'));
   await page.getByText('New balance$40.00').waitFor();
   await getButton('Done').click();
   await getButton('Wallet balance, $40.00').waitFor();

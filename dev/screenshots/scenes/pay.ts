@@ -13,6 +13,7 @@ import {
   offboardWorker,
   recordShift,
   setPreferences,
+  submitMemberNetPay,
   takeAdvance,
 } from '@/tests/fixtures/pay';
 import {
@@ -56,30 +57,33 @@ export const scenes: Scenes = {
     await capture('pay-receipt');
   },
 
-  async failures({ page, t, capture }) {
+  async refusal({ page, t, capture }) {
     const clickButton = (name) => page.getByRole('button', { name }).click();
     await signIn(page, await createWorkerWithWages());
+    await failCallable(page, 'createAdvance', { errorCode: 'pay_period_changed' });
     await clickButton(t('home.getPay'));
-
-    const reconnect = await disconnectNetwork(page);
-    await page.getByText(t('connection.actionDisabled')).waitFor();
-    await capture('pay-offline');
-
-    await reconnect();
-    const stopFailing = await failCallable(page, 'createAdvance', {
-      errorCode: 'pay_period_changed',
-    });
     await clickButton(t('common.continue'));
+    await capture('pay-confirmation-first');
+
     await clickButton(t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('errors.byCode.pay_period_changed')).waitFor();
     await capture('pay-refused');
 
-    await stopFailing();
-    await dropCallableResponse(page, 'createAdvance');
     await clickButton(t('pay.confirmation.review'));
-    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await disconnectNetwork(page);
+    await page.getByText(t('connection.actionDisabled')).waitFor();
+    await capture('pay-offline');
+  },
+
+  async lostResponse({ page, t, capture }) {
+    const clickButton = (name) => page.getByRole('button', { name }).click();
+    const member = await createWorkerWithWages();
+    await submitMemberNetPay(sharedServer, member, 1_500);
+    await signIn(page, member);
+    await dropCallableResponse(page, 'createAdvance');
+    await clickButton(t('home.getPay'));
     await clickButton(t('common.continue'));
-    await capture('pay-first-confirmation');
+    await capture('pay-confirmation-above-net-pay');
 
     await clickButton(t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('pay.confirmation.leave')).waitFor();
