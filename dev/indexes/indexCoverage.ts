@@ -33,6 +33,7 @@ const EQUALITY_FIELDS = [
   'readAt',
   'relatedTransactionId',
   'status',
+  'transactionId',
   'type',
 ];
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sumCents } from '@/domain/money';
 import { createTestOffer } from '@/tests/fixtures/offers';
 import { createCardholder, sendCardEvent } from '@/tests/fixtures/purchases';
 import { createTestServer } from '@/tests/fixtures/testServer';
@@ -40,8 +41,22 @@ function createRedeliveryArbitrary(events) {
 
 const scenarioArbitrary = fc
   .array(purchaseArbitrary, { minLength: 1, maxLength: 2 })
-  .map((purchases) => purchases.flatMap(identifyEvents))
-  .chain((events) => fc.tuple(fc.constant(events), createRedeliveryArbitrary(events)));
+  .chain((purchases) =>
+    fc.tuple(fc.constant(purchases), createRedeliveryArbitrary(purchases.flatMap(identifyEvents))),
+  );
+
+/** Returns what the `events` of one purchase cost the member, after cash back of 2.3%. */
+function calculateCostCents(events) {
+  const [authorizedCents, capturedCents, reversedCents, refundedCents] = [
+    'authorization',
+    'capture',
+    'reversal',
+    'refund',
+  ].map((type) => sumCents(events.map((event) => (event.type === type ? event.amountCents : 0))));
+  const debitCents = capturedCents || Math.max(0, authorizedCents - reversedCents);
+  const cashbackCents = Math.floor((Math.max(0, capturedCents - refundedCents) * 23) / 1_000);
+  return debitCents - refundedCents - cashbackCents;
+}
 
 async function getFinalBalanceCents(server, merchant, events) {
   const member = await createCardholder(server, { balanceCents: 1_000_000 });
@@ -61,8 +76,8 @@ test('ends in the same balance in any order and with any duplicates when funds s
   const { merchant } = await createTestOffer(server, { ratePct: 2.3, settlementWindowDays: 0 });
 
   await fc.assert(
-    fc.asyncProperty(scenarioArbitrary, async ([events, redeliveredEvents]) => {
-      const expectedCents = await getFinalBalanceCents(server, merchant, events);
+    fc.asyncProperty(scenarioArbitrary, async ([purchases, redeliveredEvents]) => {
+      const expectedCents = 1_000_000 - sumCents(purchases.map(calculateCostCents));
       const actualCents = await getFinalBalanceCents(server, merchant, redeliveredEvents);
 
       expect(actualCents).toBe(expectedCents);
