@@ -22,12 +22,6 @@ async function sendWithInterception(mode) {
   return { app, sender };
 }
 
-/** A restart shares the JavaScript realm, so the retry loop of the old instance loses its network. */
-async function restartInIsolation(app) {
-  await app.network.replaceProxies();
-  await app.restart();
-}
-
 function waitForBalance(member, expectedCents) {
   return waitFor(async () =>
     expect(await getBalanceCents(sharedServer, member)).toBe(expectedCents),
@@ -70,7 +64,7 @@ test('after a lost response and a restart, the app says that the money was sent'
   const { app, sender } = await sendWithInterception('holdResponse');
   await waitForBalance(sender, 3_000);
 
-  await restartInIsolation(app);
+  await app.restart();
 
   expect(await screen.findByText('You sent Daniel O. $20.00.')).toBeOnTheScreen();
   expect(app.network.calls).toEqual(['findMember', 'memberTransfer', 'cancelUncommittedRequest']);
@@ -80,7 +74,7 @@ test('after a lost response and a restart, the app says that the money was sent'
 
 test('a request reported as not sent cannot commit when it arrives late', async () => {
   const { app, sender } = await sendWithInterception('holdRequest');
-  await restartInIsolation(app);
+  await app.restart();
   await screen.findByText('Daniel O. didn’t get your $20.00. The money never left your wallet.');
 
   const { error } = await app.network.deliverHeldRequest();

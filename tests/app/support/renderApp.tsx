@@ -59,6 +59,8 @@ class TestApp {
   /** Ends the process and launches it again. Only AsyncStorage and secure storage carry over. */
   async restart(url = '/') {
     await this.quit();
+    // Both instances share one JavaScript realm, so a retry loop of the old one is still running.
+    await this.network.replaceProxies();
     this.connectFirebase();
     this.renderRoutes(url);
   }
