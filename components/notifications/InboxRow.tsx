@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import type { MemberNotification } from '@/domain/notifications/notification';
 import { getNotificationPath } from '@/domain/notifications/notificationPath';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { createThemedStyles } from '@/hooks/common/useTheme';
+import { openNotificationPath } from '@/hooks/notifications/openNotificationPath';
 import { useMarkRead } from '@/hooks/notifications/useInbox';
 import { useNotificationText } from '@/hooks/notifications/useNotificationText';
 import { NotificationIcon } from './NotificationIcon';
@@ -26,7 +26,7 @@ export function InboxRow({ notification }: { notification: MemberNotification })
 
   function openNotification(): void {
     if (isUnread) markRead([id]);
-    router.push(getNotificationPath(event) as Href);
+    openNotificationPath(getNotificationPath(event));
   }
 
   return (

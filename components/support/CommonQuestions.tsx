@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/common';
@@ -8,13 +9,13 @@ import { useFormatters } from '@/hooks/common/useFormatters';
 import { QuestionRow } from './QuestionRow';
 
 const topics = [
-  { name: 'fees', href: '/atms' },
-  { name: 'earlyPay', href: '/settings/personal-limit' },
-  { name: 'payday', href: '/earnings' },
-  { name: 'holds', href: '/transactions' },
-  { name: 'limits', href: '/send' },
-  { name: 'lostCard', href: '/card' },
-  { name: 'proofOfIncome', href: '/statements' },
+  { name: 'fees', openScreen: () => router.navigate('/atms') },
+  { name: 'earlyPay', openScreen: () => router.navigate('/settings/personal-limit') },
+  { name: 'payday', openScreen: () => router.dismissTo('/earnings') },
+  { name: 'holds', openScreen: () => router.dismissTo('/transactions') },
+  { name: 'limits', openScreen: () => router.navigate('/send') },
+  { name: 'lostCard', openScreen: () => router.navigate('/card') },
+  { name: 'proofOfIncome', openScreen: () => router.navigate('/statements') },
 ] as const;
 
 export function CommonQuestions(): ReactElement {
@@ -29,13 +30,13 @@ export function CommonQuestions(): ReactElement {
 
   return (
     <RowGroup>
-      {topics.map(({ name, href }) => (
+      {topics.map(({ name, openScreen }) => (
         <QuestionRow
           key={name}
           question={t(`support.questions.${name}.question`)}
           answer={t(`support.questions.${name}.answer`, answerValues)}
           linkLabel={t(`support.questions.${name}.action`)}
-          href={href}
+          onLinkPress={openScreen}
         />
       ))}
     </RowGroup>

@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
@@ -10,10 +9,15 @@ interface QuestionRowProps {
   question: string;
   answer: string;
   linkLabel: string;
-  href: Href;
+  onLinkPress: () => void;
 }
 
-export function QuestionRow({ question, answer, linkLabel, href }: QuestionRowProps): ReactElement {
+export function QuestionRow({
+  question,
+  answer,
+  linkLabel,
+  onLinkPress,
+}: QuestionRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -33,7 +37,7 @@ export function QuestionRow({ question, answer, linkLabel, href }: QuestionRowPr
           <AppText variant="detail" tone="muted" style={styles.answerText}>
             {answer}
           </AppText>
-          <TextLink label={linkLabel} onPress={() => router.navigate(href)} />
+          <TextLink label={linkLabel} onPress={onLinkPress} />
         </View>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { router, usePathname, type Href } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -9,6 +9,7 @@ import { useSession } from '@/hooks/auth/useSession';
 import { useGateways } from '@/hooks/common/useGateways';
 import type { AlertTarget } from '@/services/device/notificationPresenter';
 import { useSessionStore } from '@/stores/sessionStore';
+import { openNotificationPath } from './openNotificationPath';
 import { useMarkRead } from './useInbox';
 import { useNotificationText } from './useNotificationText';
 
@@ -37,7 +38,7 @@ export function useNotificationAlerts(isLocked: boolean): void {
   const openTarget = useEffectEvent((target: AlertTarget) => {
     if (target.memberId !== memberId) return;
     markRead([target.notificationId]);
-    router.navigate(target.path as Href);
+    openNotificationPath(target.path);
   });
 
   useEffect(() => push.onMessage((notification) => showAlert(notification)), [push]);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { notificationKindSchema, notifications } from '@/domain/notifications/notification';
 import { pressControl } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
@@ -25,6 +26,21 @@ test('a notification under the bell opens its transaction', async () => {
   await pressControl(/^Unread, You got \$35\.00 in tips, From Harbour & Pine/);
 
   await waitFor(() => expect(app.view.getPathname()).toBe(`/transactions/${depositId}`));
+});
+
+test('a payday notification returns to the Earnings tab', async () => {
+  const member = await createTestMember(sharedServer);
+  const payPeriodStart = member.employer.openPeriodStart;
+  await addTestNotifications(sharedServer, member, [
+    { kind: 'payday', amountCents: 16_000, payPeriodStart },
+  ]);
+  const app = await renderApp({ member });
+
+  await pressControl('Notifications, some unread');
+  await pressControl(/It’s payday, \$160\.00 is in your wallet/);
+
+  await waitFor(() => expect(app.view.getPathname()).toBe('/earnings'));
+  expect(router.canDismiss()).toBe(false);
 });
 
 test('opening a notification marks it read', async () => {
