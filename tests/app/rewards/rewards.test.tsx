@@ -21,6 +21,7 @@ async function openRewards() {
   const member = await createCardholder(sharedServer);
   await earnCashback(member.card, 4_000, offer.merchant);
   await renderApp({ member, url: '/rewards' });
+  await screen.findByText('$1.00 earned');
   return member;
 }
 
@@ -29,8 +30,8 @@ test('a brand shows its rate, the cash back earned and the cash back on its way'
 
   await createPostedPurchase(sharedServer, member.card, 2_000, offer.merchant);
 
-  const name = `${offer.brand}, 2.5% cash back, $1.00 earned, $0.50 on the way`;
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  const label = `${offer.brand}, 2.5% cash back, $1.00 earned, $0.50 on the way`;
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });
 
 test('a brand’s sheet says when its cash back arrives', async () => {
