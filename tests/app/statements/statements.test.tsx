@@ -8,7 +8,7 @@ import {
   preparePurchase,
   testMerchants,
 } from '@/tests/fixtures/purchases';
-import { getSharedServerAt, sharedServer } from '@/tests/fixtures/sharedServer';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { getServerMonthsAgo } from '@/tests/fixtures/statements';
 import { creditWallet } from '@/tests/fixtures/wallets';
 
