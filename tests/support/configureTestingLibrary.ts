@@ -1,4 +1,10 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 // findBy and waitFor wait for the emulators, where a function's first call takes seconds.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The last screen of a test stays mounted during `afterEach`, where renderApp checks its controls.
+beforeEach(cleanupAsync);
+afterAll(cleanupAsync);

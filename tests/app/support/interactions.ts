@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { checkControls } from './screenChecks';
 
 /** Waits for an enabled control and presses it. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  checkControls();
+  fireEvent.press(control);
 }
 
 export async function typeInField(label, text) {

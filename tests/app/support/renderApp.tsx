@@ -11,6 +11,7 @@ import { GatewaysContext } from '@/hooks/common/useGateways';
 import { createAuthStorage } from '@/services/firebase/authStorage';
 import { endSession, signInWithPassword } from '@/services/firebase/session';
 import { setNetworkConnected } from './deviceEvents';
+import { checkControls, listScreenProblems } from './screenChecks';
 import { startTestNetwork } from './testNetwork';
 
 const config = {
@@ -94,10 +95,12 @@ export async function readDeviceStorage() {
 
 afterEach(async () => {
   if (!currentApp) return;
+  checkControls();
   currentApp.view.unmount();
   await endSession(currentApp.firebase, 'requested');
   await currentApp.quit();
   currentApp.network.stopProxies();
   await AsyncStorage.clear();
   currentApp = undefined;
+  expect(listScreenProblems()).toEqual([]);
 });
