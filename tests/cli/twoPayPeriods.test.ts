@@ -1,6 +1,5 @@
 import { subDays } from 'date-fns/subDays';
 import { addCalendarDays } from '@/domain/calendar';
-import { findWalletMismatch } from '@/functions/src/ledger/reconcileWallet';
 import { exportReport, importCsv, runCli } from '@/tests/fixtures/cli';
 import { verifyInvitedWorker } from '@/tests/fixtures/invitations';
 import { generateEmail } from '@/tests/fixtures/members';
@@ -8,7 +7,7 @@ import { takeAdvance } from '@/tests/fixtures/pay';
 import { getSharedServerAt, sharedServer } from '@/tests/fixtures/sharedServer';
 import { createTestAdmin } from '@/tests/fixtures/staff';
 import { getToday } from '@/tests/fixtures/employers';
-import { getBalanceCents } from '@/tests/fixtures/wallets';
+import { getBalanceCents, listWalletMismatches } from '@/tests/fixtures/wallets';
 
 const SCENARIO_TIMEOUT_MS = 300_000;
 const firstStart = addCalendarDays(getToday(sharedServer), -10);
@@ -171,9 +170,7 @@ test('credits the wallets with both paydays, the advances and the tips', async (
 });
 
 test('leaves every wallet equal to its journal and history', async () => {
-  const mismatches = await Promise.all(
-    workers.map(({ id }) => findWalletMismatch(sharedServer.database, id)),
-  );
+  const memberIds = workers.map(({ id }) => id);
 
-  expect(mismatches.filter(Boolean)).toEqual([]);
+  expect(await listWalletMismatches(sharedServer, memberIds)).toEqual([]);
 });

@@ -28,28 +28,32 @@ function listDefinedCollections() {
     .map(([, collectionName]) => collectionName);
 }
 
-/** Tries every operation with `client`. `adminClient` puts the document in the state that each needs. */
-async function listAllowedOperations(client, adminClient, collectionName) {
+/** Tries every operation as every caller. `adminClient` puts the document in the state that each needs. */
+async function listAllowedOperations(adminClient, collectionName) {
   const { document = { id: 'document-1', memberId: 'owner' }, update = { status: 'active' } } =
     accessTable[collectionName];
-  const documentRef = doc(client, collectionName, document.id);
   const adminRef = doc(adminClient, collectionName, document.id);
-
-  await deleteDoc(adminRef);
-  const isCreateAllowed = await isAllowed(setDoc(documentRef, document));
-  await setDoc(adminRef, document);
-
-  const results = {
-    create: isCreateAllowed,
-    get: await isAllowed(getDoc(documentRef)),
-    listOwned: await isAllowed(
-      getDocs(query(documentRef.parent, where('memberId', '==', 'owner'))),
-    ),
-    listAll: await isAllowed(getDocs(documentRef.parent)),
-    update: await isAllowed(updateDoc(documentRef, update)),
-    delete: await isAllowed(deleteDoc(documentRef)),
+  const operations = {
+    create: (documentRef) => setDoc(documentRef, document),
+    get: getDoc,
+    listOwned: ({ parent }) => getDocs(query(parent, where('memberId', '==', 'owner'))),
+    listAll: ({ parent }) => getDocs(parent),
+    update: (documentRef) => updateDoc(documentRef, update),
+    delete: deleteDoc,
   };
-  return Object.keys(results).filter((operation) => results[operation]);
+  const operationsByCaller = {};
+
+  for (const [name, runOperation] of Object.entries(operations)) {
+    const resetDocument = name === 'create' ? operations.delete : operations.create;
+    await resetDocument(adminRef);
+    for (const [caller, client] of Object.entries(clients)) {
+      if (await isAllowed(runOperation(doc(client, collectionName, document.id)))) {
+        operationsByCaller[caller] = [...(operationsByCaller[caller] ?? []), name];
+        await resetDocument(adminRef);
+      }
+    }
+  }
+  return operationsByCaller;
 }
 
 test('the table has one row for each collection that the source defines', () => {
@@ -58,15 +62,8 @@ test('the table has one row for each collection that the source defines', () => 
   expect(productionRows.sort()).toEqual(listDefinedCollections().sort());
 });
 
-test.each(Object.keys(accessTable))('%s allows only the operations in its row', async (name) => {
-  const allowed = {};
-
-  await runWithoutRules(async (adminClient) => {
-    for (const [caller, client] of Object.entries(clients)) {
-      const operations = await listAllowedOperations(client, adminClient, name);
-      if (operations.length > 0) allowed[caller] = operations;
-    }
-  });
-
-  expect(allowed).toEqual(accessTable[name].allowed);
-});
+test.each(Object.keys(accessTable))('%s allows only the operations in its row', (name) =>
+  runWithoutRules(async (adminClient) => {
+    expect(await listAllowedOperations(adminClient, name)).toEqual(accessTable[name].allowed);
+  }),
+);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { toRefusal } from '@/functions/src/callables/errorMapping';
-import { setCardLocked } from '@/tests/fixtures/cards';
+import { getCard, setCardLocked } from '@/tests/fixtures/cards';
 import { createTestMember } from '@/tests/fixtures/members';
 import { recordShift, runPayday, takeAdvance } from '@/tests/fixtures/pay';
-import { createCardholder, preparePurchase } from '@/tests/fixtures/purchases';
+import { createCardholder, listRowsOfType, preparePurchase } from '@/tests/fixtures/purchases';
 import { createTestServer, deliverOutbox } from '@/tests/fixtures/testServer';
 import {
   createMemberWithETransfer,
@@ -72,19 +72,33 @@ test('pays exactly the wages when an advance races their settlement', async () =
   expect(await getBalanceCents(server, member)).toBe(20_000);
 });
 
-test('holds money only if it approves an authorization that races a lock', async () => {
+test('either holds or declines an authorization that races a lock', async () => {
   const server = createTestServer();
   const member = await createCardholder(server, { balanceCents: 10_000 });
+  const purchase = preparePurchase(server, member.card);
 
-  const [response] = await Promise.all([
-    preparePurchase(server, member.card).authorize(2_000),
-    setCardLocked(server, member, true),
+  await runConcurrently([
+    (eventId) => purchase.authorize(2_000, { eventId }),
+    () => setCardLocked(server, member, true),
   ]);
 
+  const { status, declineReason } = await purchase.getRow();
   expect([
-    { approved: true, balanceCents: 8_000 },
-    { approved: false, declineReason: 'card_locked', balanceCents: 10_000 },
-  ]).toContainEqual({ ...response, balanceCents: await getBalanceCents(server, member) });
+    { status: 'pending', balanceCents: 8_000 },
+    { status: 'failed', declineReason: 'card_locked', balanceCents: 10_000 },
+  ]).toContainEqual({ status, declineReason, balanceCents: await getBalanceCents(server, member) });
+  expect(await getCard(server, member.card)).toMatchObject({ status: 'locked' });
+});
+
+test('approves one of two simultaneous authorizations that the balance covers once', async () => {
+  const server = createTestServer();
+  const member = await createCardholder(server, { balanceCents: 10_000 });
+  const authorizePurchase = () => preparePurchase(server, member.card).authorize(6_000);
+
+  await runConcurrently([authorizePurchase, authorizePurchase]);
+
+  const rows = await listRowsOfType(server, member, 'card_purchase');
+  expect(rows.map(({ status }) => status).sort()).toEqual(['failed', 'pending']);
 });
 
 test('posts simultaneous transfers in both directions', async () => {

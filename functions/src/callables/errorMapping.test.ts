@@ -23,3 +23,18 @@ test('sends the error code and the values of a refusal as details', () => {
     details: { errorCode: 'insufficient_funds', availableCents: 5_000 },
   });
 });
+
+test.each([
+  'The referenced transaction has expired or is no longer valid.',
+  'Transaction is invalid or closed.',
+])('maps the invalid argument "%s" to unavailable', (message) => {
+  const error = { code: GrpcStatus.INVALID_ARGUMENT, message };
+
+  expect(toRefusal(error).errorCode).toBe('unavailable');
+});
+
+test('rethrows any other invalid argument', () => {
+  const error = Object.assign(new Error('Too large'), { code: GrpcStatus.INVALID_ARGUMENT });
+
+  expect(() => toRefusal(error)).toThrow('Too large');
+});

@@ -11,6 +11,8 @@ const transientGrpcStatuses = new Set<unknown>([
   GrpcStatus.UNAVAILABLE,
 ]);
 
+const EXPIRED_TRANSACTION_PATTERN = /transaction (has expired|is invalid or closed)/i;
+
 /** Every other error code is a `failed-precondition`. */
 const statusByErrorCode: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   invalid_request: 'invalid-argument',
@@ -21,10 +23,17 @@ const statusByErrorCode: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unavailable: 'unavailable',
 };
 
+function isTransientFirestoreError(error: unknown): boolean {
+  const { code, message = '' } = (error ?? {}) as { code?: unknown; message?: string };
+  return code === GrpcStatus.INVALID_ARGUMENT
+    ? EXPIRED_TRANSACTION_PATTERN.test(message)
+    : transientGrpcStatuses.has(code);
+}
+
 /** Returns `error` as a refusal, with Firestore contention as `unavailable`. Rethrows any other error. */
 export function toRefusal(error: unknown): RefusalError {
   if (error instanceof RefusalError) return error;
-  if (transientGrpcStatuses.has((error as { code?: unknown } | null)?.code)) {
+  if (isTransientFirestoreError(error)) {
     return new RefusalError('unavailable', 'Firestore is busy or unreachable; retry the request');
   }
   throw error;

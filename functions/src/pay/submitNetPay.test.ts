@@ -1,3 +1,4 @@
+import { members } from '@/domain/members/member';
 import {
   createTestWorker,
   findPayPeriod,
@@ -66,4 +67,12 @@ test('after payday, accepts the figure that was paid', async () => {
   await runPayday(server, member.employer);
 
   expect((await submitMemberNetPay(server, member, 17_000)).outcome).toBe('unchanged');
+});
+
+test('refuses a closed account', async () => {
+  await server.database.getRef(members, member.id).update({ status: 'closed' });
+
+  await expect(submitMemberNetPay(server, member, 17_000)).rejects.toMatchObject({
+    errorCode: 'member_inactive',
+  });
 });
