@@ -47,8 +47,34 @@ export function ConfirmationSheet({
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
 
+  const footer = (
+    <>
+      <InlineMessage message={error} align="center" />
+      <Button
+        label={confirmLabel}
+        onPress={onConfirm}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        isPending={isPending}
+        isDisabled={Boolean(disabledReason)}
+        disabledReason={disabledReason}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={onClose}
+        variant="text"
+        isDisabled={isPending}
+      />
+    </>
+  );
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} isDismissable={!isPending} aria-label={title}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      isDismissable={!isPending}
+      aria-label={title}
+      footer={footer}
+    >
       <View style={styles.summary}>
         {icon && <IconCircle icon={icon} size={56} tone={isDestructive ? 'negative' : 'accent'} />}
         <AppText role="heading" variant="heading" align="center">
@@ -61,28 +87,10 @@ export function ConfirmationSheet({
         ) : null}
       </View>
       {children}
-      <InlineMessage message={error} align="center" />
-      <View style={styles.buttons}>
-        <Button
-          label={confirmLabel}
-          onPress={onConfirm}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          isPending={isPending}
-          isDisabled={Boolean(disabledReason)}
-          disabledReason={disabledReason}
-        />
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={onClose}
-          variant="text"
-          isDisabled={isPending}
-        />
-      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
-  buttons: { gap: spacing.xs },
 });

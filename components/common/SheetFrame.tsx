@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,19 +12,17 @@ import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useIsBehindLockScreen } from '@/hooks/security/useIsBehindLockScreen';
 
-import { AppText } from './AppText';
+import { SheetBody, type SheetContent } from './SheetBody';
 import { RegisterSheetContext } from './SheetHost';
 
-export interface SheetProps {
+export interface SheetProps extends SheetContent {
   isOpen: boolean;
   /** Called on a swipe down, a backdrop press or Android back; it must set `isOpen` to false. */
   onClose: () => void;
-  title?: string;
   /** Names a sheet that has no `title`. */
   'aria-label'?: string;
   /** Pass false while a request is pending. */
   isDismissable?: boolean;
-  children?: ReactNode;
 }
 
 function SheetHandle(): ReactElement {
@@ -39,10 +37,12 @@ export function SheetFrame({
   'aria-label': ariaLabel = title,
   isDismissable = true,
   children,
+  footer,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, spacing.lg);
   const registerSheet = useContext(RegisterSheetContext);
   const isBehindLockScreen = useIsBehindLockScreen();
   const sheetRef = useRef<BottomSheet>(null);
@@ -87,7 +87,12 @@ export function SheetFrame({
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, so the sheet rises by that much less.
+        keyboardVerticalOffset={spacing.md - bottomInset}
+        style={styles.container}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
           <Pressable
             role="button"
@@ -112,21 +117,9 @@ export function SheetFrame({
             style={styles.sheet}
             topInset={insets.top + spacing.xxl}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                style={[
-                  styles.content,
-                  { paddingBottom: Math.max(insets.bottom, spacing.lg) + spacing.xs },
-                ]}
-              >
-                {title ? (
-                  <AppText role="heading" variant="heading" align="center">
-                    {title}
-                  </AppText>
-                ) : null}
-                {children}
-              </View>
-            </BottomSheetScrollView>
+            <SheetBody title={title} footer={footer} bottomInset={bottomInset}>
+              {children}
+            </SheetBody>
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
