@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
 import type { PermissionGateway, PermissionState } from '@/services/device/permissions';
 
-export interface Permission {
+interface Permission {
   /** Null until the phone has answered the first check. */
   state: PermissionState | null;
   /** Shows the system prompt, or the phone's settings if the prompt is no longer available. */
