@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Button } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import type { SendFlow } from '@/hooks/transfers/useSendFlow';
 
