@@ -117,6 +117,14 @@ describe('repeated under a new event ID', () => {
     expect(await getBalanceCents(server, member)).toBe(1_000);
   });
 
+  test('does not reduce the hold for a lower amount', async () => {
+    await purchase.authorize(9_000);
+
+    await purchase.authorize(6_000);
+
+    expect(await getBalanceCents(server, member)).toBe(1_000);
+  });
+
   test('keeps the first hold when an increase is declined', async () => {
     await purchase.authorize(6_000);
 

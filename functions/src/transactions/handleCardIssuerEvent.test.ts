@@ -81,6 +81,12 @@ describe('a reversal', () => {
     expect(await getBalanceCents(server, member)).toBe(7_000);
   });
 
+  test('reduces the funds that a later authorization needs', async () => {
+    await purchase.reverse(5_000);
+
+    expect(await purchase.authorize(15_000)).toEqual({ approved: true });
+  });
+
   test('does not change a captured amount', async () => {
     await purchase.authorize(5_000);
     await purchase.capture(3_000);

@@ -77,3 +77,14 @@ test('places no new hold when the authorization is repeated after the expiry', a
 
   expect(await getBalanceCents(server, member)).toBe(10_000);
 });
+
+test('leaves a hold that is placed again after the job has queried it', async () => {
+  const { server, member, purchase } = await createHold();
+  server.clock.advanceBy({ days: 7 });
+  await purchase.reverse(4_000);
+  await purchase.authorize(7_000);
+
+  await releaseExpiredHold(server.database, purchase);
+
+  expect(await getBalanceCents(server, member)).toBe(7_000);
+});
