@@ -12,7 +12,7 @@ import { STAFF_CALL_TIMEOUT_SECONDS, type Role } from '@/domain/contract';
 import { hasErrorCode, parseRefusal } from '@/domain/errors';
 import { CommandError } from './CommandError';
 import { describeSignInError } from './errorMessages';
-import { askForPassword, showProgress } from './terminal';
+import { askForPassword, printDiagnostic, showProgress } from './terminal';
 
 const RETRY_COUNT = 4;
 const FIRST_RETRY_DELAY_MS = 500;
@@ -67,14 +67,25 @@ export function createStaffClient(connect: Connect): StaffClient {
       });
       // The SDK would send an undefined field as null.
       const request: InputOf<Name> = JSON.parse(JSON.stringify(input));
-      const { data } = await showProgress(
-        pRetry(() => callable(request).catch((error) => Promise.reject(parseRefusal(error))), {
+
+      async function sendRequest(attemptNumber: number): Promise<ResponseOf<Name>> {
+        if (attemptNumber > 1) {
+          printDiagnostic('Sunup did not confirm the last attempt. Trying again…');
+        }
+        try {
+          return (await callable(request)).data;
+        } catch (error) {
+          throw parseRefusal(error);
+        }
+      }
+
+      return showProgress(
+        pRetry(sendRequest, {
           retries: nonIdempotentCallables.includes(name) ? 0 : RETRY_COUNT,
           minTimeout: FIRST_RETRY_DELAY_MS,
           shouldRetry: (error) => hasErrorCode(error, 'unavailable'),
         }),
       );
-      return data;
     },
   };
 }

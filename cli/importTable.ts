@@ -69,14 +69,16 @@ export async function importTable<Row, Success>(
   options: ImportOptions,
   plan: ImportPlan<Row, Success>,
 ): Promise<void> {
+  // Without "--", npm consumes --dry-run and exposes it only as this variable.
+  const isDryRun = options.dryRun || process.env.npm_config_dry_run === 'true';
   const values = rows.map(({ value }) => value);
-  if (options.dryRun) printTable(values, plan.previewColumns);
+  if (isDryRun) printTable(values, plan.previewColumns);
   notes.forEach(printDiagnostic);
   failures.toSorted((first, second) => first.lineNumber - second.lineNumber).forEach(printFailure);
   printLine(`Read ${plan.summarizeRows(values)}.`);
 
   let failedCount = failures.length;
-  if (options.dryRun) {
+  if (isDryRun) {
     printLine('This was a dry run: nothing was sent.');
   } else if (rows.length > 0) {
     if (plan.question) await requireConfirmation(plan.question, options);

@@ -3,7 +3,7 @@ import { getAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/domain/contract';
 import { CommandError } from './CommandError';
-import { runProgram } from './runProgram';
+import { startProgram } from './startProgram';
 
 function getRequiredVariable(name: string): string {
   const value = process.env[name];
@@ -13,7 +13,7 @@ function getRequiredVariable(name: string): string {
   return value;
 }
 
-void runProgram(() => {
+void startProgram(() => {
   const app = initializeApp({
     apiKey: getRequiredVariable('FIREBASE_API_KEY'),
     projectId: getRequiredVariable('FIREBASE_PROJECT_ID'),

@@ -25,6 +25,7 @@ export const parseIdArgument = createArgumentParser(
   createCell(String, uuidSchema, 'Enter the whole ID, which has 36 characters.'),
 );
 
+/** A command that never asks hides it, so that a script can pass it to every import. */
 export function createYesOption(): Option {
   return new Option('-y, --yes', 'do not ask for confirmation');
 }
@@ -59,20 +60,15 @@ function formatColumns(columns: Column<unknown>[]): string {
   return ['\nColumns, in any order, with English or French headers:', ...lines].join('\n');
 }
 
-/** Adds a command that takes a CSV file with `columns`, and the `ImportOptions`. */
+/** Adds a command that takes a CSV file with `columns`, and `--dry-run`. */
 export function addImportCommand(
   program: Command,
   name: string,
   columns: Record<string, Column<unknown>>,
 ): Command {
-  // Without "--", npm keeps --dry-run for itself and passes it on only as this variable.
-  const dryRunOption = new Option('--dry-run', 'print what was read, and send nothing').env(
-    'npm_config_dry_run',
-  );
   return program
     .command(name)
     .argument('<file>', 'CSV file')
-    .addOption(dryRunOption)
-    .addOption(createYesOption())
+    .option('--dry-run', 'print what was read, and send nothing')
     .addHelpText('after', formatColumns(Object.values(columns)));
 }

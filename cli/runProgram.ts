@@ -1,6 +1,6 @@
-import { Command } from 'commander';
+import { Command, Help, type Option } from 'commander';
 import { RefusalError } from '@/domain/errors';
-import { createStaffClient, type Connect, type StaffClient } from './client';
+import type { StaffClient } from './client';
 import { addCatalogueCommands } from './commands/catalogue';
 import { addDepositCommands } from './commands/deposits';
 import { addDisputeCommands } from './commands/disputes';
@@ -23,10 +23,18 @@ Environment variables:
   SUNUP_EMAIL                            your staff account
   SUNUP_PASSWORD                         its password; asked for if not set`;
 
+function describeOption(option: Option): string {
+  const description = new Help().optionDescription(option);
+  return option.mandatory ? `required: ${description}` : description;
+}
+
 function createProgram(client: StaffClient): Command {
   const program = new Command(PROGRAM_NAME)
     .description('Runs payroll, support and operations on Sunup.')
-    .configureHelp({ subcommandTerm: (command) => command.name() })
+    .configureHelp({
+      subcommandTerm: (command) => command.name(),
+      optionDescription: describeOption,
+    })
     .showHelpAfterError('Add --help for the options and examples.')
     .addHelpText('after', ENVIRONMENT_HELP)
     .addHelpText(
@@ -59,12 +67,13 @@ function createProgram(client: StaffClient): Command {
   return program;
 }
 
-/** Runs the command in `process.argv`. A failure is printed as one message, with exit code 1. */
-export async function runProgram(connect: Connect): Promise<void> {
-  await createProgram(createStaffClient(connect))
-    .parseAsync()
+/** Runs one command and returns its exit code. A failure is printed as one message. */
+export function runProgram(client: StaffClient, cliArguments: string[]): Promise<number> {
+  return createProgram(client)
+    .parseAsync(cliArguments, { from: 'user' })
+    .then(() => 0)
     .catch((error: Error) => {
       printDiagnostic(error instanceof RefusalError ? describeRefusal(error) : error.message);
-      process.exitCode = 1;
+      return 1;
     });
 }

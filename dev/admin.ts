@@ -1,11 +1,11 @@
 import { initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { runProgram } from '@/cli/runProgram';
+import { startProgram } from '@/cli/startProgram';
 import { createEmulatorClient } from '@/dev/device/emulatorClient';
 import { DEV_PROJECT_ID, EMULATOR_HOST } from './emulatorSettings';
 import { TEST_PASSWORD, testStaffEmails } from './testLogins';
 
-void runProgram((role) => {
+void startProgram((role) => {
   const app = initializeApp({ apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID });
   return {
     ...createEmulatorClient(app, inMemoryPersistence, { host: EMULATOR_HOST }),

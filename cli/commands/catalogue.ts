@@ -5,7 +5,7 @@ import { atmColumns, parseAtms } from '@/cli/files/atms';
 import { offerColumns, parseOffers } from '@/cli/files/offers';
 import { formatBoolean, formatCount } from '@/cli/format';
 import { importTable, type ImportOptions } from '@/cli/importTable';
-import { addImportCommand, formatExamples } from '@/cli/options';
+import { addImportCommand, createYesOption, formatExamples } from '@/cli/options';
 import { printLine } from '@/cli/terminal';
 
 async function importOffers(
@@ -54,6 +54,7 @@ export function addCatalogueCommands(program: Command, client: StaffClient): voi
   addImportCommand(program, 'import-offers', offerColumns)
     .summary('add, change or end cash back offers')
     .description('Saves each offer under its ID. An offer that is not in the file stays as it is.')
+    .addOption(createYesOption().hideHelp())
     .addHelpText('after', formatExamples('import-offers offers.csv'))
     .action((filePath: string, options: ImportOptions) => importOffers(client, filePath, options));
 
@@ -62,6 +63,7 @@ export function addCatalogueCommands(program: Command, client: StaffClient): voi
     .description(
       'Saves each ATM under its ID, or removes it if Active is no. An ATM that is not in the file stays as it is.',
     )
+    .addOption(createYesOption().hideHelp())
     .addHelpText('after', formatExamples('import-atms atms.csv'))
     .action((filePath: string, options: ImportOptions) => importAtms(client, filePath, options));
 }

@@ -14,6 +14,7 @@ import {
   addImportCommand,
   createArgumentParser,
   createDateOrderOption,
+  createYesOption,
   formatExamples,
 } from '@/cli/options';
 import { printLine } from '@/cli/terminal';
@@ -29,10 +30,16 @@ function printDepositResults(rows: AcceptedRow<DatedDepositRow, DepositResult>[]
   const listDeposits = (outcome: DepositResult['outcome']): DatedDepositRow[] =>
     rows.filter(({ result }) => result.outcome === outcome).map(({ value }) => value);
 
-  printLine(`Paid ${summarizeDeposits(listDeposits('created'))}.`);
-  const repeats = listDeposits('unchanged');
-  if (repeats.length > 0)
-    printLine(`Already paid, and not paid again: ${summarizeDeposits(repeats)}.`);
+  const createdDeposits = listDeposits('created');
+  if (createdDeposits.length > 0) printLine(`Paid ${summarizeDeposits(createdDeposits)}.`);
+
+  // A retry also returns `unchanged` if the previous attempt committed and its response was lost.
+  const unchangedDeposits = listDeposits('unchanged');
+  if (unchangedDeposits.length > 0) {
+    printLine(
+      `Paid by an earlier run or attempt, and not again: ${summarizeDeposits(unchangedDeposits)}.`,
+    );
+  }
 }
 
 async function sendDeposits(
@@ -53,7 +60,7 @@ async function sendDeposits(
     question: 'Pay them now? A deposit cannot be taken back.',
     sendBatch: (deposits) => client.call('sendDeposits', { deposits }),
     conflictMessage: hasIdColumn
-      ? 'This Deposit ID was already paid with another worker, kind or amount. If more is owed, put it on a row with a new ID.'
+      ? 'This Deposit ID was already paid with another worker, kind or amount. If more is owed, put it on a row with a new ID. An employee number or a row number cannot be the ID.'
       : 'This worker was already paid a different amount for this date or reference. If more is owed, send only that, with a new --reference.',
     printResults: printDepositResults,
   });
@@ -76,6 +83,7 @@ export function addDepositCommands(program: Command, client: StaffClient): void 
     )
     .option('--combine', 'with no Deposit ID column, add up the rows of one worker, kind and date')
     .addOption(createDateOrderOption())
+    .addOption(createYesOption())
     .addHelpText(
       'after',
       formatExamples(

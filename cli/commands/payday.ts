@@ -56,6 +56,12 @@ async function settlePeriod(client: StaffClient, options: PaydayOptions): Promis
   printLine(
     `To pay: ${formatCount(unpaidRows.length, 'worker')}, ${formatTotal(unpaidRows, (row) => row.dueCents)} after advances.`,
   );
+  const grossPayRows = unpaidRows.filter((row) => row.netPayCents === null && row.grossCents > 0);
+  if (grossPayRows.length > 0) {
+    printLine(
+      `No net pay was submitted for ${formatCount(grossPayRows.length, 'worker')}, who will get gross pay with no deductions.`,
+    );
+  }
   await requireConfirmation('Close the period and pay them now? This cannot be undone.', options);
 
   const { nextPayday } = await client.call('settlePayPeriod', request);
@@ -74,6 +80,7 @@ export function addPaydayCommands(program: Command, client: StaffClient): void {
       'Sets each worker’s wages for a period, after tax and deductions. Do not subtract advances: Sunup does that on payday.',
     )
     .addOption(createPeriodOption().makeOptionMandatory())
+    .addOption(createYesOption())
     .addHelpText('after', formatExamples('submit-net-pay net-pay.csv --period 2026-12-28'))
     .action((filePath: string, options: PaydayOptions) => submitNetPay(client, filePath, options));
 

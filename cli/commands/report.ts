@@ -11,35 +11,41 @@ import type { PayrollReportRow } from '@/domain/pay/api';
 interface ReportOptions {
   period?: CalendarDate;
   output?: string;
+  french?: boolean;
 }
 
-/** Formats cents as a number that a spreadsheet can sum. */
-function formatDecimal(cents: number | null): string {
-  return cents === null ? '' : (cents / 100).toFixed(2);
-}
+const englishDialect = { delimiter: ',', decimalSeparator: '.' };
+const frenchDialect = { delimiter: ';', decimalSeparator: ',' };
 
-// Name stays first: an Excel that splits on semicolons honours only the quotes that start a line.
-const reportColumns: TableColumns<PayrollReportRow> = {
-  Name: (row) => row.displayName,
-  Contact: (row) => formatContact(row.contact),
-  Status: (row) => row.status,
-  'Gross pay': (row) => formatDecimal(row.grossCents),
-  'Net pay': (row) => formatDecimal(row.netPayCents),
-  Advances: (row) => formatDecimal(row.advancedCents),
-  'Carried in': (row) => formatDecimal(row.carriedInCents),
-  'To pay': (row) => formatDecimal(row.dueCents),
-  Paid: (row) => formatDecimal(row.creditedCents),
-  'Carried over': (row) => formatDecimal(row.carryoverCents),
-  Unrecovered: (row) => formatDecimal(row.unrecoveredCents),
-  'Member ID': (row) => row.memberId,
-};
+function getReportColumns(decimalSeparator: string): TableColumns<PayrollReportRow> {
+  const formatDecimal = (cents: number | null): string =>
+    cents === null ? '' : (cents / 100).toFixed(2).replace('.', decimalSeparator);
+
+  // Name stays first: an Excel that expects the other delimiter honours only the quotes that start a line.
+  return {
+    Name: (row) => row.displayName,
+    Contact: (row) => formatContact(row.contact),
+    Status: (row) => row.status,
+    'Gross pay': (row) => formatDecimal(row.grossCents),
+    'Net pay': (row) => formatDecimal(row.netPayCents),
+    Advances: (row) => formatDecimal(row.advancedCents),
+    'Carried in': (row) => formatDecimal(row.carriedInCents),
+    'To pay': (row) => formatDecimal(row.dueCents),
+    Paid: (row) => formatDecimal(row.creditedCents),
+    'Carried over': (row) => formatDecimal(row.carryoverCents),
+    Unrecovered: (row) => formatDecimal(row.unrecoveredCents),
+    'Member ID': (row) => row.memberId,
+  };
+}
 
 async function exportReport(client: StaffClient, options: ReportOptions): Promise<void> {
   const payPeriodStart = options.period ?? (await client.call('getEmployer', {})).openPeriodStart;
   const { period, members } = await client.call('getPayrollReport', { payPeriodStart });
+  const { delimiter, decimalSeparator } = options.french ? frenchDialect : englishDialect;
   const outputPath = await writeCsvFile(
     options.output ?? `payroll-${payPeriodStart}.csv`,
-    formatCells(members, reportColumns),
+    formatCells(members, getReportColumns(decimalSeparator)),
+    delimiter,
   );
 
   printLine(
@@ -59,6 +65,7 @@ export function addReportCommands(program: Command, client: StaffClient): void {
     .description('Saves each worker’s totals for a pay period, by default the open one.')
     .addOption(createPeriodOption())
     .option('-o, --output <file>', 'file to write (default: payroll-<period>.csv)')
+    .option('--french', 'use semicolons and decimal commas, for Excel in French')
     .addHelpText(
       'after',
       formatExamples('export-report', 'export-report --period 2026-12-28 --output report.csv'),

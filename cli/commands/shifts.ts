@@ -4,7 +4,12 @@ import { readCsvText } from '@/cli/csv/csvFile';
 import { getShiftColumns, parseShifts, type ShiftFileOptions } from '@/cli/files/shifts';
 import { formatCount, formatDollars, formatOutcomes, formatTotal } from '@/cli/format';
 import { importTable, type AcceptedRow, type ImportOptions } from '@/cli/importTable';
-import { addImportCommand, createDateOrderOption, formatExamples } from '@/cli/options';
+import {
+  addImportCommand,
+  createDateOrderOption,
+  createYesOption,
+  formatExamples,
+} from '@/cli/options';
 import { printLine } from '@/cli/terminal';
 import type { ShiftResult, ShiftRow } from '@/domain/pay/api';
 
@@ -13,11 +18,8 @@ interface ShiftOptions extends ImportOptions, ShiftFileOptions {
 }
 
 function printShiftResults(rows: AcceptedRow<ShiftRow, ShiftResult>[]): void {
-  for (const {
-    lineNumber,
-    value,
-    result: { previous },
-  } of rows) {
+  for (const { lineNumber, value, result } of rows) {
+    const { previous } = result;
     if (previous && (previous.grossCents !== value.grossCents || previous.date !== value.date)) {
       printLine(
         `Line ${lineNumber}: Corrected ${value.contact} from ${formatDollars(previous.grossCents)} on ${previous.date} to ${formatDollars(value.grossCents)} on ${value.date}.`,
@@ -45,6 +47,10 @@ async function importShifts(
     },
     summarizeRows: (rows) =>
       `${formatCount(rows.length, 'shift')}, ${formatTotal(rows, (row) => row.grossCents)} gross`,
+    // A scheduled import has no terminal, and must not stop.
+    question: process.stdin.isTTY
+      ? 'Record them now? Workers can take pay for approved shifts at once.'
+      : undefined,
     // A changed row may be another shift: a second one that day, or one with a reused row number as its ID.
     sendBatch: (shifts) =>
       client.call('recordShifts', {
@@ -63,11 +69,12 @@ export function addShiftCommands(program: Command, client: StaffClient): void {
   addImportCommand(program, 'import-shifts', getShiftColumns())
     .summary('record, approve or correct shifts')
     .description(
-      'Records the shifts of a timesheet, without asking. Importing it again changes nothing, and a changed row corrects its shift until payday. With no Status column, every shift is approved.',
+      'Records the shifts of a timesheet. Importing it again changes nothing, and a changed row corrects its shift until payday. With no Status column, every shift is approved.',
     )
     .addOption(createDateOrderOption())
     .option('--combine', 'with no Shift ID column, add up the rows of one worker and date')
     .option('--correct', 'accept a new date for a Shift ID or, with no such column, a new amount')
+    .addOption(createYesOption())
     .addHelpText(
       'after',
       formatExamples(

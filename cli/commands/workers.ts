@@ -49,6 +49,8 @@ export function addWorkerCommands(program: Command, client: StaffClient): void {
     .description(
       'Sends each worker an invitation and orders their card. Inviting someone again replaces their code and keeps their card, or reactivates them if you offboarded them.',
     )
+    .addOption(createYesOption().hideHelp())
+    .addHelpText('after', 'It needs either Name, or First name and Last name.')
     .addHelpText('after', formatExamples('invite-workers workers.csv'))
     .action((filePath: string, options: ImportOptions) => inviteWorkers(client, filePath, options));
 

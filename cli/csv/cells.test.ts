@@ -12,11 +12,13 @@ test.each([
   ['$1,234', 123400],
   ['1 234,50 $', 123450],
   ['0', 0],
+  ['$-', 0],
+  ['- $', 0],
 ])('reads the amount %s as %d cents', (text, expectedCents) => {
   expect(amountCell.parse(text)).toBe(expectedCents);
 });
 
-test.each(['1,234', '1.234', '-5', '(5.00)', '1e3', '1000000.01', ''])(
+test.each(['1,234', '1.234', '-5', '$-5', '-', '(5.00)', '1e3', '1000000.01', ''])(
   'refuses the amount "%s"',
   (text) => {
     expect(amountCell.safeParse(text).success).toBe(false);

@@ -9,6 +9,8 @@ type ValueSchema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
 const MINUS_SIGN = '\u2212';
 const DECIMAL_PATTERN = /^-?(?:\d*\.)?\d+$/;
+// Excel's Accounting format saves zero as a dash beside the currency symbol.
+const ACCOUNTING_ZERO_PATTERN = /^(?:\$ ?-|- ?\$)$/;
 const HOURS_AND_MINUTES_PATTERN = /^(\d{1,2}) ?[:h] ?([0-5]\d)(?::([0-5]\d)| ?m| ?min)?$/i;
 const HOUR_UNIT_PATTERN = / ?(?:h|hrs?|hours?|heures?)$/i;
 
@@ -45,6 +47,7 @@ function parseHours(text: string): number | null {
 
 /** "1,234" has two readings, so a comma groups thousands only beside a decimal point or after "$". */
 function parseAmount(text: string): number | null {
+  if (ACCOUNTING_ZERO_PATTERN.test(text)) return 0;
   return parseAmountToCents(text, text.includes('.') || text.startsWith('$') ? 'en' : 'fr');
 }
 
@@ -62,7 +65,7 @@ export function createTextCell(valueSchema: z.ZodEffects<z.ZodString>): CellSche
 /** Reads dollars in English or French notation, and outputs cents. */
 export function createAmountCell(centsSchema: z.ZodNumber): CellSchema<number> {
   const range = `${formatDollars(centsSchema.minValue ?? 0)} to ${formatDollars(centsSchema.maxValue ?? 0)}`;
-  const remedy = `Enter an amount from ${range} with two decimals, such as 1234.50.`;
+  const remedy = `Enter an amount from ${range}, rounded to the cent, such as 1234.50.`;
   return createCell(parseAmount, centsSchema, remedy);
 }
 

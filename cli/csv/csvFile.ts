@@ -39,10 +39,14 @@ export async function readCsvText(filePath: string): Promise<string> {
 }
 
 /** Writes `rows` as Excel expects them, with no cell that it would evaluate. Returns the absolute path. */
-export async function writeCsvFile(filePath: string, rows: string[][]): Promise<string> {
+export async function writeCsvFile(
+  filePath: string,
+  rows: string[][],
+  delimiter = ',',
+): Promise<string> {
   const absolutePath = resolveUserPath(filePath);
   // A French Excel splits on semicolons, so an unquoted "a;=1+1" would become a formula.
-  const text = Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, quotes: true });
+  const text = Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA_PATTERN, quotes: true });
   await writeFile(absolutePath, `${BYTE_ORDER_MARK}${text}\r\n`).catch(() => {
     throw new CommandError(
       `Could not write ${absolutePath}. Check that its folder exists and that the file is not open in Excel.`,

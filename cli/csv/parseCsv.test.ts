@@ -3,7 +3,11 @@ import { booleanCell, contactCell, createAmountCell } from './cells';
 import { parseCsv } from './parseCsv';
 
 const columns = {
-  contact: { headers: ['Contact', 'Email', 'Téléphone'], schema: contactCell },
+  contact: {
+    headers: ['Contact', 'Email', 'Téléphone'],
+    schema: contactCell,
+    allowsMultipleHeaders: true,
+  },
   amountCents: { headers: ['Gross pay', 'Brut'], schema: createAmountCell(positiveAmountSchema) },
 };
 const columnsWithDefault = {
@@ -47,7 +51,7 @@ test('names the column, the value and the remedy of each invalid cell', () => {
 
   expect(failures[0].message).toBe(
     'Contact is empty. Enter an email address, or a mobile number with its area code. ' +
-      'Gross pay is "#REF!". Enter an amount from $0.01 to $1,000,000.00 with two decimals, such as 1234.50.',
+      'Gross pay is "#REF!". Enter an amount from $0.01 to $1,000,000.00, rounded to the cent, such as 1234.50.',
   );
 });
 

@@ -9,7 +9,7 @@ const TOTAL_LABEL_PATTERN = /^(?:grand |sub ?|sous )?(?:totals?|totaux)(?: gener
 
 interface LocatedColumn extends Column<unknown> {
   field: string;
-  /** Empty if the file omits the column. Several if it has synonyms, such as Email and Phone. */
+  /** Empty if the file omits the column. Several only with `allowsMultipleHeaders`. */
   indexes: number[];
 }
 
@@ -23,6 +23,24 @@ interface ParsedRecord {
   problems: string[];
 }
 
+function formatHeaders(headerCells: string[], indexes: number[]): string {
+  return formatList(indexes.map((index) => quoteText(headerCells[index] ?? '')));
+}
+
+function locateColumn(
+  headerCells: string[],
+  field: string,
+  column: Column<unknown>,
+): LocatedColumn {
+  const indexes = findColumnIndexes(headerCells, column);
+  if (indexes.length > 1 && !column.allowsMultipleHeaders) {
+    throw new CommandError(
+      `Only one of the columns ${formatHeaders(headerCells, indexes)} can be read. Give only that one the header "${column.headers[0]}".`,
+    );
+  }
+  return { ...column, field, indexes };
+}
+
 function readCell(record: CsvRecord, column: LocatedColumn, header: Header): string | undefined {
   if (column.indexes.length === 0) return undefined;
 
@@ -30,9 +48,8 @@ function readCell(record: CsvRecord, column: LocatedColumn, header: Header): str
     column.indexes.map((index) => record.cells[index]).filter(Boolean),
   );
   if (otherText !== undefined) {
-    const names = column.indexes.map((index) => quoteText(header.cells[index] ?? ''));
     throw new CommandError(
-      `Line ${record.lineNumber}: The columns ${formatList(names)} have different values. Name only the one to use "${column.headers[0]}".`,
+      `Line ${record.lineNumber}: The columns ${formatHeaders(header.cells, column.indexes)} have different values. Give the one to use the header "${column.headers[0]}".`,
     );
   }
   return text;
@@ -90,21 +107,22 @@ export function parseCsv<Row>(csvText: string, columns: Columns<Row>): Table<Row
 
   const header: Header = {
     cells: headerRecord.cells,
-    columns: Object.entries<Column<unknown>>(columns).map(([field, column]) => ({
-      ...column,
-      field,
-      indexes: findColumnIndexes(headerRecord.cells, column),
-    })),
+    columns: Object.entries<Column<unknown>>(columns).map(([field, column]) =>
+      locateColumn(headerRecord.cells, field, column),
+    ),
   };
 
   const table: Table<Row> = { rows: [], failures: [], notes: describeUnusedColumns(header) };
   for (const record of dataRecords) {
     const { lineNumber } = record;
     const { fields, problems } = parseRecord(record, header);
-    if (problems.length === 0) table.rows.push({ lineNumber, value: fields as Row });
-    else if (hasTotalLabel(record))
+    if (problems.length === 0) {
+      table.rows.push({ lineNumber, value: fields as Row });
+    } else if (hasTotalLabel(record)) {
       table.notes.push(`Line ${lineNumber}: Skipped a row of totals.`);
-    else table.failures.push({ lineNumber, message: problems.join(' ') });
+    } else {
+      table.failures.push({ lineNumber, message: problems.join(' ') });
+    }
   }
   return table;
 }

@@ -8,6 +8,8 @@ export interface Column<Value> {
   headers: [string, ...string[]];
   /** If it accepts `undefined`, a file may omit the column. An empty cell is `''`. */
   schema: CellSchema<Value>;
+  /** Whether a file may have several of the `headers`, of which each row fills one. */
+  allowsMultipleHeaders?: boolean;
 }
 
 export type Columns<Row> = { [Field in keyof Row]-?: Column<Row[Field]> };

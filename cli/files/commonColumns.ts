@@ -23,6 +23,7 @@ export const contactColumn: Column<string> = {
     'Cellulaire',
   ],
   schema: contactCell,
+  allowsMultipleHeaders: true,
 };
 
 export const idHeaders = ['ID', 'External ID', 'Identifiant'];

@@ -47,6 +47,14 @@ test('keeps a tip and a bonus of one worker and date', () => {
   expect(parseDeposits(text, {}).rows).toHaveLength(2);
 });
 
+test('refuses a file with both a Tips and a Bonus column', () => {
+  const text = 'Contact,Date,Tips,Bonus\nm@example.com,2027-01-04,20,20';
+
+  expect(() => parseDeposits(text, { kind: 'tip' })).toThrow(
+    'Only one of the columns "Tips" and "Bonus" can be read.',
+  );
+});
+
 test('skips a worker who earned no tips', () => {
   const table = parseDeposits('ID,Contact,Tips\n1,m@example.com,0.00', { kind: 'tip' });
 

@@ -1,31 +1,32 @@
-import { addCalendarDays } from '@/domain/calendar';
-import { importCsv } from '@/tests/fixtures/cli';
-import { getToday } from '@/tests/fixtures/employers';
 import { createTestMember } from '@/tests/fixtures/members';
 import { findPayPeriod, recordShift } from '@/tests/fixtures/pay';
-import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createAdminAndWorker } from '@/tests/fixtures/staff';
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { createInProcessClient, runImportCommand } from './runAdminCommand';
 
-const today = getToday(sharedServer);
-const yesterday = addCalendarDays(today, -1);
-
-let admin, worker;
+let server, admin, worker, client;
 
 beforeEach(async () => {
-  ({ admin, worker } = await createAdminAndWorker(sharedServer));
+  server = createTestServer();
+  ({ admin, worker } = await createAdminAndWorker(server));
+  client = createInProcessClient(server, admin);
 });
 
 function importWithIds(lines, ...options) {
-  return importCsv(admin, ['import-shifts', ...options], ['ID,Contact,Date,Hours,Gross', ...lines]);
+  return runImportCommand(
+    client,
+    ['import-shifts', ...options],
+    ['ID,Contact,Date,Hours,Gross', ...lines],
+  );
 }
 
 function importWithoutId(dollars, ...options) {
-  const lines = ['Contact,Date,Hours,Gross', `${worker.contact},${today},8,${dollars}`];
-  return importCsv(admin, ['import-shifts', ...options], lines);
+  const lines = ['Contact,Date,Hours,Gross', `${worker.contact},2027-01-08,8,${dollars}`];
+  return runImportCommand(client, ['import-shifts', ...options], lines);
 }
 
 async function getGrossCents() {
-  return (await findPayPeriod(sharedServer, worker))?.approvedGrossCents ?? 0;
+  return (await findPayPeriod(server, worker))?.approvedGrossCents ?? 0;
 }
 
 test('changes nothing when a file is imported again', async () => {
@@ -38,13 +39,13 @@ test('changes nothing when a file is imported again', async () => {
 });
 
 test('records the good rows, and reports each bad one by line and cause', async () => {
-  const otherEmployersWorker = await createTestMember(sharedServer);
+  const otherEmployersWorker = await createTestMember(server);
 
   const { exitCode, stderr } = await importWithIds([
     `A,${worker.contact},03/04/2026,8,160`,
-    `B,${worker.contact},${today},8,160`,
-    `C,${worker.contact},${addCalendarDays(today, 2)},8,160`,
-    `D,${otherEmployersWorker.contact},${today},8,160`,
+    `B,${worker.contact},2027-01-08,8,160`,
+    `C,${worker.contact},2027-01-09,8,160`,
+    `D,${otherEmployersWorker.contact},2027-01-08,8,160`,
   ]);
 
   expect(exitCode).toBe(1);
@@ -62,19 +63,19 @@ test('sends nothing with --dry-run', async () => {
 });
 
 test('prints what a correction replaced', async () => {
-  await recordShift(sharedServer, worker, { externalId: 'A', date: today, grossCents: 20_000 });
+  await recordShift(server, worker, { externalId: 'A', date: '2027-01-08', grossCents: 20_000 });
 
-  const { stdout } = await importWithIds([`A,${worker.contact},${today},6,150`]);
+  const { stdout } = await importWithIds([`A,${worker.contact},2027-01-08,6,150`]);
 
   expect(stdout).toContain(
-    `Line 2: Corrected ${worker.contact} from $200.00 on ${today} to $150.00`,
+    `Line 2: Corrected ${worker.contact} from $200.00 on 2027-01-08 to $150.00`,
   );
 });
 
 test('keeps a shift whose ID is reused on another date', async () => {
-  await recordShift(sharedServer, worker, { externalId: '1', date: yesterday, grossCents: 20_000 });
+  await recordShift(server, worker, { externalId: '1', date: '2027-01-07', grossCents: 20_000 });
 
-  const { stderr } = await importWithIds([`1,${worker.contact},${today},4,80`]);
+  const { stderr } = await importWithIds([`1,${worker.contact},2027-01-08,4,80`]);
 
   expect(stderr).toContain('Line 2: A shift of another worker or date has this Shift ID.');
   expect(await getGrossCents()).toBe(20_000);

@@ -1,47 +1,36 @@
-import { Command } from 'commander';
-import { addDepositCommands } from '@/cli/commands/deposits';
 import { MAX_BATCH_ROW_COUNT } from '@/domain/contract';
 import { RefusalError } from '@/domain/errors';
-import { sendDeposits } from '@/functions/src/pay/sendDeposits';
-import { runWithCsvFile } from '@/tests/fixtures/cli';
-import { createTestEmployer } from '@/tests/fixtures/employers';
 import { createTestMember } from '@/tests/fixtures/members';
+import { createTestAdmin } from '@/tests/fixtures/staff';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
+import { createInProcessClient, runImportCommand } from './runAdminCommand';
 
-beforeEach(() => {
-  jest.spyOn(console, 'log').mockImplementation();
-  jest.spyOn(console, 'error').mockImplementation();
-});
-
-// The command calls the handler in-process, because bulk writes slow every listener of the shared project.
-function sendTips(lines, call) {
-  const program = new Command();
-  addDepositCommands(program, { call });
-  return runWithCsvFile(['ID,Contact,Tips', ...lines], (filePath) =>
-    program.parseAsync(['send-deposits', filePath, '--kind', 'tip', '--yes'], { from: 'user' }),
-  );
+function sendTips(client, lines) {
+  const cliArguments = ['send-deposits', '--kind', 'tip', '--yes'];
+  return runImportCommand(client, cliArguments, ['ID,Contact,Tips', ...lines]);
 }
 
 test('pays each row once when a run that stopped between batches is repeated', async () => {
   const server = createTestServer();
-  const employer = await createTestEmployer(server);
+  const admin = await createTestAdmin(server);
   const workers = await Promise.all(
-    Array.from({ length: 20 }, () => createTestMember(server, { employer })),
+    Array.from({ length: 20 }, () => createTestMember(server, { employer: admin.employer })),
   );
   const lines = Array.from(
     { length: MAX_BATCH_ROW_COUNT + workers.length },
     (_, index) => `T${index},${workers[index % workers.length].contact},1.00`,
   );
-  const callServer = (_name, request) => sendDeposits(server, employer.admin, request);
+  const client = createInProcessClient(server, admin);
   const failSecondCall = jest
     .fn()
-    .mockImplementationOnce(callServer)
+    .mockImplementationOnce(client.call)
     .mockRejectedValue(new RefusalError('unavailable', 'The connection was reset'));
-  await expect(sendTips(lines, failSecondCall)).rejects.toThrow('Run the same command again');
+  const interruptedRun = await sendTips({ call: failSecondCall }, lines);
 
-  await sendTips(lines, callServer);
+  await sendTips(client, lines);
 
   const balances = await Promise.all(workers.map((worker) => getBalanceCents(server, worker)));
+  expect(interruptedRun.stderr).toContain('Run the same command again');
   expect(balances).toEqual(Array(20).fill(2_600));
 });

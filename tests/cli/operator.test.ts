@@ -1,104 +1,100 @@
-import { randomUUID } from 'node:crypto';
 import { atms } from '@/domain/atms/atm';
-import { addCalendarDays } from '@/domain/calendar';
 import { partnerOffers } from '@/domain/rewards/offer';
 import { listDocuments } from '@/functions/src/database/paging';
-import { importCsv, runCli } from '@/tests/fixtures/cli';
-import { getToday } from '@/tests/fixtures/employers';
 import { createTestMember, generateEmail } from '@/tests/fixtures/members';
-import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createTestAdmin, createTestStaff } from '@/tests/fixtures/staff';
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { createInProcessClient, runAdminCommand, runImportCommand } from './runAdminCommand';
 
-let operator;
+let server, client;
 
 beforeEach(async () => {
-  operator = await createTestStaff(sharedServer, { role: 'operator' });
+  server = createTestServer();
+  client = createInProcessClient(server, await createTestStaff(server, { role: 'operator' }));
 });
 
-function listByField(collection, field, value) {
-  return listDocuments(sharedServer.database.getCollection(collection).where(field, '==', value));
+function listCollection(collection) {
+  return listDocuments(server.database.getCollection(collection));
+}
+
+function showSettings(staff) {
+  return runAdminCommand(createInProcessClient(server, staff), ['show-settings']);
 }
 
 test('creates an employer and prints its first payday', async () => {
-  const today = getToday(sharedServer);
-  const options = `--time-zone America/Halifax --frequency weekly --first-period ${today} --payday-offset 4 --early-access 40`;
+  const options =
+    '--time-zone America/Halifax --frequency weekly --first-period 2027-01-04 --payday-offset 4 --early-access 40';
 
-  const { stdout } = await runCli(operator, [
+  const { stdout } = await runAdminCommand(client, [
     'create-employer',
     'Quay Café',
     ...options.split(' '),
   ]);
 
-  expect(stdout).toContain(
-    `Created Quay Café, whose first payday is ${addCalendarDays(today, 10)}.`,
-  );
+  expect(stdout).toContain('Created Quay Café, whose first payday is 2027-01-14.');
 });
 
 test('ends an agreement', async () => {
-  const admin = await createTestAdmin(sharedServer);
+  const admin = await createTestAdmin(server);
 
-  await runCli(operator, ['set-agreement', admin.employer.id, 'ended']);
+  await runAdminCommand(client, ['set-agreement', admin.employer.id, 'ended']);
 
-  expect((await runCli(admin, ['show-settings'])).stdout).toContain('Agreement: ended');
+  expect((await showSettings(admin)).stdout).toContain('Agreement: ended');
 });
 
 test('grants the admin role for one employer', async () => {
-  const { employer } = await createTestAdmin(sharedServer);
+  const { employer } = await createTestAdmin(server);
   const email = generateEmail();
 
-  await runCli(operator, ['grant-role', email, 'employerAdmin', '--employer', employer.id]);
+  await runAdminCommand(client, ['grant-role', email, 'employerAdmin', '--employer', employer.id]);
 
-  const { customClaims } = await sharedServer.auth.getUserByEmail(email);
+  const { customClaims } = await server.auth.getUserByEmail(email);
   expect(customClaims).toEqual({ role: 'employerAdmin', employerId: employer.id });
 });
 
 test('locks out an admin whose role is revoked', async () => {
-  const admin = await createTestAdmin(sharedServer);
+  const admin = await createTestAdmin(server);
 
-  const { stdout } = await runCli(operator, ['revoke-role', admin.email]);
+  const { stdout } = await runAdminCommand(client, ['revoke-role', admin.email]);
 
   expect(stdout).toBe(`${admin.email} no longer has a staff role.`);
-  expect(await runCli(admin, ['show-settings'])).toMatchObject({ exitCode: 1, stdout: '' });
+  expect(await showSettings(admin)).toMatchObject({ exitCode: 1, stdout: '' });
 });
 
 test('imports an offer', async () => {
-  const id = randomUUID();
-
-  await importCsv(
-    operator,
+  await runImportCommand(
+    client,
     ['import-offers'],
     [
       'Identifiant;Marque;Catégorie;Taux;ID des marchands;Actif',
-      `${id};${id};Épicerie;2,5 %;${id}-1 | ${id}-2;non`,
+      'marche;Marché du Quai;Épicerie;2,5 %;quai-1 | quai-2;non',
     ],
   );
 
-  expect(await listByField(partnerOffers, 'brand', id)).toMatchObject([
-    { category: 'groceries', ratePct: 2.5, merchantIds: [`${id}-1`, `${id}-2`], active: false },
+  expect(await listCollection(partnerOffers)).toMatchObject([
+    { category: 'groceries', ratePct: 2.5, merchantIds: ['quai-1', 'quai-2'], active: false },
   ]);
 });
 
 test('imports an ATM', async () => {
-  const id = randomUUID();
-
-  await importCsv(
-    operator,
+  await runImportCommand(
+    client,
     ['import-atms'],
     [
       'ID;Nom;Adresse;Ville;Province;Latitude;Longitude',
-      `${id};${id};1 Main St;Iqaluit;Nunavut;63,7467;\u221268,517`,
+      'T-1;Northern Store;1 Main St;Iqaluit;Nunavut;63,7467;\u221268,517',
     ],
   );
 
-  expect(await listByField(atms, 'name', id)).toMatchObject([
+  expect(await listCollection(atms)).toMatchObject([
     { province: 'NU', lat: 63.7467, lng: -68.517 },
   ]);
 });
 
 test('prints what an employer owes', async () => {
-  const member = await createTestMember(sharedServer, { balanceCents: 12_345 });
+  const member = await createTestMember(server, { balanceCents: 12_345 });
 
-  const { stdout } = await runCli(operator, ['reconcile']);
+  const { stdout } = await runAdminCommand(client, ['reconcile']);
 
   expect(stdout).toContain(`${member.employerId} │ $123.45`);
 });

@@ -1,43 +1,62 @@
-import { exportReport, runCli } from '@/tests/fixtures/cli';
 import { createTestMember } from '@/tests/fixtures/members';
 import { recordShift, takeAdvance } from '@/tests/fixtures/pay';
-import { sharedServer } from '@/tests/fixtures/sharedServer';
-import { createAdminAndWorker, createTestAdmin } from '@/tests/fixtures/staff';
+import { createAdminAndWorker } from '@/tests/fixtures/staff';
+import { createTestServer } from '@/tests/fixtures/testServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
+import {
+  createInProcessClient,
+  exportReportRows,
+  exportReportText,
+  runAdminCommand,
+} from './runAdminCommand';
 
-function settleFirstPeriod(admin, ...options) {
-  return runCli(admin, ['settle', '--period', admin.employer.openPeriodStart, ...options]);
+let server, admin, worker, client;
+
+beforeEach(async () => {
+  server = createTestServer();
+  ({ admin, worker } = await createAdminAndWorker(server));
+  client = createInProcessClient(server, admin);
+});
+
+function settleFirstPeriod(...options) {
+  return runAdminCommand(client, ['settle', '--period', '2026-12-28', ...options]);
 }
 
 test('shows the count and total, and settles nothing, with no terminal and no --yes', async () => {
-  const { admin, worker } = await createAdminAndWorker(sharedServer);
-  await recordShift(sharedServer, worker, { grossCents: 20_000 });
-  await takeAdvance(sharedServer, worker, 5_000);
+  await recordShift(server, worker, { grossCents: 20_000 });
+  await takeAdvance(server, worker, 5_000);
 
-  const { exitCode, stdout } = await settleFirstPeriod(admin);
+  const { exitCode, stdout } = await settleFirstPeriod();
 
   expect(exitCode).toBe(1);
   expect(stdout).toContain('To pay: 1 worker, $150.00 after advances.');
-  expect(await getBalanceCents(sharedServer, worker)).toBe(5_000);
+  expect(await getBalanceCents(server, worker)).toBe(5_000);
+});
+
+test('warns that a worker with no net pay gets gross pay', async () => {
+  await recordShift(server, worker);
+
+  const { stdout } = await settleFirstPeriod();
+
+  expect(stdout).toContain('No net pay was submitted for 1 worker, who will get gross pay');
 });
 
 test('pays nobody when settle is run again', async () => {
-  const { admin, worker } = await createAdminAndWorker(sharedServer);
-  await recordShift(sharedServer, worker, { grossCents: 20_000 });
-  await settleFirstPeriod(admin, '--yes');
+  await recordShift(server, worker, { grossCents: 20_000 });
+  await settleFirstPeriod('--yes');
 
-  const { exitCode, stdout } = await settleFirstPeriod(admin, '--yes');
+  const { exitCode, stdout } = await settleFirstPeriod('--yes');
 
   expect(exitCode).toBe(0);
   expect(stdout).toContain('To pay: 0 workers');
-  expect(await getBalanceCents(sharedServer, worker)).toBe(20_000);
+  expect(await getBalanceCents(server, worker)).toBe(20_000);
 });
 
 test('names the workers whose missing net pay blocks payday', async () => {
-  const { admin, worker } = await createAdminAndWorker(sharedServer, { requiresNetPay: true });
-  await recordShift(sharedServer, worker);
+  await runAdminCommand(client, ['change-settings', '--require-net-pay', 'yes']);
+  await recordShift(server, worker);
 
-  expect(await settleFirstPeriod(admin, '--yes')).toMatchObject({
+  expect(await settleFirstPeriod('--yes')).toMatchObject({
     exitCode: 1,
     stdout: expect.stringContaining(worker.contact),
     stderr: expect.stringContaining('submit-net-pay'),
@@ -45,20 +64,22 @@ test('names the workers whose missing net pay blocks payday', async () => {
 });
 
 test('exports a name that looks like a formula as text', async () => {
-  const admin = await createTestAdmin(sharedServer);
   const { employer } = admin;
-  await recordShift(
-    sharedServer,
-    await createTestMember(sharedServer, { employer, displayName: '=1+1' }),
-  );
+  await recordShift(server, await createTestMember(server, { employer, displayName: '=1+1' }));
 
-  expect(await exportReport(admin, employer.openPeriodStart)).toMatchObject([{ Name: "'=1+1" }]);
+  expect(await exportReportRows(client)).toMatchObject([{ Name: "'=1+1" }]);
+});
+
+test('exports semicolons and decimal commas with --french', async () => {
+  await recordShift(server, worker, { grossCents: 116_875 });
+
+  expect(await exportReportText(client, '--french')).toContain('"open";"1168,75";');
 });
 
 test('changes only the settings that are named', async () => {
-  const admin = await createTestAdmin(sharedServer, { earlyAccessPct: 30, autoPayEnabled: false });
+  await runAdminCommand(client, ['change-settings', '--early-access', '30']);
 
-  const { stdout } = await runCli(admin, ['change-settings', '--auto-pay', 'yes']);
+  const { stdout } = await runAdminCommand(client, ['change-settings', '--auto-pay', 'yes']);
 
   expect(stdout).toContain('Early access: 30% of approved gross pay\nPay after every shift: yes');
 });

@@ -1,19 +1,22 @@
 import path from 'node:path';
 import { runCli, SAMPLE_DIRECTORY } from '@/tests/fixtures/cli';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
-import { createTestAdmin } from '@/tests/fixtures/staff';
+import { createTestStaff } from '@/tests/fixtures/staff';
+import { runAdminCommand } from './runAdminCommand';
 
 const unknownStaff = { email: 'nobody@example.com', password: 'not a password' };
 
 test.each([
-  ['import-shifts timesheet.csv', 'Read 5 shifts, $679.00 gross.'],
-  ['send-deposits tips.csv', 'Read 4 deposits, $245.55 in total.'],
-  ['submit-net-pay net-pay.csv --period 2027-01-04', 'Read net pay for 3 workers, $3,233.39'],
-  ['invite-workers workers.csv', 'Read 3 workers.'],
-  ['import-offers offers.csv', 'Read 3 offers.'],
-  ['import-atms atms.csv', 'Read 3 ATMs.'],
-])('checks "%s" in the user’s directory, without signing in', async (command, expectedSummary) => {
-  const result = await runCli(unknownStaff, [...command.split(' '), '--dry-run'], SAMPLE_DIRECTORY);
+  ['timesheet.csv', 'import-shifts', 'Read 5 shifts, $679.00 gross.'],
+  ['tips.csv', 'send-deposits', 'Read 4 deposits, $245.55 in total.'],
+  ['net-pay.csv', 'submit-net-pay --period 2027-01-04', 'Read net pay for 3 workers, $3,233.39'],
+  ['workers.csv', 'invite-workers', 'Read 3 workers.'],
+  ['offers.csv', 'import-offers', 'Read 3 offers.'],
+  ['atms.csv', 'import-atms', 'Read 3 ATMs.'],
+])('reads the sample %s with %s', async (fileName, command, expectedSummary) => {
+  const cliArguments = [...command.split(' '), path.join(SAMPLE_DIRECTORY, fileName), '--dry-run'];
+
+  const result = await runAdminCommand({ call: jest.fn() }, cliArguments);
 
   expect(result).toMatchObject({ exitCode: 0, stdout: expect.stringContaining(expectedSummary) });
 });
@@ -35,9 +38,11 @@ test('explains a failed sign-in', async () => {
 });
 
 test('explains a command that needs another role', async () => {
-  const admin = await createTestAdmin(sharedServer);
+  const agent = await createTestStaff(sharedServer, { role: 'support' });
 
-  expect(await runCli(admin, ['list-threads'])).toMatchObject({
+  const result = await runCli(agent, ['send-deposits', 'tips.csv', '--yes'], SAMPLE_DIRECTORY);
+
+  expect(result).toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining('Your account does not have the role for this command.'),
   });

@@ -13,6 +13,7 @@ import { getBalanceCents } from '@/tests/fixtures/wallets';
 let app, network;
 
 beforeEach(async () => {
+  jest.spyOn(console, 'error').mockImplementation();
   app = initializeApp({ apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID }, randomUUID());
   network = await startTestNetwork();
 });
@@ -42,11 +43,14 @@ test('retries a batch whose response was lost, and pays it once', async () => {
 
   expect(await call).toMatchObject({ results: [{ ok: true, outcome: 'unchanged' }] });
   expect(await getBalanceCents(sharedServer, worker)).toBe(2_000);
+  expect(console.error).toHaveBeenCalledWith(
+    'Sunup did not confirm the last attempt. Trying again…',
+  );
 });
 
 test('does not retry a call that is not idempotent', async () => {
   const agent = await createTestStaff(sharedServer, { role: 'support' });
-  network.interceptCalls('reissueCard', 'dropResponse');
+  network.interceptCalls('reissueCard', 'dropRequest');
 
   const call = createClient(agent).call('reissueCard', { memberId: randomUUID() });
 

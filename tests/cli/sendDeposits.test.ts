@@ -1,18 +1,20 @@
-import { importCsv } from '@/tests/fixtures/cli';
-import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createAdminAndWorker } from '@/tests/fixtures/staff';
+import { createTestServer } from '@/tests/fixtures/testServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
+import { createInProcessClient, runImportCommand } from './runAdminCommand';
 
-let admin, worker;
+let server, admin, worker, client;
 
 beforeEach(async () => {
-  ({ admin, worker } = await createAdminAndWorker(sharedServer));
+  server = createTestServer();
+  ({ admin, worker } = await createAdminAndWorker(server));
+  client = createInProcessClient(server, admin);
 });
 
 /** Each of `tips` is "date,dollars". */
 function sendTips(tips, options = ['--yes']) {
   const lines = ['Contact,Date,Tips', ...tips.map((tip) => `${worker.contact},${tip}`)];
-  return importCsv(admin, ['send-deposits', '--kind', 'tip', ...options], lines);
+  return runImportCommand(client, ['send-deposits', '--kind', 'tip', ...options], lines);
 }
 
 test('shows the count and total, and pays nothing, with no terminal and no --yes', async () => {
@@ -23,7 +25,7 @@ test('shows the count and total, and pays nothing, with no terminal and no --yes
     stdout: 'Read 2 deposits, $35.50 in total.',
     stderr: expect.stringContaining('Add --yes'),
   });
-  expect(await getBalanceCents(sharedServer, worker)).toBe(0);
+  expect(await getBalanceCents(server, worker)).toBe(0);
 });
 
 test('pays only the new row of a file that was extended and sorted', async () => {
@@ -31,8 +33,10 @@ test('pays only the new row of a file that was extended and sorted', async () =>
 
   const { stdout } = await sendTips(['2027-01-06,20', '2027-01-05,15.50', '2027-01-04,20']);
 
-  expect(stdout).toContain('Already paid, and not paid again: 2 deposits, $35.50 in total.');
-  expect(await getBalanceCents(sharedServer, worker)).toBe(5_550);
+  expect(stdout).toContain(
+    'Paid by an earlier run or attempt, and not again: 2 deposits, $35.50 in total.',
+  );
+  expect(await getBalanceCents(server, worker)).toBe(5_550);
 });
 
 test('refuses a changed amount for a tip that was paid', async () => {
@@ -41,5 +45,5 @@ test('refuses a changed amount for a tip that was paid', async () => {
   const { stderr } = await sendTips(['2027-01-04,25']);
 
   expect(stderr).toContain('Line 2: This worker was already paid a different amount');
-  expect(await getBalanceCents(sharedServer, worker)).toBe(2_000);
+  expect(await getBalanceCents(server, worker)).toBe(2_000);
 });

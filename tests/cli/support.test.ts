@@ -1,46 +1,47 @@
 import { getCard, createInactiveCard } from '@/tests/fixtures/cards';
-import { runCli } from '@/tests/fixtures/cli';
 import { disputePurchase } from '@/tests/fixtures/disputes';
 import { createTestMember } from '@/tests/fixtures/members';
 import { createCardholder, createPostedPurchase } from '@/tests/fixtures/purchases';
-import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createTestStaff } from '@/tests/fixtures/staff';
 import { sendMemberMessage } from '@/tests/fixtures/support';
+import { createTestServer } from '@/tests/fixtures/testServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
+import { createInProcessClient, runAdminCommand } from './runAdminCommand';
 
-let agent;
+let server, client;
 
 beforeEach(async () => {
-  agent = await createTestStaff(sharedServer, { role: 'support' });
+  server = createTestServer();
+  client = createInProcessClient(server, await createTestStaff(server, { role: 'support' }));
 });
 
 async function createThread(body) {
-  const member = await createTestMember(sharedServer);
-  await sendMemberMessage(sharedServer, member, body);
+  const member = await createTestMember(server);
+  await sendMemberMessage(server, member, body);
   return member;
 }
 
 /** The member has $100, spends $40 and disputes it. */
 async function createDispute() {
-  const member = await createCardholder(sharedServer, { balanceCents: 10_000 });
-  const purchase = await createPostedPurchase(sharedServer, member.card, 4_000);
-  await disputePurchase(sharedServer, member, purchase);
+  const member = await createCardholder(server, { balanceCents: 10_000 });
+  const purchase = await createPostedPurchase(server, member.card, 4_000);
+  await disputePurchase(server, member, purchase);
   return { member, purchase };
 }
 
 test('lists a thread that waits for a reply', async () => {
   const member = await createThread('Where is my card?');
 
-  const { stdout } = await runCli(agent, ['list-threads']);
+  const { stdout } = await runAdminCommand(client, ['list-threads']);
 
   expect(stdout).toContain(`${member.id} │ "Where is my card?"`);
 });
 
 test('shows a reply after the member’s message', async () => {
   const member = await createThread('Where is my card?');
-  await runCli(agent, ['reply', member.id, 'It is in the mail.']);
+  await runAdminCommand(client, ['reply', member.id, 'It is in the mail.']);
 
-  const { stdout } = await runCli(agent, ['read-thread', member.id]);
+  const { stdout } = await runAdminCommand(client, ['read-thread', member.id]);
 
   expect(stdout).toMatch(
     /Member\n {2}> Where is my card\?\n\n.* Support\n {2}> It is in the mail\.$/,
@@ -50,24 +51,24 @@ test('shows a reply after the member’s message', async () => {
 test('prints no control character from a member’s message', async () => {
   const member = await createThread('a\u001B[2Jb\u009Bc\rd\u202Ee\nSupport');
 
-  const { stdout } = await runCli(agent, ['read-thread', member.id]);
+  const { stdout } = await runAdminCommand(client, ['read-thread', member.id]);
 
   expect(stdout).toContain('  > a\uFFFD[2Jb\uFFFDc\uFFFDd\uFFFDe\n  > Support');
 });
 
 test('replaces a card that never arrived', async () => {
-  const member = await createTestMember(sharedServer);
-  const card = await createInactiveCard(sharedServer, member);
+  const member = await createTestMember(server);
+  const card = await createInactiveCard(server, member);
 
-  await runCli(agent, ['reissue-card', member.id, '--yes']);
+  await runAdminCommand(client, ['reissue-card', member.id, '--yes']);
 
-  expect(await getCard(sharedServer, card)).toMatchObject({ status: 'replaced' });
+  expect(await getCard(server, card)).toMatchObject({ status: 'replaced' });
 });
 
 test('lists an open dispute', async () => {
   const { purchase } = await createDispute();
 
-  const { stdout } = await runCli(agent, ['list-disputes']);
+  const { stdout } = await runAdminCommand(client, ['list-disputes']);
 
   expect(stdout).toContain(`Dispute ${purchase.id}`);
 });
@@ -75,24 +76,30 @@ test('lists an open dispute', async () => {
 test('credits the amount of an approved dispute', async () => {
   const { member, purchase } = await createDispute();
 
-  await runCli(agent, ['approve-dispute', purchase.id, '--amount', '12.50', '--yes']);
+  await runAdminCommand(client, ['approve-dispute', purchase.id, '--amount', '12.50', '--yes']);
 
-  expect(await getBalanceCents(sharedServer, member)).toBe(7_250);
+  expect(await getBalanceCents(server, member)).toBe(7_250);
 });
 
 test('credits nothing with no terminal and no --yes', async () => {
   const { member, purchase } = await createDispute();
 
-  const { stderr } = await runCli(agent, ['approve-dispute', purchase.id]);
+  const { stderr } = await runAdminCommand(client, ['approve-dispute', purchase.id]);
 
   expect(stderr).toContain('Add --yes');
-  expect(await getBalanceCents(sharedServer, member)).toBe(6_000);
+  expect(await getBalanceCents(server, member)).toBe(6_000);
 });
 
 test('declines a dispute', async () => {
   const { purchase } = await createDispute();
 
-  await runCli(agent, ['decline-dispute', purchase.id, '--reason', 'Your PIN was used.', '--yes']);
+  await runAdminCommand(client, [
+    'decline-dispute',
+    purchase.id,
+    '--reason',
+    'Your PIN was used.',
+    '--yes',
+  ]);
 
   expect(await purchase.getRow()).toMatchObject({ disputeStatus: 'declined' });
 });

@@ -1,26 +1,29 @@
-import { subDays } from 'date-fns/subDays';
 import { addCalendarDays } from '@/domain/calendar';
-import { exportReport, importCsv, runCli } from '@/tests/fixtures/cli';
 import { verifyInvitedWorker } from '@/tests/fixtures/invitations';
 import { generateEmail } from '@/tests/fixtures/members';
 import { takeAdvance } from '@/tests/fixtures/pay';
-import { getSharedServerAt, sharedServer } from '@/tests/fixtures/sharedServer';
-import { createTestAdmin } from '@/tests/fixtures/staff';
-import { getToday } from '@/tests/fixtures/employers';
-import { getBalanceCents, listWalletMismatches } from '@/tests/fixtures/wallets';
+import { createTestAdmin, createTestStaff } from '@/tests/fixtures/staff';
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { getBalanceCents } from '@/tests/fixtures/wallets';
+import {
+  createInProcessClient,
+  exportReportRows,
+  runAdminCommand,
+  runImportCommand,
+} from './runAdminCommand';
 
-const SCENARIO_TIMEOUT_MS = 300_000;
-const firstStart = addCalendarDays(getToday(sharedServer), -10);
-const secondStart = addCalendarDays(firstStart, 7);
+const FIRST_START = '2026-12-28';
+const SECOND_START = '2027-01-04';
 const contacts = Array.from({ length: 25 }, generateEmail);
 
-let admin, workers, firstReport, secondReport;
+let server, admin, client, workers;
+let firstReport, secondReport, balances, reconciliation;
 
 /** Runs a command, on a file of `lines` if given, and returns its output. */
 async function runSuccessfully(cliArguments, lines) {
   const result = await (lines
-    ? importCsv(admin, cliArguments, lines)
-    : runCli(admin, cliArguments));
+    ? runImportCommand(client, cliArguments, lines)
+    : runAdminCommand(client, cliArguments));
   if (result.exitCode !== 0) throw new Error(`${cliArguments[0]} failed: ${result.stderr}`);
   return result.stdout;
 }
@@ -52,7 +55,7 @@ async function inviteAndSignUpWorkers() {
       const [, invitationCode, memberId] = new RegExp(`${contact} +│ (\\S+) +│ (\\S+)`).exec(
         output,
       );
-      return verifyInvitedWorker(sharedServer, {
+      return verifyInvitedWorker(server, {
         contact,
         invitationCode,
         memberId,
@@ -63,56 +66,65 @@ async function inviteAndSignUpWorkers() {
 }
 
 async function runFirstPeriod() {
-  await importShifts(buildTimesheet(firstStart));
-  await importShifts([`${firstStart}/0,${contacts[0]},${firstStart},3,60.00`]);
+  await importShifts(buildTimesheet(FIRST_START));
+  await importShifts([`${FIRST_START}/0,${contacts[0]},${FIRST_START},3,60.00`]);
   await runSuccessfully(
     ['send-deposits', '--kind', 'tip', '--yes'],
-    ['Email,Date,Tips', ...contacts.map((contact) => `${contact},${firstStart},12.50`)],
+    ['Email,Date,Tips', ...contacts.map((contact) => `${contact},${FIRST_START},12.50`)],
   );
 
-  const serverInFirstPeriod = getSharedServerAt(subDays(new Date(), 7));
-  await takeAdvance(serverInFirstPeriod, workers[1], 15_000);
-  await takeAdvance(serverInFirstPeriod, workers[2], 10_000);
+  await takeAdvance(server, workers[1], 15_000);
+  await takeAdvance(server, workers[2], 10_000);
 
+  server.clock.setTime('2027-01-07T17:00:00Z');
   const netPayLines = contacts.map(
     (contact, index) => `${contact};${index === 1 ? 100 : 250 + index},00 $`,
   );
   await runSuccessfully(
-    ['submit-net-pay', '--period', firstStart, '--yes'],
+    ['submit-net-pay', '--period', FIRST_START, '--yes'],
     ['\uFEFFRegistre de paie;', ';', 'Courriel;Paie nette', ...netPayLines],
   );
-  await runSuccessfully(['settle', '--period', firstStart, '--yes']);
+  await runSuccessfully(['settle', '--period', FIRST_START, '--yes']);
 }
 
 async function runSecondPeriod() {
-  const lateShift = `late,${contacts[3]},${addCalendarDays(firstStart, 5)},4,80.00`;
-  await importShifts([...buildTimesheet(secondStart), lateShift]);
+  const lateShift = `late,${contacts[3]},${addCalendarDays(FIRST_START, 5)},4,80.00`;
+  await importShifts([...buildTimesheet(SECOND_START), lateShift]);
 
-  await takeAdvance(sharedServer, workers[4], 15_000);
+  await takeAdvance(server, workers[4], 15_000);
   await runSuccessfully(['offboard', contacts[4]]);
+
+  server.clock.setTime('2027-01-14T17:00:00Z');
   await runSuccessfully(
-    ['submit-net-pay', '--period', secondStart, '--yes'],
+    ['submit-net-pay', '--period', SECOND_START, '--yes'],
     ['Email,Net pay', `${contacts[4]},120.00`],
   );
-  await runSuccessfully(['settle', '--period', secondStart, '--yes']);
+  await runSuccessfully(['settle', '--period', SECOND_START, '--yes']);
 }
 
 function sumColumnCents(report, header) {
   return report.reduce((total, row) => total + Number(row[header].replace('.', '')), 0);
 }
 
+// The test server closes after the first test, so every result is read here.
 beforeAll(async () => {
-  admin = await createTestAdmin(sharedServer, {
+  server = createTestServer({ time: '2026-12-31T17:00:00Z' });
+  admin = await createTestAdmin(server, {
     payFrequency: 'weekly',
-    openPeriodStart: firstStart,
-    paydayOffsetDays: 14,
+    openPeriodStart: FIRST_START,
   });
+  client = createInProcessClient(server, admin);
+  const operator = await createTestStaff(server, { role: 'operator' });
+
   workers = await inviteAndSignUpWorkers();
   await runFirstPeriod();
   await runSecondPeriod();
-  firstReport = await exportReport(admin, firstStart);
-  secondReport = await exportReport(admin, secondStart);
-}, SCENARIO_TIMEOUT_MS);
+
+  firstReport = await exportReportRows(client, '--period', FIRST_START);
+  secondReport = await exportReportRows(client, '--period', SECOND_START);
+  balances = await Promise.all(workers.map((worker) => getBalanceCents(server, worker)));
+  reconciliation = await runAdminCommand(createInProcessClient(server, operator), ['reconcile']);
+});
 
 test('settles all 25 workers in both periods', () => {
   expect([...firstReport, ...secondReport].map((row) => row.Status)).toEqual(
@@ -159,18 +171,12 @@ test('leaves what an offboarded worker owes with the employer', () => {
   });
 });
 
-test('credits the wallets with both paydays, the advances and the tips', async () => {
-  const balances = await Promise.all(
-    workers.map((worker) => getBalanceCents(sharedServer, worker)),
-  );
-
+test('credits the wallets with both paydays, the advances and the tips', () => {
   expect(balances.reduce((total, cents) => total + cents)).toBe(
     619_900 + 813_600 + 40_000 + 31_250,
   );
 });
 
-test('leaves every wallet equal to its journal and history', async () => {
-  const memberIds = workers.map(({ id }) => id);
-
-  expect(await listWalletMismatches(sharedServer, memberIds)).toEqual([]);
+test('leaves every wallet equal to its journal and history', () => {
+  expect(reconciliation.stdout).toContain('Mismatches: 0');
 });
