@@ -51,6 +51,10 @@ const importZones = [
 const zodImport = { name: 'zod', message: 'Import zod/v3, which is 0.6 MB smaller.' };
 const largeImports = [
   zodImport,
+  {
+    name: '@hookform/resolvers/zod',
+    message: 'It bundles zod 4. Import @hookform/resolvers/standard-schema.',
+  },
   { name: 'date-fns', message: 'Import one function, such as date-fns/addDays.' },
   { name: 'date-fns/locale', message: 'Import one locale, such as date-fns/locale/fr-CA.' },
   { name: '@expo-google-fonts/sora', message: 'Import one weight, such as sora/400Regular.' },
@@ -74,7 +78,25 @@ function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { paths: largeImports, patterns }] };
 }
 
-const missingIntlSyntax = [
+const missingHermesSyntax = [
+  {
+    selector: 'MemberExpression[property.name="toSorted"]',
+    message: 'Hermes does not have toSorted. Sort a copy.',
+  },
+  {
+    selector:
+      'MemberExpression[object.name=/^(Array|Error|Map|Object|Promise|RegExp)$/][property.name=/^(escape|fromAsync|groupBy|isError|try)$/]',
+    message: 'Hermes does not have this static method.',
+  },
+  {
+    selector:
+      'MemberExpression[object.name="Iterator"], MemberExpression[object.callee.property.name="matchAll"], MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"]',
+    message: 'Hermes does not have iterator helpers. Spread the iterator into an array.',
+  },
+  {
+    selector: 'Literal[regex.flags=/v/]',
+    message: 'Hermes does not have the v flag. Use the u flag.',
+  },
   {
     selector:
       'MemberExpression[object.name="Intl"][property.name=/^(DisplayNames|DurationFormat|ListFormat|Locale|RelativeTimeFormat|Segmenter|supportedValuesOf)$/]',
@@ -137,8 +159,12 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: {
       ...restrictImports(clientSdkImports, serverImports),
-      'no-restricted-globals': ['error', '__DEV__'],
-      'no-restricted-syntax': ['error', ...missingIntlSyntax],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        { name: 'crypto', message: 'Hermes does not have Web Crypto. Use expo-crypto.' },
+      ],
+      'no-restricted-syntax': ['error', ...missingHermesSyntax],
     },
   },
   {
@@ -153,7 +179,7 @@ module.exports = defineConfig(
     rules: {
       ...restrictImports(clientSdkImports, serverImports, frameworkImports),
       'no-restricted-globals': ['error', 'console', 'crypto', 'fetch', 'process', 'setTimeout'],
-      'no-restricted-syntax': ['error', ...missingIntlSyntax, ...impureSyntax],
+      'no-restricted-syntax': ['error', ...missingHermesSyntax, ...impureSyntax],
     },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
@@ -15,7 +15,7 @@ import { TextField } from './TextField';
 function CodeForm({ onSubmit }: { onSubmit: (code: string) => void }) {
   const { control, handleSubmit } = useForm({
     defaultValues: { code: '' },
-    resolver: zodResolver(z.object({ code: z.string().length(3) })),
+    resolver: standardSchemaResolver(z.object({ code: z.string().length(3) })),
   });
 
   return (
