@@ -37,6 +37,10 @@ export type TextVariant = keyof typeof textVariants;
 /** The largest system text scale that is applied; headings start large, so they grow less. */
 export const maxFontScales = { body: 2, heading: 1.4 } as const;
 
+export function getMaxFontScale(fontSize: number): number {
+  return fontSize >= textVariants.heading.fontSize ? maxFontScales.heading : maxFontScales.body;
+}
+
 export const amountFontSizes = { large: 64, medium: 48, small: 36 } as const;
 
 export const AMOUNT_FRACTION_SCALE = 0.56;

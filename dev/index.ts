@@ -11,6 +11,7 @@ import { expoSecureStorage } from '@/services/device/secureStorage';
 import { createAuthStorage } from '@/services/firebase/authStorage';
 import { createEmulatorClient } from './device/emulatorClient';
 import { createFakeDevice, type FakeDevice, type FakeDeviceSettings } from './device/fakeDevice';
+import { emulatePhoneInBrowser } from './device/phoneEmulation';
 import { EMULATOR_HOST } from './emulatorSettings';
 
 declare global {
@@ -33,14 +34,7 @@ const interactiveSettings: FakeDeviceSettings = {
   notificationPresenter: { permission: 'granted' },
 };
 
-// A multiline field grows with its text on a phone. A browser needs a style for that.
-if (!isPhone) {
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>textarea { field-sizing: content }</style>',
-  );
-}
-
+if (!isPhone) emulatePhoneInBrowser();
 disableReachabilityProbe();
 globalThis.fakeDevice = createFakeDevice(globalThis.fakeDeviceSettings ?? interactiveSettings);
 

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import {
   fontFamilies,
-  maxFontScales,
+  getMaxFontScale,
   textVariants,
   type FontWeight,
   type TextVariant,
@@ -29,11 +29,10 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const variantStyle = textVariants[variant];
-  const isHeading = variantStyle.fontSize >= textVariants.heading.fontSize;
 
   return (
     <Text
-      maxFontSizeMultiplier={isHeading ? maxFontScales.heading : maxFontScales.body}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       style={[
         variantStyle,
         { color: getToneColor(colors, tone), textAlign: align },

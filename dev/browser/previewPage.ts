@@ -16,6 +16,8 @@ export interface PreviewOptions {
   appearance?: 'dark' | 'light';
   language?: Language;
   screenSize?: keyof typeof screens;
+  /** Approximates a phone's 200% text size. */
+  hasLargeText?: boolean;
 }
 
 /**
@@ -24,7 +26,12 @@ export interface PreviewOptions {
  */
 export async function createPreviewPage(
   browser: Browser,
-  { appearance = 'dark', language = 'en', screenSize = 'regular' }: PreviewOptions = {},
+  {
+    appearance = 'dark',
+    language = 'en',
+    screenSize = 'regular',
+    hasLargeText = false,
+  }: PreviewOptions = {},
 ): Promise<Page> {
   const { viewport, insets } = screens[screenSize];
   const preferences = JSON.stringify({ state: { appearance, language }, version: 1 });
@@ -47,6 +54,8 @@ export async function createPreviewPage(
 
   const devtoolsSession = await page.context().newCDPSession(page);
   await devtoolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  if (hasLargeText)
+    await devtoolsSession.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await emulateOnlineStatus(page);
   await configureFakeDevice(page, {});
   // Metro's sockets stay unconnected, so that saving a source file does not reload the page.

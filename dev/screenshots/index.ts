@@ -16,14 +16,16 @@ program
   .option('--light', 'use the light theme')
   .option('--french', 'use French')
   .option('--small', 'use a 320×568 screen instead of 390×844')
+  .option('--large-text', 'approximate a text size of 200%')
   .parse();
 
 const [namePrefix = ''] = program.args;
-const flags = program.opts<{ light?: true; french?: true; small?: true }>();
+const flags = program.opts<{ light?: true; french?: true; small?: true; largeText?: true }>();
 const variant: Variant = {
   appearance: flags.light ? 'light' : 'dark',
   language: flags.french ? 'fr' : 'en',
   screenSize: flags.small ? 'small' : 'regular',
+  hasLargeText: flags.largeText ?? false,
   fileSuffix: Object.keys(flags)
     .sort()
     .map((flag) => `.${flag}`)
