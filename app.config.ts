@@ -32,7 +32,8 @@ const unusedAndroidPermissions = [
 ].map((name) => `android.permission.${name}`);
 
 const plugins: ExpoConfig['plugins'] = [
-  'expo-router',
+  // A link to the generated sitemap would open it outside the root layout and its lock screen.
+  ['expo-router', { sitemap: false }],
   'expo-font',
   'expo-local-authentication',
   'expo-secure-store',

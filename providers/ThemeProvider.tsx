@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { themes } from '@/constants/theme';
 import { ThemeContext } from '@/hooks/common/useTheme';
@@ -11,10 +11,14 @@ export interface ThemeProviderProps {
   children: ReactNode;
 }
 
-/** Provides the theme for `appearance`, and matches the status bar and root background to it. */
+/** Provides the theme for `appearance`, and matches the system's bars and dialogs to it. */
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const theme = themes[appearance === 'system' ? systemScheme : appearance];
+
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

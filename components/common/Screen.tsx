@@ -77,7 +77,11 @@ export function Screen({
           <KeyboardStickyView offset={{ opened: keyboardOverlap }}>{footerView}</KeyboardStickyView>
         </>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={spacing.sm}
+          style={styles.body}
+        >
           <View style={[styles.body, contentStyle]}>{children}</View>
           {footerView}
         </KeyboardAvoidingView>
