@@ -1,10 +1,4 @@
-const { readFileSync } = require('node:fs');
-const { parseEnv } = require('node:util');
-
-// Knip runs app.config.ts, which throws without these variables.
-for (const name of Object.keys(parseEnv(readFileSync('.env.example', 'utf8')))) {
-  process.env[name] ??= 'unused';
-}
+process.loadEnvFile('dev/placeholder.env');
 
 module.exports = {
   // These files are loaded by path or by directory listing, not by an import.
@@ -17,4 +11,6 @@ module.exports = {
     'functions/src/index.ts',
     'scripts/createFirstOperator.ts',
   ],
+  // Bugsnag requires these native modules, so their versions must match the Expo SDK.
+  ignoreDependencies: ['expo-application', 'expo-device'],
 };

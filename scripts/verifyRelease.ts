@@ -5,11 +5,11 @@ import { execaSync } from 'execa';
 
 import { listDevelopmentSources } from './developmentSources';
 
-function exportApp(outputDirectory: string, ...options: string[]): string[] {
-  execaSync('expo', ['export', `--output-dir=${outputDirectory}`, ...options], {
-    preferLocal: true,
-    stdio: 'inherit',
-  });
+/** Returns the paths of the exported files. */
+function exportApp(platform: string): string[] {
+  const outputDirectory = `dist/${platform}`;
+  const options = [`--platform=${platform}`, `--output-dir=${outputDirectory}`, '--source-maps'];
+  execaSync('expo', ['export', ...options], { preferLocal: true, stdio: 'inherit' });
   return readdirSync(outputDirectory, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));
@@ -35,15 +35,12 @@ execaSync('npm', ['run', 'build:functions'], { stdio: 'inherit' });
 checkSourceMap('functions/lib/index.js.map');
 
 for (const platform of ['android', 'ios']) {
-  const files = exportApp(`dist/${platform}`, `--platform=${platform}`, '--source-maps');
+  const files = exportApp(platform);
   const sourceMapFile = files.find((file) => file.endsWith('.map'));
   if (!sourceMapFile) throw new Error(`The ${platform} export has no source map`);
   checkSourceMap(sourceMapFile);
-}
 
-// Hermes moves debug data from the bytecode to the source map, so the size is measured without one.
-const androidFiles = exportApp('dist/android', '--platform=android');
-const bytecodeFiles = androidFiles.filter((file) => file.endsWith('.hbc'));
-console.log(
-  `Android export: ${formatTotalSize(androidFiles)}, of which ${formatTotalSize(bytecodeFiles)} is bytecode`,
-);
+  // As in a store build, Hermes has moved the debug data from the bytecode to the source map.
+  const size = formatTotalSize(files.filter((file) => file !== sourceMapFile));
+  console.log(`${platform}: ${size} of bytecode and assets, without debug data`);
+}
