@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   change: 'Change',
   close: 'Close',
-  confirm: 'Confirm',
   continue: 'Continue',
   done: 'Done',
   edit: 'Edit',

@@ -7,7 +7,6 @@ export const common: Translation<typeof english> = {
   cancel: 'Annuler',
   change: 'Changer',
   close: 'Fermer',
-  confirm: 'Confirmer',
   continue: 'Continuer',
   done: 'Terminé',
   edit: 'Modifier',
