@@ -23,7 +23,10 @@ export function useNotificationAlerts(isLocked: boolean): void {
   const getNotificationText = useNotificationText();
   const markRead = useMarkRead();
 
-  const showAlert = useEffectEvent(({ id, event }: MemberNotification) => {
+  const showAlert = useEffectEvent((notification: MemberNotification) => {
+    // The gateway can deliver a notification after its member has signed out.
+    if (notification.memberId !== memberId) return;
+    const { id, event } = notification;
     const isHelpVisible = pathname === '/help' && AppState.currentState === 'active' && !isLocked;
     if (event.kind === 'support_reply' && isHelpVisible) return;
     if (mutedKinds?.includes(event.kind)) return;

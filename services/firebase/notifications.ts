@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 import { notifications, type MemberNotification } from '@/domain/notifications/notification';
 import type { FirebaseClient } from './client';
-import { createListSource, type LiveSource } from './liveSources';
+import { createListSource, parseDocument, type LiveSource } from './liveSources';
 
 const MAX_UNREAD_REPLY_COUNT = 99;
 const WRITE_BATCH_SIZE = 400;
@@ -47,13 +47,6 @@ export function getLatestUnreadSource(memberId: string): NotificationSource {
   });
 }
 
-export function getUnreadAfterSource(memberId: string, startTime: Date): NotificationSource {
-  return createListSource(notifications, {
-    key: ['unreadAfter', memberId, startTime],
-    constraints: [...getUnreadConstraints(memberId), where('createdAt', '>', startTime)],
-  });
-}
-
 export function getUnreadRepliesSource(memberId: string): NotificationSource {
   return createListSource(notifications, {
     key: ['unreadReplies', memberId],
@@ -64,6 +57,29 @@ export function getUnreadRepliesSource(memberId: string): NotificationSource {
     ],
     isSaved: true,
   });
+}
+
+async function fetchUnread(
+  { firestore }: FirebaseClient,
+  memberId: string,
+  bounds: QueryConstraint[],
+): Promise<MemberNotification[]> {
+  const { docs } = await getDocsFromServer(
+    query(collection(firestore, notifications.name), ...getUnreadConstraints(memberId), ...bounds),
+  );
+  return docs.map((snapshot) => parseDocument(notifications, snapshot));
+}
+
+/** Returns the unread notifications with `startTime` < createdAt <= `endTime`, newest first. */
+export function fetchUnreadBetween(
+  firebase: FirebaseClient,
+  memberId: string,
+  { startTime, endTime }: { startTime: Date; endTime: Date },
+): Promise<MemberNotification[]> {
+  return fetchUnread(firebase, memberId, [
+    where('createdAt', '>', startTime),
+    where('createdAt', '<=', endTime),
+  ]);
 }
 
 export function markNotificationsRead(
@@ -82,14 +98,8 @@ export async function markAllNotificationsRead(
   firebase: FirebaseClient,
   memberId: string,
 ): Promise<void> {
-  const { docs } = await getDocsFromServer(
-    query(
-      collection(firebase.firestore, notifications.name),
-      ...getUnreadConstraints(memberId),
-      limit(WRITE_BATCH_SIZE),
-    ),
-  );
-  const notificationIds = docs.map(({ id }) => id);
+  const unread = await fetchUnread(firebase, memberId, [limit(WRITE_BATCH_SIZE)]);
+  const notificationIds = unread.map(({ id }) => id);
   await markNotificationsRead(firebase, notificationIds);
-  if (docs.length === WRITE_BATCH_SIZE) await markAllNotificationsRead(firebase, memberId);
+  if (unread.length === WRITE_BATCH_SIZE) await markAllNotificationsRead(firebase, memberId);
 }

@@ -1,8 +1,9 @@
+import { max } from 'date-fns/max';
 import type { MemberNotification } from '@/domain/notifications/notification';
 import type { AlertTarget, NotificationPresenter } from '@/services/device/notificationPresenter';
 import { createEmitter, type Unsubscribe } from '@/services/emitter';
 import type { FirebaseClient } from './client';
-import { getLatestUnreadSource, getUnreadAfterSource } from './notifications';
+import { fetchUnreadBetween, getLatestUnreadSource } from './notifications';
 
 /** A notification that arrives later than this, as when a suspended app resumes, is only in the inbox. */
 const TIME_TO_LIVE_MS = 10 * 60_000;
@@ -15,39 +16,33 @@ export interface PushGateway {
   onOpen(listener: (target: AlertTarget) => void): Unsubscribe;
 }
 
-/** Firestore retries connection failures itself. After any other error, the inbox still has every notification. */
+/** An error loses only an alert: the inbox still has every notification. */
 function ignoreError(): void {}
 
+/** Listens to the bell's query, which Firestore bills once for both, and fetches only what is new. */
 function watchNewNotifications(
-  { firestore }: FirebaseClient,
+  firebase: FirebaseClient,
   memberId: string,
   onNotification: (notification: MemberNotification) => void,
 ): Unsubscribe {
-  const deliveredIds = new Set<string>();
+  // The first snapshot sets the cursor, so nothing from before the launch is delivered.
+  let cursorTime: Date | undefined;
 
-  function deliverNotifications(newestFirst: MemberNotification[]): void {
-    for (const notification of [...newestFirst].reverse()) {
-      const isExpired = Date.now() - notification.createdAt.getTime() > TIME_TO_LIVE_MS;
-      if (isExpired || deliveredIds.has(notification.id)) continue;
-      deliveredIds.add(notification.id);
-      onNotification(notification);
-    }
-  }
-
-  // The first query gives a start time from the server's clock. The bell listens to the same query,
-  // so Firestore reads it once for both.
-  let unsubscribe = getLatestUnreadSource(memberId).subscribe(firestore, {
+  return getLatestUnreadSource(memberId).subscribe(firebase.firestore, {
     onData([latestUnread]) {
-      unsubscribe();
-      const source = getUnreadAfterSource(memberId, latestUnread?.createdAt ?? new Date(0));
-      unsubscribe = source.subscribe(firestore, {
-        onData: deliverNotifications,
-        onError: ignoreError,
-      });
+      const endTime = latestUnread?.createdAt ?? new Date(0);
+      cursorTime ??= endTime;
+      const startTime = max([cursorTime, Date.now() - TIME_TO_LIVE_MS]);
+      if (endTime <= startTime) return;
+
+      cursorTime = endTime;
+      fetchUnreadBetween(firebase, memberId, { startTime, endTime }).then(
+        (newestFirst) => newestFirst.reverse().forEach(onNotification),
+        ignoreError,
+      );
     },
     onError: ignoreError,
   });
-  return () => unsubscribe();
 }
 
 /** A gateway with no push vendor: it listens to the inbox, so it delivers only while the app runs. */

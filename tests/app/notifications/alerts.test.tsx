@@ -46,6 +46,16 @@ test('alerts for each notification of one commit', async () => {
   await expectAlertTitles(presenter, ['Sunup support replied', 'Sunup support replied']);
 });
 
+test('does not repeat an alert when the next one arrives', async () => {
+  const { member, presenter } = await launchWithUnreadNotification();
+  await sendDeposit(sharedServer, member);
+  await expectAlertTitles(presenter, ['You got $35.00 in tips']);
+
+  await sendDeposit(sharedServer, member, { amountCents: 1_200 });
+
+  await expectAlertTitles(presenter, ['You got $35.00 in tips', 'You got $12.00 in tips']);
+});
+
 test('does not alert for a notification that arrives an hour late', async () => {
   const { member, presenter } = await launchWithUnreadNotification(
     getSharedServerAt(subHours(new Date(), 2)),
