@@ -1,6 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '@/components/common';
@@ -10,22 +10,26 @@ import { usePermission } from '@/hooks/common/usePermission';
 interface AlertPermissionBannerProps {
   /** What the member gains on this screen by allowing alerts. */
   title?: string;
-  /** Without it, the banner disappears once the member has refused. */
-  isDenialShown?: boolean;
+  /** Without it, a denial is shown only as the result of a press on this banner. */
+  isEarlierDenialShown?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Offers alerts in context. The system prompt appears only after a press, never at launch. */
 export function AlertPermissionBanner({
   title,
-  isDenialShown = false,
+  isEarlierDenialShown = false,
   style,
 }: AlertPermissionBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { state, requestAccess } = usePermission(useGateways().notificationPresenter);
+  const [hasRequested, setHasRequested] = useState(false);
   const action = {
     label: state === 'blocked' ? t('common.openSettings') : t('notifications.permission.ask'),
-    onPress: requestAccess,
+    onPress(): void {
+      setHasRequested(true);
+      void requestAccess();
+    },
   };
 
   if (state === 'undetermined') {
@@ -40,7 +44,8 @@ export function AlertPermissionBanner({
     );
   }
   const isDenied = state === 'denied' || state === 'blocked';
-  if (!isDenied || !isDenialShown) return null;
+  const isDenialShown = isDenied && (hasRequested || isEarlierDenialShown);
+  if (!isDenialShown) return null;
 
   return (
     <Banner

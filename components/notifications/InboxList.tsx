@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, SectionHeader } from '@/components/common';
 import { PagedListFooter } from '@/components/queries/PagedListFooter';
 import { sizes, spacing } from '@/constants/layout';
@@ -25,10 +25,13 @@ export function InboxList({ list }: { list: PagedList<MemberNotification> }): Re
 
   if (list.items.length === 0) {
     return (
-      <EmptyState
-        title={t('notifications.inbox.emptyTitle')}
-        message={t('notifications.inbox.emptyMessage')}
-      />
+      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+        <AlertPermissionBanner />
+        <EmptyState
+          title={t('notifications.inbox.emptyTitle')}
+          message={t('notifications.inbox.emptyMessage')}
+        />
+      </ScrollView>
     );
   }
 
@@ -61,5 +64,6 @@ export function InboxList({ list }: { list: PagedList<MemberNotification> }): Re
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  empty: { flexGrow: 1 },
   heading: { minHeight: sizes.touchTarget },
 });

@@ -59,7 +59,7 @@ export const notifications = {
       body: 'From {{name}}, and ready to spend.',
       autoPayBody: 'It’s in your wallet now, and comes off your pay on payday.',
     },
-    purchase: { title: '{{amount}} at {{name}}', body: 'Paid with your Sunup card.' },
+    purchase: { title: '{{amount}} at {{name}}', body: 'Charged to your Sunup card.' },
     decline: {
       title: '{{amount}} declined at {{name}}',
       bodies: {

@@ -61,9 +61,9 @@ export const notifications: Translation<typeof english> = {
       body: 'Montant versé par {{name}}, prêt à dépenser.',
       autoPayBody: 'Ce montant est dans votre portefeuille et sera déduit le jour de la paie.',
     },
-    purchase: { title: '{{amount}} chez {{name}}', body: 'Payé avec votre carte Sunup.' },
+    purchase: { title: '{{amount}} chez {{name}}', body: 'Montant porté à votre carte Sunup.' },
     decline: {
-      title: 'Achat de {{amount}} refusé chez {{name}}',
+      title: 'Opération de {{amount}} refusée chez {{name}}',
       bodies: {
         insufficient_funds: 'Votre solde était insuffisant. Il n’y a pas de frais.',
         card_inactive: 'Votre carte n’était pas encore activée.',
@@ -101,7 +101,7 @@ export const notifications: Translation<typeof english> = {
       },
       declined: {
         title: 'Nous avons examiné votre signalement',
-        body: 'L’achat de {{amount}} chez {{name}} n’a pas été remboursé. Voyez pourquoi.',
+        body: 'Le montant de {{amount}} payé chez {{name}} n’a pas été remboursé. Voyez pourquoi.',
       },
     },
   },

@@ -14,7 +14,7 @@ export default function NotificationSettingsRoute(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t('notifications.settings.title')} />}>
       {member.data && <OfflineBanner message={t('notifications.settings.offline')} />}
-      <AlertPermissionBanner isDenialShown />
+      <AlertPermissionBanner isEarlierDenialShown />
       <QueryView result={member} skeleton={<SkeletonRows rowCount={7} />}>
         {({ preferences }) => (
           <NotificationSwitches mutedKinds={preferences.mutedNotificationKinds} />

@@ -74,11 +74,21 @@ test('the settings have a switch for every kind', async () => {
 test('a refused permission leads to the settings of the phone', async () => {
   await renderApp({
     member: await createTestMember(sharedServer),
-    url: '/settings/notifications',
+    url: '/notifications',
     device: { notificationPresenter: { permissionAnswer: 'blocked' } },
   });
 
   await pressControl('Turn on');
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('the settings say that an earlier refusal turned alerts off', async () => {
+  await renderApp({
+    member: await createTestMember(sharedServer),
+    url: '/settings/notifications',
+    device: { notificationPresenter: { permission: 'blocked' } },
+  });
+
+  expect(await screen.findByText('Alerts are off on this phone')).toBeOnTheScreen();
 });
