@@ -10,8 +10,8 @@ import { partnerOfferSchema, type PartnerOffer } from '@/domain/rewards/offer';
 import { merchantSchema } from './cardEvent';
 import { declineReasonSchema, type DeclineReason } from './transaction';
 
-const HOLD_DAYS = 7;
-const LODGING_AND_CAR_RENTAL_HOLD_DAYS = 31;
+export const HOLD_DAYS = 7;
+export const LODGING_AND_CAR_RENTAL_HOLD_DAYS = 31;
 const HOURS_PER_DAY = 24;
 
 const offerTermsSchema = partnerOfferSchema.pick({
