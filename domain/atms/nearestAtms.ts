@@ -11,15 +11,15 @@ import {
 import { calculateDistanceKm, type Position } from './position';
 
 export const MAX_ATM_DISTANCE_KM = 1_000;
-const MAX_RESULT_COUNT = 15;
+const MAX_RESULT_COUNT = 10;
 /** An ATM this much farther than the nearest one is not a useful alternative to it. */
 const MAX_EXTRA_DISTANCE_KM = 25;
 
-const QUERY_LIMIT = 20;
-const PARALLEL_QUERY_COUNT = 4;
-/** The first cells around the origin cover a region, so a few queries suffice where ATMs are sparse. */
-const COARSE_CELL_HEIGHT_KM = 80;
-const FINE_CELL_HEIGHT_KM = 2.5;
+const QUERY_LIMIT = MAX_RESULT_COUNT;
+const PARALLEL_QUERY_COUNT = 16;
+/** About a city block, so that the first round of queries often suffices downtown. */
+const ORIGIN_CELL_HEIGHT_KM = 0.2;
+const MAX_HEIGHT_TO_DISTANCE_RATIO = 4;
 /** ATMs in a smaller cell are at one site, so any `QUERY_LIMIT` of them are as near as the rest. */
 const MIN_CELL_HEIGHT_KM = 0.01;
 
@@ -47,13 +47,12 @@ export function selectNearestAtms(origin: Position, candidates: Atm[]): NearbyAt
   return sortedAtms.filter(({ distanceKm }) => distanceKm <= radiusKm).slice(0, MAX_RESULT_COUNT);
 }
 
-/** Divides `cell` into cells of at most `heightKm` at `origin` that grow with their distance from it. */
-function partitionCell(origin: Position, cell: GeohashCell, heightKm: number): GeohashCell[] {
-  return splitCell(cell).flatMap((quadrant) => {
-    const maxHeightKm = Math.max(heightKm, 4 * calculateCellDistanceKm(origin, quadrant));
-    const isTooLarge = getCellHeightKm(quadrant) > maxHeightKm;
-    return isTooLarge ? partitionCell(origin, quadrant, heightKm) : [quadrant];
-  });
+/** Divides `cell` into cells that are smallest at `origin` and grow with their distance from it. */
+function partitionCell(origin: Position, cell: GeohashCell): GeohashCell[] {
+  const distanceKm = calculateCellDistanceKm(origin, cell);
+  const maxHeightKm = Math.max(ORIGIN_CELL_HEIGHT_KM, MAX_HEIGHT_TO_DISTANCE_RATIO * distanceKm);
+  if (getCellHeightKm(cell) <= maxHeightKm) return [cell];
+  return splitCell(cell).flatMap((quadrant) => partitionCell(origin, quadrant));
 }
 
 /** Returns the `cells` that reach within `radiusKm` of `origin`, nearest first. */
@@ -71,26 +70,25 @@ function selectCellsInRadius(
 
 /**
  * Finds the nearest ATMs by a best-first search of geohash cells. A query returns ATMs in geohash
- * order, not by distance, so a cell that fills `QUERY_LIMIT` is split and searched again. The search
- * ends when every remaining cell is too far away to change the result.
+ * order, not by distance, so a cell that fills `QUERY_LIMIT` is split in 16 and searched again. The
+ * search ends when every remaining cell is too far away to change the result.
  */
 export async function findNearestAtms(
   origin: Position,
   listAtmsInRange: ListAtmsInRange,
 ): Promise<NearbyAtm[]> {
-  const coarseCells = partitionCell(origin, ROOT_CELL, COARSE_CELL_HEIGHT_KM);
   let nearestAtms: NearbyAtm[] = [];
-  let queue = selectCellsInRadius(origin, coarseCells, MAX_ATM_DISTANCE_KM);
+  let queue = selectCellsInRadius(origin, partitionCell(origin, ROOT_CELL), MAX_ATM_DISTANCE_KM);
 
   while (queue.length > 0) {
     const cells = queue.splice(0, PARALLEL_QUERY_COUNT);
     const pages = await Promise.all(
       cells.map((cell) => listAtmsInRange(getGeohashRange(cell), QUERY_LIMIT)),
     );
-    const finerCells = cells
+    const truncatedCells = cells
       .filter((_, index) => pages[index]?.length === QUERY_LIMIT)
-      .filter((cell) => getCellHeightKm(cell) > MIN_CELL_HEIGHT_KM)
-      .flatMap((cell) => partitionCell(origin, cell, FINE_CELL_HEIGHT_KM));
+      .filter((cell) => getCellHeightKm(cell) > MIN_CELL_HEIGHT_KM);
+    const finerCells = truncatedCells.flatMap(splitCell).flatMap(splitCell);
 
     nearestAtms = selectNearestAtms(origin, [...nearestAtms, ...pages.flat()]);
     queue = selectCellsInRadius(origin, [...queue, ...finerCells], getSearchRadiusKm(nearestAtms));
