@@ -6,6 +6,7 @@ import { CardFace } from '@/components/card/CardFace';
 import { CardStatusBadge } from '@/components/card/CardStatusBadge';
 import { ManualWalletSheet } from '@/components/card/ManualWalletSheet';
 import { AppText, Button, Screen } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { spacing } from '@/constants/layout';
 import type { Card } from '@/domain/card/card';
 import { useMember } from '@/hooks/account/useAccount';
@@ -34,12 +35,10 @@ export function SuccessStep({ card }: { card: Card }): ReactElement {
       contentStyle={styles.content}
       footer={
         <>
-          <Button
+          <SubmitButton
             label={t('card.mobileWallet.add')}
+            action={mobileWallet}
             onPress={mobileWallet.addCard}
-            isPending={mobileWallet.isPending}
-            isDisabled={mobileWallet.disabledReason !== null}
-            disabledReason={mobileWallet.disabledReason}
           />
           <Button variant="text" label={t('common.notNow')} onPress={openHome} />
         </>

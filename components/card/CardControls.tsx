@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, RowGroup } from '@/components/common';
@@ -9,6 +8,7 @@ import type { Card } from '@/domain/card/card';
 import { useMobileWallet } from '@/hooks/card/useMobileWallet';
 import { CardLockRow } from './CardLockRow';
 import { ManualWalletSheet } from './ManualWalletSheet';
+import { ReportLostRow } from './ReportLostRow';
 
 interface CardControlsProps {
   /** An `active` or `locked` card. */
@@ -40,13 +40,7 @@ export function CardControls({ card, onReportLost }: CardControlsProps): ReactEl
           subtitle={t('card.findAtm.subtitle')}
           onPress={() => router.push('/atms')}
         />
-        <MenuRow
-          isDestructive
-          icon={TriangleAlert}
-          title={t('card.reportLost.title')}
-          subtitle={t('card.reportLost.subtitle')}
-          onPress={onReportLost}
-        />
+        <ReportLostRow onPress={onReportLost} />
       </RowGroup>
       <ManualWalletSheet
         isOpen={mobileWallet.areManualStepsOpen}

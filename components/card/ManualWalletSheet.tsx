@@ -18,7 +18,12 @@ export function ManualWalletSheet({ isOpen, onClose }: ManualWalletSheetProps): 
   const styles = useStyles();
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('card.mobileWallet.manualTitle')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('card.mobileWallet.manualTitle')}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
       <AppText variant="detail" tone="muted" align="center">
         {t('card.mobileWallet.manualMessage')}
       </AppText>
@@ -36,7 +41,6 @@ export function ManualWalletSheet({ isOpen, onClose }: ManualWalletSheetProps): 
           </View>
         ))}
       </RowGroup>
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen, SunIllustration } from '@/components/common';
-import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import type { WalletTransaction } from '@/domain/transactions/transaction';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import { CardLockOffer } from './CardLockOffer';
+import { CardProtection } from './CardProtection';
 
-/** The screen that confirms a report and offers to lock the card. */
+/** The screen that confirms a report and offers to lock or replace the card. */
 export function DisputeReceipt({ row }: { row: WalletTransaction }): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(t('disputes.sentTitle'));
@@ -23,8 +22,7 @@ export function DisputeReceipt({ row }: { row: WalletTransaction }): ReactElemen
         title={t('disputes.sentTitle')}
         message={t('disputes.sentMessage')}
       />
-      <CardLockOffer cardLast4={row.cardLast4} />
-      <UnresolvedRequestBanner name="lockCard" />
+      <CardProtection cardLast4={row.cardLast4} />
     </Screen>
   );
 }

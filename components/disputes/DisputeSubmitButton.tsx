@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, InlineMessage } from '@/components/common';
+import { InlineMessage } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import type { DisputeFormState } from '@/hooks/disputes/useDisputeForm';
 
@@ -15,13 +16,7 @@ export function DisputeSubmitButton({
     <>
       <UnresolvedRequestBanner name="openDispute" />
       <InlineMessage message={openDispute.errorMessage} align="center" />
-      <Button
-        label={t('disputes.form.submit')}
-        onPress={submitForm}
-        isPending={openDispute.isPending}
-        isDisabled={openDispute.disabledReason !== null}
-        disabledReason={openDispute.disabledReason}
-      />
+      <SubmitButton label={t('disputes.form.submit')} action={openDispute} onPress={submitForm} />
     </>
   );
 }

@@ -9,19 +9,23 @@ import {
   ListRow,
   Sheet,
 } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { ChipGroup } from '@/components/transactions/ChipGroup';
+import { durationsMs } from '@/constants/motion';
 import { MAX_AMOUNT_CENTS } from '@/domain/money';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useRetainedValue } from '@/hooks/common/useRetainedValue';
 import { useBudgetForm, type BudgetTarget } from '@/hooks/insights/useBudgetForm';
 
 const MAX_LIMIT_TEXT_LENGTH = 15;
 
 interface BudgetFormProps {
   target: BudgetTarget;
+  isOpen: boolean;
   onClose: () => void;
 }
 
-function BudgetForm({ target, onClose }: BudgetFormProps): ReactElement {
+function BudgetForm({ target, isOpen, onClose }: BudgetFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { form, save, remove, submitForm } = useBudgetForm(target, onClose);
@@ -29,8 +33,29 @@ function BudgetForm({ target, onClose }: BudgetFormProps): ReactElement {
   const { period, categories, budget } = target;
   const isCategoryFixed = categories.length === 1;
 
-  return (
+  const footer = (
     <>
+      <InlineMessage message={save.errorMessage ?? remove.errorMessage} align="center" />
+      <SubmitButton label={t('insights.budget.save')} action={save} onPress={submitForm} />
+      {budget && (
+        <Button
+          variant="destructiveText"
+          label={t('insights.budget.remove')}
+          onPress={() => remove.submit(budget)}
+          isPending={remove.isPending}
+          isDisabled={remove.disabledReason !== null || save.isPending}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`insights.budget.titles.${period}`)}
+      footer={footer}
+    >
       {isCategoryFixed ? (
         <ListRow
           leading={<CategoryIcon category={field.value} />}
@@ -61,24 +86,7 @@ function BudgetForm({ target, onClose }: BudgetFormProps): ReactElement {
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
-      <InlineMessage message={save.errorMessage ?? remove.errorMessage} align="center" />
-      <Button
-        label={t('insights.budget.save')}
-        onPress={submitForm}
-        isPending={save.isPending}
-        isDisabled={save.disabledReason !== null || remove.isPending}
-        disabledReason={save.disabledReason}
-      />
-      {budget && (
-        <Button
-          variant="destructiveText"
-          label={t('insights.budget.remove')}
-          onPress={() => remove.submit(budget)}
-          isPending={remove.isPending}
-          isDisabled={remove.disabledReason !== null || save.isPending}
-        />
-      )}
-    </>
+    </Sheet>
   );
 }
 
@@ -88,13 +96,10 @@ interface BudgetSheetProps {
   onClose: () => void;
 }
 
-export function BudgetSheet({ target, onClose }: BudgetSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const title = target ? t(`insights.budget.titles.${target.period}`) : undefined;
+/** Mounts a new form for each `target`, and keeps it during the closing animation. */
+export function BudgetSheet({ target, onClose }: BudgetSheetProps): ReactElement | null {
+  const visibleTarget = useRetainedValue(target, durationsMs.medium);
+  if (!visibleTarget) return null;
 
-  return (
-    <Sheet isOpen={target !== null} onClose={onClose} title={title}>
-      {target && <BudgetForm target={target} onClose={onClose} />}
-    </Sheet>
-  );
+  return <BudgetForm target={visibleTarget} isOpen={target !== null} onClose={onClose} />;
 }

@@ -55,9 +55,13 @@ export function OfferSheet({ offer, onClose }: OfferSheetProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Sheet isOpen={offer !== undefined} onClose={onClose} aria-label={offer?.brand}>
+    <Sheet
+      isOpen={offer !== undefined}
+      onClose={onClose}
+      aria-label={offer?.brand}
+      footer={<Button variant="secondary" label={t('common.done')} onPress={onClose} />}
+    >
       {offer && <OfferDetails offer={offer} />}
-      <Button variant="secondary" label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

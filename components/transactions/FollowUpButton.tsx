@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common';
-import type { DeclineReason, WalletTransaction } from '@/domain/transactions/transaction';
+import type { WalletTransaction } from '@/domain/transactions/transaction';
 import type { transactions } from '@/locales/en/transactions';
 
 interface FollowUp {
@@ -12,16 +12,11 @@ interface FollowUp {
   isTab?: boolean;
 }
 
-const followUpByDeclineReason: Record<DeclineReason, FollowUp> = {
-  insufficient_funds: { name: 'seeBalance', href: '/', isTab: true },
-  card_inactive: { name: 'seeCard', href: '/card' },
-  card_locked: { name: 'manageLock', href: '/card' },
-  card_lost: { name: 'seeCard', href: '/card' },
-  card_replaced: { name: 'seeCard', href: '/card' },
-};
-
 function getFollowUp(row: WalletTransaction): FollowUp | null {
-  if (row.declineReason) return followUpByDeclineReason[row.declineReason];
+  if (row.declineReason === 'insufficient_funds') {
+    return { name: 'seeBalance', href: '/', isTab: true };
+  }
+  if (row.declineReason) return { name: 'seeCard', href: '/card' };
   if (row.type === 'advance') return { name: 'seeReceipt', href: `/advances/${row.id}` };
   if (row.type === 'etransfer_out') return { name: 'seeETransfer', href: `/transfers/${row.id}` };
   if (row.type === 'cashback') return { name: 'seeRewards', href: '/rewards', isTab: true };

@@ -2,14 +2,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, SearchField, Sheet } from '@/components/common';
+import { IconButton, SearchField } from '@/components/common';
 import { OfflineBanner } from '@/components/connection/OfflineBanner';
 import { spacing } from '@/constants/layout';
 import { MAX_NAME_LENGTH } from '@/domain/text';
 import { countFilters } from '@/domain/transactions/filters';
 import type { FilteredHistory } from '@/hooks/transactions/useFilteredHistory';
 import { ActiveFilterChips } from './ActiveFilterChips';
-import { FilterForm } from './FilterForm';
+import { FilterSheet } from './FilterSheet';
 import { TypeGroupChips } from './TypeGroupChips';
 
 /** The search field, the filter chips and the filter sheet. */
@@ -18,11 +18,10 @@ export function HistoryControls({ history }: { history: FilteredHistory }): Reac
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { result, filters, applyFilters } = history;
   const filterCount = countFilters(filters);
-  const title = t('transactions.filters.title');
-
-  function closeSheet(): void {
-    setIsSheetOpen(false);
-  }
+  const filterLabel =
+    filterCount > 0
+      ? t('transactions.filters.active', { count: filterCount })
+      : t('transactions.filters.title');
 
   return (
     <View style={styles.controls}>
@@ -36,7 +35,7 @@ export function HistoryControls({ history }: { history: FilteredHistory }): Reac
         />
         <IconButton
           icon={SlidersHorizontal}
-          label={filterCount > 0 ? t('transactions.filters.active', { count: filterCount }) : title}
+          label={filterLabel}
           hasDot={filterCount > 0}
           onPress={() => setIsSheetOpen(true)}
         />
@@ -49,9 +48,12 @@ export function HistoryControls({ history }: { history: FilteredHistory }): Reac
       {result.status === 'ready' && (
         <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />
       )}
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={title}>
-        <FilterForm initialFilters={filters} onChange={applyFilters} onDone={closeSheet} />
-      </Sheet>
+      <FilterSheet
+        isOpen={isSheetOpen}
+        filters={filters}
+        onChange={applyFilters}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </View>
   );
 }

@@ -45,6 +45,7 @@ export function useFilteredHistory(): FilteredHistory {
   function applyFilters(nextFilters: TransactionFilters): void {
     setFilters(nextFilters);
     setSearchText('');
+    setNamePrefix('');
   }
 
   return {

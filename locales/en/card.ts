@@ -35,7 +35,7 @@ export const card = {
     },
     replacement: {
       title: 'Your new card is on its way',
-      message: 'Your money is safe, and you can still get pay and send money.',
+      message: 'Activate it when it arrives. Until then, you can still get pay and send money.',
       action: 'Activate new card',
     },
     newCard: 'New card',

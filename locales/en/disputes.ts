@@ -21,15 +21,16 @@ export const disputes = {
     submit: 'Send report',
   },
   lockOffer: 'Could someone else have your card or its number? Lock it now.',
-  cardLocked: 'Your card is locked. If it was stolen, report it lost on the Card screen.',
+  cardLocked: 'Your card is locked. If someone else used it, report it to get a new one.',
+  cardBlocked: 'Nobody can use the one ending in {{last4}}.',
   sentTitle: 'We got your report',
-  sentMessage:
-    'We’ll look into it and notify you. If we approve it, the money goes back to your wallet.',
+  sentMessage: 'We’ll look into it and notify you. If we approve it, you get your money back.',
   unavailable: {
     reportedTitle: 'You’ve already reported this',
     reportedMessage: 'You can follow your report on the transaction.',
     title: 'This can’t be reported',
-    message: 'You can report a card transaction once it has posted, unless it was fully refunded.',
+    message:
+      'You can report a card transaction once it’s no longer pending, unless it was fully refunded.',
     action: 'See the transaction',
   },
   status: {

@@ -13,7 +13,7 @@ export const transactionExplanations = {
   card_locked: {
     title: 'Your card was locked',
     message:
-      'Nothing was charged. If this was you, unlock your card and pay again. If not, keep it locked and report it lost.',
+      'Nothing was charged. If this was you, unlock your card and pay again. If not, report it lost or stolen.',
   },
   card_lost: {
     title: 'This card was reported lost',
@@ -60,7 +60,7 @@ export const transactionExplanations = {
   },
   cashback_after_posting: {
     title: 'Earns {{ratePct, number}}% cash back',
-    message: 'Counted once this purchase posts',
+    message: 'Counted once this purchase is final',
   },
   cashback_due: {
     title: '{{cashback}} cash back on the way',

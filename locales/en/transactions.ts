@@ -120,7 +120,8 @@ export const transactions = {
     related_one: 'Related transaction',
     related_other: 'Related transactions',
     unknownHoldTitle: 'Don’t recognize this?',
-    unknownHoldMessage: 'Lock your card now. You can report it once it posts.',
+    unknownHoldMessage:
+      'Make sure your card is locked. You can report this charge once it’s no longer pending.',
     askSupport: 'Ask us about this',
     notFoundTitle: 'We can’t find this transaction',
     notFoundMessage: 'The link may be incomplete, or for another account.',
@@ -130,7 +131,6 @@ export const transactions = {
   followUps: {
     seeBalance: 'See your balance',
     seeCard: 'Go to your card',
-    manageLock: 'Go to your card lock',
     seeReceipt: 'See the receipt',
     seeETransfer: 'Track this e-Transfer',
     seeRewards: 'See your rewards',

@@ -42,7 +42,7 @@ export const card: Translation<typeof english> = {
     replacement: {
       title: 'Votre nouvelle carte est en route',
       message:
-        'Votre solde est en sécurité. Vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
+        'Activez-la dès sa réception. D’ici là, vous pouvez obtenir votre paie et envoyer de l’argent.',
       action: 'Activer la nouvelle carte',
     },
     newCard: 'Nouvelle carte',

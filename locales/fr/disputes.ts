@@ -22,7 +22,8 @@ export const disputes: Translation<typeof english> = {
   },
   lockOffer: 'Quelqu’un a peut-être votre carte ou son numéro? Verrouillez-la maintenant.',
   cardLocked:
-    'Votre carte est verrouillée. Si on vous l’a volée, déclarez-la perdue à l’écran Carte.',
+    'Votre carte est verrouillée. Si quelqu’un d’autre l’a utilisée, faites-la remplacer.',
+  cardBlocked: 'Personne ne peut utiliser celle qui se termine par {{last4}}.',
   sentTitle: 'Signalement reçu',
   sentMessage:
     'Nous allons l’examiner et vous aviser. S’il est accepté, l’argent retourne dans votre portefeuille.',
@@ -31,7 +32,7 @@ export const disputes: Translation<typeof english> = {
     reportedMessage: 'Vous pouvez suivre votre signalement dans le détail de l’opération.',
     title: 'Signalement impossible',
     message:
-      'Vous pouvez signaler une opération par carte une fois confirmée, sauf si elle a été remboursée au complet.',
+      'Vous pouvez signaler une opération par carte dès qu’elle n’est plus en attente, sauf si elle a été remboursée au complet.',
     action: 'Voir l’opération',
   },
   status: {

@@ -14,7 +14,7 @@ export const transactionExplanations: Translation<typeof english> = {
   card_locked: {
     title: 'Votre carte était verrouillée',
     message:
-      'Rien n’a été prélevé. Si c’était vous, déverrouillez votre carte et payez de nouveau. Sinon, gardez-la verrouillée et déclarez-la perdue.',
+      'Rien n’a été prélevé. Si c’était vous, déverrouillez votre carte et payez de nouveau. Sinon, déclarez-la perdue ou volée.',
   },
   card_lost: {
     title: 'Cette carte a été déclarée perdue',
@@ -64,11 +64,11 @@ export const transactionExplanations: Translation<typeof english> = {
     message: 'Calculée une fois l’achat confirmé',
   },
   cashback_due: {
-    title: 'Remise de {{cashback}} en route',
+    title: 'Remise de {{cashback}} à venir',
     message: 'Offre partenaire de {{ratePct, number}} % · arrive le {{cashbackDate}}',
   },
   cashback_credited: {
-    title: 'Remise de {{cashback}} obtenue',
+    title: 'Remise de {{cashback}} reçue',
     message: 'Offre partenaire de {{ratePct, number}} % · versée au portefeuille',
   },
   cashback: {

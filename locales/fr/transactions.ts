@@ -117,7 +117,7 @@ export const transactions: Translation<typeof english> = {
     related_other: 'Opérations liées',
     unknownHoldTitle: 'Ce n’était pas vous?',
     unknownHoldMessage:
-      'Verrouillez votre carte. Vous pourrez signaler l’opération une fois confirmée.',
+      'Assurez-vous que votre carte est verrouillée. Vous pourrez signaler l’opération dès qu’elle ne sera plus en attente.',
     askSupport: 'Nous poser une question',
     notFoundTitle: 'Cette opération est introuvable',
     notFoundMessage: 'Le lien est peut-être incomplet ou destiné à un autre compte.',
@@ -127,7 +127,6 @@ export const transactions: Translation<typeof english> = {
   followUps: {
     seeBalance: 'Voir votre solde',
     seeCard: 'Voir votre carte',
-    manageLock: 'Gérer le verrouillage',
     seeReceipt: 'Voir le reçu',
     seeETransfer: 'Suivre ce virement',
     seeRewards: 'Voir vos remises',

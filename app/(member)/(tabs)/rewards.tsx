@@ -15,7 +15,9 @@ export default function RewardsRoute(): ReactElement {
 
   return (
     <Screen isTabScreen isScrollable={false} header={<TabHeader title={t('navigation.rewards')} />}>
-      <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />
+      {result.status === 'ready' && (
+        <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />
+      )}
       <QueryView result={result} skeleton={<RewardsSkeleton />}>
         {(summary) => <RewardsOverview summary={summary} />}
       </QueryView>

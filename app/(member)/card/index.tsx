@@ -17,7 +17,7 @@ export default function CardRoute(): ReactElement {
 
   return (
     <Screen hasGlow={isActive} header={<ScreenHeader title={t('card.title')} />}>
-      <OfflineBanner updatedAt={result.updatedAt} />
+      {result.status === 'ready' && <OfflineBanner updatedAt={result.updatedAt} />}
       <UnresolvedRequestBanner name="lockCard" />
       <UnresolvedRequestBanner name="reportLost" />
       <QueryView result={result} skeleton={<CardSkeleton />}>

@@ -25,6 +25,7 @@ test('a reported purchase is credited once, even if the merchant refunds it late
   await pressControl('Send report');
   await pressControl('Done');
   await screen.findByText('We’re reviewing your report');
+  await screen.findByText(/^You reported on/);
 
   await approveDispute(sharedServer, purchase);
   await screen.findByText('We added $18.40 to your wallet.');
@@ -43,6 +44,17 @@ test('the card can be locked from the confirmation of a report', async () => {
   await pressControl('Lock card', 'switch');
 
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+});
+
+test('the card can be replaced from the confirmation of a report', async () => {
+  await renderApp(await createMemberWithPurchase());
+  await fillReport();
+  await pressControl('Send report');
+
+  await pressControl('Report lost or stolen');
+  await pressControl('Block and replace card');
+
+  expect(await screen.findByText('Your new card is on its way')).toBeOnTheScreen();
 });
 
 test('an empty report asks for its reason and details', async () => {
@@ -69,6 +81,7 @@ test('a declined report shows the reason that support gave', async () => {
   const { member, purchase, url } = await createMemberWithPurchase();
   await disputePurchase(sharedServer, member, purchase);
   await renderApp({ member, url });
+  await screen.findByText(/^You reported on/);
 
   await declineDispute(sharedServer, purchase, 'The purchase was made with your PIN.');
 

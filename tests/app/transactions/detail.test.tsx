@@ -3,6 +3,7 @@ import { Share } from 'react-native';
 import { pressControl } from '@/tests/app/support/interactions';
 import { readDeviceStorage, renderApp } from '@/tests/app/support/renderApp';
 import { setCardLocked } from '@/tests/fixtures/cards';
+import { endOffer } from '@/tests/fixtures/cashback';
 import { createTestOffer } from '@/tests/fixtures/offers';
 import { recordShift, runPayday } from '@/tests/fixtures/pay';
 import {
@@ -50,8 +51,9 @@ test('a refund follows its purchase to the new category', async () => {
 
 test('a partner purchase shows its cash back', async () => {
   const member = await createCardholder(sharedServer);
-  const { merchant } = await createTestOffer(sharedServer);
-  const purchase = await createPostedPurchase(sharedServer, member.card, 1_840, merchant);
+  const offer = await createTestOffer(sharedServer);
+  const purchase = await createPostedPurchase(sharedServer, member.card, 1_840, offer.merchant);
+  await endOffer(offer);
 
   await renderDetail(member, purchase.id);
 
@@ -66,7 +68,7 @@ test('a purchase declined by the lock leads to the card', async () => {
   const app = await renderDetail(member, purchase.id);
   await screen.findByText('Your card was locked');
 
-  await pressControl('Go to your card lock');
+  await pressControl('Go to your card');
 
   await waitFor(() => expect(app.view.getPathname()).toBe('/card'));
 });

@@ -41,6 +41,7 @@ test('a $20 authorization captured at $24 becomes one row of $24', async () => {
   const member = await createEstablishedCardholder();
   const purchase = preparePurchase(sharedServer, member.card);
   await renderApp({ member, url });
+  await screen.findByText('+$1,000.00');
 
   await purchase.authorize(2_000);
   await screen.findByRole('button', { name: 'Café Boréal, Dining, −$20.00, Pending' });

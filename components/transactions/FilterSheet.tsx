@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common';
+import { Button, Sheet } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { spendingCategorySchema } from '@/domain/categories';
 import { DATE_PRESETS, resolveDateRange, type DatePreset } from '@/domain/transactions/dateRange';
@@ -13,26 +13,26 @@ import { DateRangeFields } from './DateRangeFields';
 const DATE_OPTIONS = [...DATE_PRESETS, 'custom'] as const;
 const STATUS_OPTIONS = ['pending', 'posted', 'failed', 'reversed'] as const;
 
-interface FilterFormProps {
-  initialFilters: TransactionFilters;
+interface FilterSheetProps {
+  isOpen: boolean;
+  filters: TransactionFilters;
   onChange: (filters: TransactionFilters) => void;
-  onDone: () => void;
+  onClose: () => void;
 }
 
-/** The content of the filter sheet. A choice applies at once, so dismissing the sheet keeps it. */
-export function FilterForm({ initialFilters, onChange, onDone }: FilterFormProps): ReactElement {
+/** A choice applies at once, so dismissing the sheet keeps it. */
+export function FilterSheet({
+  isOpen,
+  filters,
+  onChange,
+  onClose,
+}: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useFormatters();
-  const [filters, setFilters] = useState(initialFilters);
   const { dates } = filters;
 
-  function replaceFilters(nextFilters: TransactionFilters): void {
-    setFilters(nextFilters);
-    onChange(nextFilters);
-  }
-
   function updateFilters(changes: TransactionFilters): void {
-    replaceFilters({ ...filters, ...changes });
+    onChange({ ...filters, ...changes });
   }
 
   function selectDates(option: DatePreset | 'custom' | undefined): void {
@@ -41,8 +41,29 @@ export function FilterForm({ initialFilters, onChange, onDone }: FilterFormProps
     });
   }
 
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        variant="secondary"
+        label={t('transactions.filters.clear')}
+        onPress={() => onChange({})}
+        style={styles.button}
+      />
+      <Button
+        label={t('transactions.filters.showResults')}
+        onPress={onClose}
+        style={styles.button}
+      />
+    </View>
+  );
+
   return (
-    <>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('transactions.filters.title')}
+      footer={footer}
+    >
       <ChipGroup
         title={t('transactions.filters.dates')}
         options={DATE_OPTIONS}
@@ -74,24 +95,11 @@ export function FilterForm({ initialFilters, onChange, onDone }: FilterFormProps
         value={filters.status}
         onChange={(status) => updateFilters({ status })}
       />
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={t('transactions.filters.clear')}
-          onPress={() => replaceFilters({})}
-          style={styles.button}
-        />
-        <Button
-          label={t('transactions.filters.showResults')}
-          onPress={onDone}
-          style={styles.button}
-        />
-      </View>
-    </>
+    </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });
