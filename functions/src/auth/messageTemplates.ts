@@ -2,7 +2,7 @@ import { buildInvitationLink, INVITATION_VALIDITY_DAYS } from '@/domain/auth/inv
 import { VERIFICATION_CODE_VALIDITY_MINUTES } from '@/domain/auth/verificationCode';
 import type { Language } from '@/domain/language';
 
-export interface MessageContent {
+interface MessageContent {
   /** Used by email only. */
   subject: string;
   body: string;

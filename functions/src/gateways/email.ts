@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-export interface EmailMessage {
+interface EmailMessage {
   to: string;
   subject: string;
   /** Sent as text/plain, so no part of it is interpreted as markup. */

@@ -3,7 +3,6 @@ import { RefusalError } from '@/domain/errors';
 import { createTestMember } from '@/tests/fixtures/members';
 import { recordShift, takeAdvance } from '@/tests/fixtures/pay';
 import { createTestServer } from '@/tests/fixtures/testServer';
-import { getBalanceCents } from '@/tests/fixtures/wallets';
 import { cancelUncommittedRequest } from './cancelUncommittedRequest';
 import { runIdempotentTransaction } from './runIdempotentTransaction';
 
