@@ -15,24 +15,21 @@ interface EarningsEntryRowProps {
 export function EarningsEntryRow({ entry, earlyAccessPct }: EarningsEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { today, formatMoney, formatDate } = useFormatters();
-  if (entry.type === 'shift')
+  if (entry.type === 'shift') {
     return <ShiftRow shift={entry.record} earlyAccessPct={earlyAccessPct} />;
+  }
 
+  const { id, amountCents } = entry.record;
   const date = entry.date === today ? t('dates.today') : formatDate(entry.date);
-  const amount = formatMoney(entry.record.amountCents, { showPlusSign: true });
+  const amount = formatMoney(amountCents, { showPlusSign: true });
 
   if (entry.type === 'deposit') {
-    const { id, kind } = entry.record;
+    const { kind } = entry.record;
     return (
       <ListRow
         leading={
           <TransactionIcon
-            row={{
-              type: 'deposit',
-              depositKind: kind,
-              category: 'income',
-              amountCents: entry.record.amountCents,
-            }}
+            row={{ type: 'deposit', depositKind: kind, category: 'income', amountCents }}
           />
         }
         title={t(`transactions.kinds.${kind}`)}
@@ -44,21 +41,14 @@ export function EarningsEntryRow({ entry, earlyAccessPct }: EarningsEntryRowProp
     );
   }
 
-  const { id, status, payday } = entry.record;
+  const { status, payday } = entry.record;
   return (
     <ListRow
-      leading={
-        <TransactionIcon
-          row={{ type: 'advance', category: 'income', amountCents: entry.record.amountCents }}
-        />
-      }
+      leading={<TransactionIcon row={{ type: 'advance', category: 'income', amountCents }} />}
       title={t('transactions.kinds.advance')}
       subtitle={t(
         status === 'deducted' ? 'earnings.advance.deducted' : 'earnings.advance.pending',
-        {
-          date,
-          payday: formatDate(payday),
-        },
+        { date, payday: formatDate(payday) },
       )}
       amount={amount}
       amountTone="positive"

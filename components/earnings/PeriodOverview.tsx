@@ -41,7 +41,7 @@ export function PeriodOverview({ earnings, summary }: PeriodOverviewProps): Reac
           </AppText>
           <Amount cents={period.approvedGrossCents} size="small" />
         </View>
-        <PeriodStatusBadge period={period} summary={summary} />
+        <PeriodStatusBadge period={period} today={summary.today} />
       </View>
       <DailyWagesChart
         key={period.id}

@@ -2,31 +2,30 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common';
-import { getLocalDate } from '@/domain/calendar';
+import { getLocalDate, type CalendarDate } from '@/domain/calendar';
 import type { PayPeriod } from '@/domain/pay/payPeriod';
-import type { PaySummary } from '@/domain/pay/paySummary';
+import { getPeriodStatus } from '@/domain/pay/paySummary';
 import { useFormatters } from '@/hooks/common/useFormatters';
+
+const badgePropsByStatus = {
+  current: { tone: 'accent' },
+  ended: { tone: 'accent' },
+  overdue: { tone: 'warning' },
+  paid: { tone: 'positive', icon: Check },
+} as const;
 
 interface PeriodStatusBadgeProps {
   period: PayPeriod;
-  summary: PaySummary;
+  today: CalendarDate;
 }
 
-export function PeriodStatusBadge({ period, summary }: PeriodStatusBadgeProps): ReactElement {
+/** Draws nothing for a period that ended without wages, since it has no payday. */
+export function PeriodStatusBadge({ period, today }: PeriodStatusBadgeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const date = formatDate(period.settledAt ? getLocalDate(period.settledAt) : period.payday);
+  const status = getPeriodStatus(period, today);
+  if (status === 'empty') return null;
 
-  if (period.status === 'settled') {
-    return <Badge tone="positive" icon={Check} label={t('earnings.status.paid', { date })} />;
-  }
-  if (summary.endedPeriods.some(({ id }) => id === period.id)) {
-    return <Badge tone="accent" label={t('earnings.status.ended', { date })} />;
-  }
-  return (
-    <Badge
-      tone={period.id === summary.currentPeriod.id ? 'accent' : 'muted'}
-      label={t('earnings.status.open', { date })}
-    />
-  );
+  const date = formatDate(period.settledAt ? getLocalDate(period.settledAt) : period.payday);
+  return <Badge {...badgePropsByStatus[status]} label={t(`earnings.status.${status}`, { date })} />;
 }

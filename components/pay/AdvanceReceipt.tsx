@@ -14,6 +14,7 @@ import {
 } from '@/components/common';
 import { radii, spacing } from '@/constants/layout';
 import type { Advance } from '@/domain/pay/advance';
+import { calculateRepaymentCents } from '@/domain/pay/advanceRequest';
 import { formatReference } from '@/domain/transactions/reference';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -28,7 +29,11 @@ export function AdvanceReceipt({ advance, isNew }: AdvanceReceiptProps): ReactEl
   const { t } = useTranslation();
   const { formatMoney, formatDate, formatDateTime } = useFormatters();
   const isDeducted = advance.status === 'deducted';
-  const caption = t(isNew ? 'pay.receipt.inWallet' : `pay.receipt.sources.${advance.source}`);
+  const repaymentCents = calculateRepaymentCents(advance);
+  const isAllInWallet = isNew && repaymentCents === 0;
+  const caption = t(
+    isAllInWallet ? 'pay.receipt.inWallet' : `pay.receipt.sources.${advance.source}`,
+  );
   useAnnouncement(isNew ? `${formatMoney(advance.amountCents)} ${caption}` : null);
 
   return (
@@ -54,6 +59,12 @@ export function AdvanceReceipt({ advance, isNew }: AdvanceReceiptProps): ReactEl
         )}
         {!isNew && (
           <DetailRow label={t('pay.receipt.date')} value={formatDateTime(advance.createdAt)} />
+        )}
+        {repaymentCents > 0 && (
+          <DetailRow
+            label={t('transactions.kinds.shortfall_repayment')}
+            value={formatMoney(-repaymentCents)}
+          />
         )}
         <DetailRow
           label={t(isNew ? 'pay.receipt.newBalance' : 'pay.receipt.balanceAfter')}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount, AppText, Banner, DetailRow, RowGroup } from '@/components/common';
 import { spacing } from '@/constants/layout';
-import { useWallet } from '@/hooks/account/useAccount';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import type { AdvanceQuote } from '@/hooks/pay/useAdvanceConfirmation';
 import { PaydayPreview } from './PaydayPreview';
@@ -12,8 +11,7 @@ import { PaydayPreview } from './PaydayPreview';
 export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatters();
-  const { amountCents, summary } = quote;
-  const repaymentCents = Math.min(amountCents, useWallet().data?.shortfallCents ?? 0);
+  const { amountCents, repaymentCents, summary } = quote;
 
   return (
     <>

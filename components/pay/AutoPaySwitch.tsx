@@ -1,8 +1,16 @@
+import { router } from 'expo-router';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, ConfirmationSheet, InlineMessage, RowGroup, SwitchRow } from '@/components/common';
+import {
+  Banner,
+  ConfirmationSheet,
+  InlineMessage,
+  MenuRow,
+  RowGroup,
+  SwitchRow,
+} from '@/components/common';
 import { spacing } from '@/constants/layout';
 import type { PaySummary } from '@/domain/pay/paySummary';
 import { useUpdatePreferences } from '@/hooks/account/useUpdatePreferences';
@@ -24,7 +32,8 @@ export function AutoPaySwitch({ summary }: { summary: PaySummary }): ReactElemen
     },
   });
   const { member, employer, hasEarlyAccess, availableCents } = summary;
-  const isOn = member.preferences.autoPayConsentedAt !== null;
+  const { autoPayConsentedAt, personalLimitCents } = member.preferences;
+  const isOn = autoPayConsentedAt !== null;
   const isOffered = employer.autoPayEnabled && hasEarlyAccess;
 
   return (
@@ -47,6 +56,18 @@ export function AutoPaySwitch({ summary }: { summary: PaySummary }): ReactElemen
           isDisabled={disabledReason !== null || (!isOffered && !isOn)}
           onChange={() => (isOn ? submit({ isAutoPayOn: false }) : setIsSheetOpen(true))}
         />
+        {isOffered && (
+          <MenuRow
+            title={t('paySettings.personalLimit.title')}
+            value={
+              personalLimitCents === null
+                ? t('paySettings.personalLimit.placeholder')
+                : formatMoney(personalLimitCents)
+            }
+            hasChevron
+            onPress={() => router.navigate('/settings/personal-limit')}
+          />
+        )}
       </RowGroup>
       {!isSheetOpen && <InlineMessage message={errorMessage} />}
       <ConfirmationSheet

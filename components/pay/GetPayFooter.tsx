@@ -61,7 +61,7 @@ export function GetPayFooter({ summary, amount, confirmation }: GetPayFooterProp
         label={t('common.continue')}
         isDisabled={isDisabled}
         disabledReason={disabledReason}
-        onPress={() => confirmation.openQuote({ amountCents, summary })}
+        onPress={() => confirmation.openQuote(amountCents, summary)}
       />
     </>
   );

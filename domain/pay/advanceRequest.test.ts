@@ -1,5 +1,10 @@
 import { buildPayPeriod } from '@/tests/fixtures/payRecords';
-import { getAdvanceAmountError, getInitialAdvanceCents, previewSettlement } from './advanceRequest';
+import {
+  calculateRepaymentCents,
+  getAdvanceAmountError,
+  getInitialAdvanceCents,
+  previewSettlement,
+} from './advanceRequest';
 
 test.each([
   [null, 'invalid'],
@@ -32,3 +37,15 @@ test('the preview carries over what net pay does not cover', () => {
     carryoverCents: 3_000,
   });
 });
+
+test.each([
+  [7_000, 0],
+  [3_000, 0],
+  [1_800, 1_200],
+  [0, 3_000],
+])(
+  'an advance of 3000 cents that leaves a balance of %d repaid %d',
+  (balanceAfterCents, expected) => {
+    expect(calculateRepaymentCents({ amountCents: 3_000, balanceAfterCents })).toBe(expected);
+  },
+);

@@ -1,3 +1,4 @@
+import type { Advance } from './advance';
 import { MIN_ADVANCE_CENTS } from './availability';
 import type { PayPeriod } from './payPeriod';
 import { calculateSettlement } from './settlement';
@@ -19,6 +20,13 @@ export function getAdvanceAmountError(
 /** Returns the amount that Get pay opens with. It is low so that the app never suggests taking more. */
 export function getInitialAdvanceCents(availableCents: number): number {
   return Math.min(ADVANCE_PRESETS_CENTS[0], availableCents);
+}
+
+/** Returns the part of `advance` that repaid a card shortfall, which only a zero balance can have. */
+export function calculateRepaymentCents(
+  advance: Pick<Advance, 'amountCents' | 'balanceAfterCents'>,
+): number {
+  return Math.max(0, advance.amountCents - advance.balanceAfterCents);
 }
 
 /** Returns how `period` would settle after a further advance of `amountCents`. */

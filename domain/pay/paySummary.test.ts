@@ -1,5 +1,5 @@
 import { buildPayPeriod } from '@/tests/fixtures/payRecords';
-import { calculatePaydayCountdown, summarizePay } from './paySummary';
+import { calculatePaydayCountdown, getPeriodStatus, summarizePay } from './paySummary';
 
 const member = {
   id: 'member',
@@ -52,6 +52,18 @@ describe('summarizePay', () => {
     expect(summary.nextPaydayPeriod.payday).toBe('2027-01-29');
   });
 
+  test('names the overdue payday of a period that is older than the listed ones', () => {
+    const unsettledPeriods = [
+      buildPayPeriod({ startDate: '2027-01-11', payday: '2027-01-29', approvedGrossCents: 100 }),
+      buildPayPeriod({ startDate: '2027-01-25', payday: '2027-02-12', approvedGrossCents: 100 }),
+      buildPayPeriod({ startDate: '2027-02-08', payday: '2027-02-26', approvedGrossCents: 100 }),
+    ];
+
+    const summary = summarizePay({ ...records, unsettledPeriods }, '2027-02-08');
+
+    expect(summary.nextPaydayPeriod.payday).toBe('2027-01-15');
+  });
+
   test('offers nothing to an offboarded member with wages', () => {
     const summary = summarizePay({ ...records, member: offboardedMember }, '2027-01-08');
 
@@ -65,6 +77,25 @@ describe('summarizePay', () => {
     );
 
     expect(summary.nextPaydayPeriod).toBeNull();
+  });
+});
+
+describe('getPeriodStatus', () => {
+  test.each([
+    ['2027-01-10', 'current'],
+    ['2027-01-11', 'ended'],
+    ['2027-01-15', 'ended'],
+    ['2027-01-16', 'overdue'],
+  ])('on %s, an unpaid period with wages is %s', (today, expected) => {
+    expect(getPeriodStatus(buildPayPeriod({ approvedGrossCents: 20_000 }), today)).toBe(expected);
+  });
+
+  test('a period without wages is never overdue', () => {
+    expect(getPeriodStatus(buildPayPeriod(), '2027-01-16')).toBe('empty');
+  });
+
+  test('a period that is settled before its last day is paid', () => {
+    expect(getPeriodStatus(buildPayPeriod({ status: 'settled' }), '2027-01-08')).toBe('paid');
   });
 });
 

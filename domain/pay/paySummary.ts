@@ -4,13 +4,16 @@ import type { Member } from '@/domain/members/member';
 import { getAccessRestriction, getAdvanceBlocker, type AdvanceBlocker } from './advanceBlocker';
 import { calculateAvailableCents } from './availability';
 import { createEmptyPayPeriod, type PayPeriod } from './payPeriod';
-import { getPayablePeriod, type PeriodDates } from './paySchedule';
+import { getOpenPeriod, getPayablePeriod, type PeriodDates } from './paySchedule';
 import { getWagesCents } from './settlement';
+
+/** Weekly pay with a 14-day offset has three. Only an overdue settlement leaves more. */
+export const MAX_UNSETTLED_PERIOD_COUNT = 3;
 
 interface PayRecords {
   member: Member;
   employer: Employer;
-  /** The member's periods with status `open`, oldest first. */
+  /** The last `MAX_UNSETTLED_PERIOD_COUNT` periods with status `open`, oldest first. */
   unsettledPeriods: PayPeriod[];
 }
 
@@ -24,12 +27,22 @@ export interface PaySummary {
   /** Periods that have ended with wages and are not paid yet, oldest first. */
   endedPeriods: PayPeriod[];
   /** The period that is paid next, or null if the member's pay has ended and nothing is owed. */
-  nextPaydayPeriod: PayPeriod | null;
+  nextPaydayPeriod: PeriodDates | null;
   /** False when the employer offers this member no advances at all. */
   hasEarlyAccess: boolean;
   availableCents: number;
   /** null if the member can take an advance. */
   blocker: AdvanceBlocker | null;
+}
+
+type PeriodStatus = 'current' | 'ended' | 'overdue' | 'paid' | 'empty';
+
+/** `ended` and `overdue` periods have unpaid wages. An `empty` one ended without any. */
+export function getPeriodStatus(period: PayPeriod, today: CalendarDate): PeriodStatus {
+  if (period.status === 'settled') return 'paid';
+  if (period.endDate >= today) return 'current';
+  if (getWagesCents(period) === 0) return 'empty';
+  return period.payday < today ? 'overdue' : 'ended';
 }
 
 export function summarizePay(
@@ -45,6 +58,10 @@ export function summarizePay(
   );
   const expectsWages =
     (member.status === 'active' && employer.agreementActive) || getWagesCents(currentPeriod) > 0;
+  const nextListedPeriod = endedPeriods[0] ?? (expectsWages ? currentPeriod : null);
+  const isListTruncated =
+    unsettledPeriods.length === MAX_UNSETTLED_PERIOD_COUNT &&
+    unsettledPeriods.every(({ startDate }) => startDate > employer.openPeriodStart);
   const { personalLimitCents } = member.preferences;
   const restriction = getAccessRestriction(member, employer);
 
@@ -54,7 +71,7 @@ export function summarizePay(
     today,
     currentPeriod,
     endedPeriods,
-    nextPaydayPeriod: endedPeriods[0] ?? (expectsWages ? currentPeriod : null),
+    nextPaydayPeriod: isListTruncated ? getOpenPeriod(employer) : nextListedPeriod,
     hasEarlyAccess: restriction === null,
     availableCents: restriction
       ? 0

@@ -4,19 +4,22 @@ import { useState } from 'react';
 import type { ResponseOf } from '@/domain/api';
 import type { Advance } from '@/domain/pay/advance';
 import type { PaySummary } from '@/domain/pay/paySummary';
+import { useWallet } from '@/hooks/account/useAccount';
 import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
 import { getAdvanceSource } from '@/services/firebase/pay';
 
 /** The terms that the member reviews. They ignore live data, so the payday shown is the one sent. */
 export interface AdvanceQuote {
   amountCents: number;
+  /** The part of `amountCents` that repays a card shortfall. */
+  repaymentCents: number;
   summary: PaySummary;
 }
 
 export interface AdvanceConfirmation {
   quote: AdvanceQuote | null;
   createAdvance: IdempotentCall<'createAdvance'>;
-  openQuote: (quote: AdvanceQuote) => void;
+  openQuote: (amountCents: number, summary: PaySummary) => void;
   closeQuote: () => void;
   confirmQuote: () => void;
 }
@@ -43,8 +46,13 @@ function buildAdvance(
 /** Takes an advance from its quote to its receipt. */
 export function useAdvanceConfirmation(): AdvanceConfirmation {
   const queryClient = useQueryClient();
+  const shortfallCents = useWallet().data?.shortfallCents ?? 0;
   const [quote, setQuote] = useState<AdvanceQuote | null>(null);
   const createAdvance = useIdempotentCall('createAdvance', { onSuccess: openReceipt });
+
+  function openQuote(amountCents: number, summary: PaySummary): void {
+    setQuote({ amountCents, repaymentCents: Math.min(amountCents, shortfallCents), summary });
+  }
 
   function openReceipt(response: ResponseOf<'createAdvance'>): void {
     if (!quote) return;
@@ -68,5 +76,5 @@ export function useAdvanceConfirmation(): AdvanceConfirmation {
     createAdvance.reset();
   }
 
-  return { quote, createAdvance, openQuote: setQuote, closeQuote, confirmQuote };
+  return { quote, createAdvance, openQuote, closeQuote, confirmQuote };
 }

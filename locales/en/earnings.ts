@@ -8,15 +8,16 @@ const lines = {
   advances: 'Taken early',
   carriedIn: 'Carried from last payday',
   carryover: 'Moved to next payday',
-  unrecovered: 'Left with your employer',
+  unrecovered: 'To settle with your employer',
 } satisfies Record<PaydayLine['kind'], string>;
 
 export const earnings = {
   hours: '{{hours}}\u00A0h',
   approvedWages: 'Approved wages · {{hours}}',
   status: {
-    open: 'Payday {{date}}',
+    current: 'Payday {{date}}',
     ended: 'On its way · {{date}}',
+    overdue: 'Was due {{date}}',
     paid: 'Paid {{date}}',
   },
   totals: {
@@ -61,7 +62,8 @@ export const earnings = {
       lateShifts: 'A shift that’s approved after its own payday is paid on the next one.',
       corrections:
         'Your employer changed a shift in this period. These amounts include the change.',
-      unapproved: '{{amount}} of wages is waiting for approval. It’s paid once it’s approved.',
+      unapproved:
+        '{{amount}} in wages is waiting for approval. It’s added to your pay once it’s approved.',
       deposits: 'Tips and extras went straight to your wallet, so they aren’t part of payday.',
     },
   },

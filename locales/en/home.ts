@@ -25,6 +25,12 @@ export const home = {
     overdue: 'Was due {{payday}}',
     beforeDeductions: 'before tax',
   },
+  overduePayday: {
+    title: 'Your {{payday}} pay is delayed',
+    message:
+      'It arrives as soon as {{employerName}} finishes payroll. Your manager can tell you when.',
+    action: 'Get help',
+  },
   activateCard: {
     title: 'Activate your card',
     replacementTitle: 'Activate your new card',

@@ -26,24 +26,24 @@ const blockers = {
       'You chose to take at most {{personalLimit}} per pay period. The next period starts {{nextPeriodStart}}.',
   },
   carried_over: {
-    title: 'Earlier pay is being covered first',
+    title: 'Last period’s early pay comes off first',
     message:
-      'Your last payday didn’t cover {{carriedIn}} that you took early. You can take more after another {{requiredWages}} of approved wages.',
+      'Your last payday didn’t cover {{carriedIn}} that you took early. You can take more once another {{requiredWages}} in wages is approved.',
   },
   no_approved_shifts: {
-    title: 'No approved shifts this period yet',
+    title: 'No approved shifts yet this period',
     message:
       'As soon as {{employerName}} approves a shift, {{percentage}}% of it is yours to take early.',
   },
   below_minimum: {
     title: 'Not enough to take yet',
     message:
-      'The least you can take is {{minimum}}. You’ll get there after another {{requiredWages}} of approved wages.',
+      'The least you can take is {{minimum}}. You’ll get there once another {{requiredWages}} in wages is approved.',
   },
   limit_reached: {
     title: 'You’ve taken all that’s available',
     message:
-      'You can take more after another {{requiredWages}} of approved wages, or once you work in the period that starts {{nextPeriodStart}}.',
+      'You can take more once another {{requiredWages}} in wages is approved. The next period starts {{nextPeriodStart}}.',
   },
 } satisfies Record<AdvanceBlocker, { title: string; message: string }>;
 
@@ -74,7 +74,7 @@ export const pay = {
     carriedIn: 'Carried from last payday',
     taken: 'Already taken',
     available: 'Available now',
-    unapproved: '{{amount}} of wages is waiting for approval and isn’t counted yet.',
+    unapproved: '{{amount}} in wages is waiting for approval and isn’t counted yet.',
   },
   blockers,
   seeEarnings: 'See your earnings',
@@ -102,8 +102,8 @@ export const pay = {
     grossNote: 'So far, before tax and other deductions.',
     netNote: 'After tax and other deductions.',
     carryoverNote:
-      'This is {{amount}} more than this pay covers. That part comes off the next one.',
-    shortfallNote: '{{amount}} of this first repays a card purchase that Sunup covered.',
+      'That’s {{amount}} more than this payday covers, so that part comes off the next one.',
+    shortfallNote: 'The first {{amount}} repays a card purchase that Sunup covered for you.',
     submit: 'Confirm and get {{amount}}',
     review: 'See what’s available',
     leave: 'Back to Home',

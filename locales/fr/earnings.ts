@@ -5,8 +5,9 @@ export const earnings: Translation<typeof english> = {
   hours: '{{hours}} h',
   approvedWages: 'Salaire approuvé · {{hours}}',
   status: {
-    open: 'Paie le {{date}}',
+    current: 'Paie le {{date}}',
     ended: 'En route · {{date}}',
+    overdue: 'En retard · {{date}}',
     paid: 'Versée le {{date}}',
   },
   totals: {
@@ -26,7 +27,7 @@ export const earnings: Translation<typeof english> = {
     approved: 'Approuvé',
     unapproved: 'En attente d’approbation',
     voided: 'Annulé par votre employeur',
-    corrected: 'Corrigé, était de {{amount}}',
+    corrected: 'Corrigé, auparavant {{amount}}',
     late: 'Travaillé le {{date}}',
     unlocked: '{{amount}} débloqués',
   },
@@ -46,7 +47,7 @@ export const earnings: Translation<typeof english> = {
       advances: 'Paie anticipée',
       carriedIn: 'Report de la dernière paie',
       carryover: 'Reporté à la paie suivante',
-      unrecovered: 'Laissé à votre employeur',
+      unrecovered: 'À régler avec l’employeur',
     },
     notes: {
       gross: 'À ce jour, avant impôts et autres retenues.',
@@ -61,7 +62,8 @@ export const earnings: Translation<typeof english> = {
       lateShifts: 'Un quart approuvé après son jour de paie est versé avec la paie suivante.',
       corrections:
         'Votre employeur a modifié un quart de cette période. Ces montants en tiennent compte.',
-      unapproved: 'Un salaire de {{amount}} est en attente. Il sera versé une fois approuvé.',
+      unapproved:
+        'Un salaire de {{amount}} est en attente. Il s’ajoutera à votre paie une fois approuvé.',
       deposits:
         'Les pourboires et les extras vont directement dans votre portefeuille, en dehors de la paie.',
     },

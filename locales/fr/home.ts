@@ -28,6 +28,12 @@ export const home: Translation<typeof english> = {
     overdue: 'Était prévue le {{payday}}',
     beforeDeductions: 'avant retenues',
   },
+  overduePayday: {
+    title: 'Votre paie du {{payday}} est en retard',
+    message:
+      'Elle arrivera quand {{employerName}} l’aura traitée. Informez-vous auprès de votre gestionnaire.',
+    action: 'Aide',
+  },
   activateCard: {
     title: 'Activez votre carte',
     replacementTitle: 'Activez votre nouvelle carte',

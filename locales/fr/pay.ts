@@ -44,7 +44,7 @@ export const pay: Translation<typeof english> = {
     early_access_off: {
       title: 'Votre employeur a désactivé la paie anticipée',
       message:
-        'Elle reviendra dès que {{employerName}} la réactivera. Vos pourboires et votre paie arrivent comme d’habitude.',
+        'Elle reviendra quand {{employerName}} la réactivera. Vos pourboires et votre paie arrivent comme d’habitude.',
     },
     paused: {
       title: 'Votre paie anticipée est en pause',
@@ -57,24 +57,24 @@ export const pay: Translation<typeof english> = {
         'Vous avez choisi un maximum de {{personalLimit}} par période de paie. Le {{nextPeriodStart}}, une nouvelle période commence.',
     },
     carried_over: {
-      title: 'Un report doit d’abord être couvert',
+      title: 'Il reste un montant à déduire',
       message:
-        'Il manquait {{carriedIn}} à votre dernière paie pour couvrir la paie anticipée. Vous pourrez en obtenir après encore {{requiredWages}} de salaire approuvé.',
+        'Il manquait {{carriedIn}} à votre dernière paie pour couvrir la paie anticipée. Il faut encore {{requiredWages}} de salaire approuvé pour en obtenir de nouveau.',
     },
     no_approved_shifts: {
       title: 'Aucun quart approuvé pour cette période',
       message:
-        'Dès que {{employerName}} approuve un quart, vous pouvez en obtenir {{percentage}} % à l’avance.',
+        'Dès qu’un quart est approuvé par {{employerName}}, vous pouvez en obtenir {{percentage}} % à l’avance.',
     },
     below_minimum: {
       title: 'Le minimum n’est pas encore atteint',
       message:
-        'Le montant minimal est de {{minimum}}. Vous y serez après encore {{requiredWages}} de salaire approuvé.',
+        'Le montant minimal est de {{minimum}}. Il faut encore {{requiredWages}} de salaire approuvé pour l’atteindre.',
     },
     limit_reached: {
       title: 'Vous avez obtenu tout le montant disponible',
       message:
-        'Vous pourrez en obtenir plus après encore {{requiredWages}} de salaire approuvé ou, à partir du {{nextPeriodStart}}, après votre premier quart.',
+        'Il faut encore {{requiredWages}} de salaire approuvé pour en obtenir plus. Le {{nextPeriodStart}}, une nouvelle période commence.',
     },
   },
   seeEarnings: 'Voir mes revenus',
@@ -82,7 +82,7 @@ export const pay: Translation<typeof english> = {
   explanation: {
     title: 'La paie anticipée, en bref',
     earnedTitle: 'C’est de l’argent déjà gagné',
-    earnedMessage: 'Chaque quart approuvé rend {{percentage}} % de son salaire disponible.',
+    earnedMessage: 'Chaque quart approuvé vous donne accès à {{percentage}} % du salaire gagné.',
     freeTitle: 'C’est instantané et gratuit',
     freeMessage: 'L’argent va directement dans votre portefeuille, sans frais ni intérêts.',
     paydayTitle: 'C’est déduit de votre paie',

@@ -3,10 +3,8 @@ import type { CalendarDate } from '@/domain/calendar';
 import type { Collection, StoredDocument } from '@/domain/collection';
 import { advances, type Advance } from '@/domain/pay/advance';
 import { payPeriods, type PayPeriod } from '@/domain/pay/payPeriod';
+import { MAX_UNSETTLED_PERIOD_COUNT } from '@/domain/pay/paySummary';
 import { createListSource, type LiveSource } from './liveSources';
-
-/** A member has one to three, and more only while the employer's settlement is overdue. */
-const MAX_UNSETTLED_PERIOD_COUNT = 6;
 
 export function getUnsettledPeriodsSource(memberId: string): LiveSource<PayPeriod[]> {
   return createListSource(payPeriods, {

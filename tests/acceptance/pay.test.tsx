@@ -30,6 +30,7 @@ test('check 5, Over limit: $70 with $60 available disables the button with a lim
 test('check 6, Payday: $200 of wages with a $40 advance posts $160 and shows the advance as deducted', async () => {
   const member = await createWorkerWithWages({ advancedCents: 4_000 });
   await renderApp({ member });
+  await screen.findByText('+$40.00');
 
   await runPayday(sharedServer, member.employer);
 

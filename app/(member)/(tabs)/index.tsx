@@ -10,6 +10,7 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeSkeleton } from '@/components/home/HomeSkeleton';
 import { IncomingPayRow } from '@/components/home/IncomingPayRow';
 import { LatestTransactions } from '@/components/home/LatestTransactions';
+import { OverduePaydayBanner } from '@/components/home/OverduePaydayBanner';
 import { QueryView } from '@/components/queries/QueryView';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import { useWallet } from '@/hooks/account/useAccount';
@@ -36,6 +37,7 @@ export default function HomeRoute(): ReactElement {
           <>
             <BalanceToggle balanceCents={wallet.balanceCents} />
             <AvailablePayCard summary={summary} />
+            <OverduePaydayBanner summary={summary} />
             {summary.endedPeriods.map((period) => (
               <IncomingPayRow key={period.id} period={period} summary={summary} />
             ))}

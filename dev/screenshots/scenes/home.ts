@@ -6,13 +6,16 @@ import { createTestMember } from '@/tests/fixtures/members';
 import { recordShift } from '@/tests/fixtures/pay';
 import {
   createWorkerAwaitingPayday,
+  createWorkerWithOverduePay,
   createWorkerWithPayHistory,
+  getPastTime,
 } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import type { Scenes } from '../scene';
 
 export const scenes: Scenes = {
   async main({ page, t, capture }) {
+    await page.clock.setSystemTime(getPastTime(0, 21, 41));
     await signIn(page, await createWorkerWithPayHistory());
     const balanceLabel = page.getByText(t('home.balance.title'));
     await balanceLabel.waitFor();
@@ -56,6 +59,18 @@ export const scenes: Scenes = {
     await page.getByText(t('home.incomingPay.title')).click();
     await page.getByText(t('earnings.activity')).waitFor();
     await capture('earnings-incoming-pay');
+  },
+
+  async overduePay({ page, t, capture }) {
+    const member = await createWorkerWithOverduePay();
+    await recordShift(sharedServer, member);
+    await signIn(page, member);
+    await page.getByText(t('home.incomingPay.title')).waitFor();
+    await capture('home-overdue-pay');
+
+    await page.getByText(t('home.incomingPay.title')).click();
+    await page.getByText(t('earnings.activity')).waitFor();
+    await capture('earnings-overdue-pay');
   },
 
   async largeValues({ page, t, capture }) {

@@ -19,17 +19,21 @@ import {
 import {
   createWorkerWithCarryover,
   createWorkerWithPayHistory,
+  createWorkerWithShortfall,
   createWorkerWithWages,
 } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import type { Scenes } from '../scene';
 
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
 export const scenes: Scenes = {
   async advance({ page, t, capture }) {
-    const clickButton = (name) => page.getByRole('button', { name }).click();
     const amountField = page.getByLabel(t('pay.amount.fieldLabel'), { exact: true });
     await signIn(page, await createWorkerWithPayHistory());
-    await clickButton(t('home.getPay'));
+    await clickButton(page, t('home.getPay'));
 
     await amountField.fill('500');
     await amountField.blur();
@@ -41,15 +45,15 @@ export const scenes: Scenes = {
     await amountField.blur();
     await capture('pay');
 
-    await clickButton(t('pay.explanation.title'));
+    await clickButton(page, t('pay.explanation.title'));
     await capture('pay-explanation');
 
-    await clickButton(t('pay.explanation.dismiss'));
-    await clickButton(t('common.continue'));
+    await clickButton(page, t('pay.explanation.dismiss'));
+    await clickButton(page, t('common.continue'));
     await capture('pay-confirmation');
 
     const resumeCall = await delayCallable(page, 'createAdvance');
-    await clickButton(t('pay.confirmation.submit', { amount: '' }));
+    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
     await capture('pay-pending');
 
     await resumeCall();
@@ -58,39 +62,48 @@ export const scenes: Scenes = {
   },
 
   async refusal({ page, t, capture }) {
-    const clickButton = (name) => page.getByRole('button', { name }).click();
     await signIn(page, await createWorkerWithWages());
     await failCallable(page, 'createAdvance', { errorCode: 'pay_period_changed' });
-    await clickButton(t('home.getPay'));
-    await clickButton(t('common.continue'));
+    await clickButton(page, t('home.getPay'));
+    await clickButton(page, t('common.continue'));
     await capture('pay-confirmation-first');
 
-    await clickButton(t('pay.confirmation.submit', { amount: '' }));
+    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('errors.byCode.pay_period_changed')).waitFor();
     await capture('pay-refused');
 
-    await clickButton(t('pay.confirmation.review'));
+    await clickButton(page, t('pay.confirmation.review'));
     await disconnectNetwork(page);
     await page.getByText(t('connection.actionDisabled')).waitFor();
     await capture('pay-offline');
   },
 
   async lostResponse({ page, t, capture }) {
-    const clickButton = (name) => page.getByRole('button', { name }).click();
     const member = await createWorkerWithWages();
     await submitMemberNetPay(sharedServer, member, 1_500);
     await signIn(page, member);
     await dropCallableResponse(page, 'createAdvance');
-    await clickButton(t('home.getPay'));
-    await clickButton(t('common.continue'));
+    await clickButton(page, t('home.getPay'));
+    await clickButton(page, t('common.continue'));
     await capture('pay-confirmation-above-net-pay');
 
-    await clickButton(t('pay.confirmation.submit', { amount: '' }));
+    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('pay.confirmation.leave')).waitFor();
     await capture('pay-unresolved');
 
-    await clickButton(t('pay.confirmation.leave'));
+    await clickButton(page, t('pay.confirmation.leave'));
     await capture('home-unresolved');
+  },
+
+  async shortfall({ page, t, capture }) {
+    await signIn(page, await createWorkerWithShortfall());
+    await clickButton(page, t('home.getPay'));
+    await clickButton(page, t('common.continue'));
+    await capture('pay-confirmation-shortfall');
+
+    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
+    await page.getByText(t('pay.receipt.newBalance')).waitFor();
+    await capture('pay-receipt-shortfall');
   },
 
   async blockers({ page, t, language, capture }) {
@@ -131,11 +144,11 @@ export const scenes: Scenes = {
 
   async carryover({ page, t, capture }) {
     await signIn(page, await createWorkerWithCarryover());
-    await page.getByRole('button', { name: t('home.getPay') }).click();
+    await clickButton(page, t('home.getPay'));
     await capture('pay-carried-over');
 
-    await page.getByRole('button', { name: t('pay.seeEarnings') }).click();
-    await page.getByRole('button', { name: t('common.previousPeriod') }).click();
+    await clickButton(page, t('pay.seeEarnings'));
+    await clickButton(page, t('common.previousPeriod'));
     await page.getByText(t('earnings.activity')).scrollIntoViewIfNeeded();
     await capture('earnings-carryover');
   },

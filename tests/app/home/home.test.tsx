@@ -4,7 +4,11 @@ import { renderApp } from '@/tests/app/support/renderApp';
 import { createInactiveCard, submitActivationCode } from '@/tests/fixtures/cards';
 import { createTestMember } from '@/tests/fixtures/members';
 import { sendDeposit } from '@/tests/fixtures/pay';
-import { createWorkerAwaitingPayday, createWorkerWithWages } from '@/tests/fixtures/payHistory';
+import {
+  createWorkerAwaitingPayday,
+  createWorkerWithOverduePay,
+  createWorkerWithWages,
+} from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 
 test('lists the five latest transactions, newest first', async () => {
@@ -48,6 +52,14 @@ test('opens an ended period from its pay on the way', async () => {
   await pressControl(/^Pay on its way, .* \$200\.00/);
 
   expect(await screen.findByText(/^On its way/)).toBeOnTheScreen();
+});
+
+test('says what an overdue payday is waiting for', async () => {
+  await renderApp({ member: await createWorkerWithOverduePay() });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /pay is delayedIt arrives as soon as Harbour & Pine finishes payroll/,
+  );
 });
 
 test('disables Get pay offline and says why', async () => {

@@ -9,8 +9,13 @@ import {
   recordShift,
   runPayday,
   setPreferences,
+  takeAdvance,
 } from '@/tests/fixtures/pay';
-import { createWorkerWithCarryover, createWorkerWithWages } from '@/tests/fixtures/payHistory';
+import {
+  createWorkerWithCarryover,
+  createWorkerWithShortfall,
+  createWorkerWithWages,
+} from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
 import { confirmAdvance, findRow, openConfirmation } from './payInteractions';
@@ -58,6 +63,15 @@ describe('the confirmation', () => {
     await openConfirmation('30.60');
 
     expect(await findRow('Left for payday')).toHaveTextContent('Left for payday$129.40');
+  });
+
+  test('says how much repays a card shortfall', async () => {
+    await renderApp({ member: await createWorkerWithShortfall() });
+    await pressControl('Get pay');
+
+    await openConfirmation('30');
+
+    expect(await screen.findByText(/^The first \$12\.00 repays a card/)).toBeOnTheScreen();
   });
 
   test('sends once for a double tap', async () => {
@@ -111,6 +125,15 @@ describe('the receipt', () => {
     expect(await findRow('New balance')).toHaveTextContent('New balance$70.00');
   });
 
+  test('lists the part that repaid a card shortfall', async () => {
+    const member = await createWorkerWithShortfall();
+    const { advanceId } = await takeAdvance(sharedServer, member, 3_000);
+
+    await renderApp({ member, url: `/advances/${advanceId}` });
+
+    expect(await findRow('Repaid to Sunup')).toHaveTextContent('Repaid to Sunup−$12.00');
+  });
+
   test('goes back to Home, not to the confirmation', async () => {
     const app = await renderApp({ member: await createWorkerWithWages() });
     await pressControl('Get pay');
@@ -143,7 +166,7 @@ describe('when nothing can be taken', () => {
     await renderApp({ member: await createWorkerWithCarryover(), url: '/get-pay' });
 
     expect(
-      await screen.findByText(/didn’t cover \$30\.00 .* another \$70\.00 of approved wages/),
+      await screen.findByText(/didn’t cover \$30\.00 .* another \$70\.00 in wages is approved/),
     ).toBeOnTheScreen();
   });
 
