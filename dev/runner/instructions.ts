@@ -15,6 +15,7 @@ export async function printInstructions({ lan }: { lan: boolean }): Promise<void
   console.log(`\nTest logins, each with the password ${TEST_PASSWORD}`);
   for (const { displayName, contact } of Object.values(testWorkers)) printRow(displayName, contact);
   console.log('To sign up, use an invitation code from the emails and text messages shown here.');
+  console.log('To add a shift, a tip, a purchase or a payday, see `npm run simulate -- --help`.');
 
   console.log('\nSunup is running. Press Ctrl-C to stop it.');
   printRow('Browser preview', PREVIEW_URL);

@@ -7,7 +7,7 @@ import { createEmployer } from '@/functions/src/employers/createEmployer';
 import { updateEmployerSettings } from '@/functions/src/employers/updateEmployerSettings';
 import { assignRole, type RoleClaims } from '@/functions/src/members/assignRole';
 import { createMember } from '@/functions/src/members/createMember';
-import { SEED_TIME_ZONE, type SeedContext, type SeedWorker } from './seedContext';
+import { SEED_TIME_ZONE, type SeedAccounts, type SeedWorker } from './seedContext';
 
 export const PAYDAY_OFFSET_DAYS = 5;
 
@@ -15,7 +15,7 @@ export const PAYDAY_OFFSET_DAYS = 5;
 export async function createSeedAccounts(
   dependencies: Dependencies,
   firstDate: CalendarDate,
-): Promise<Omit<SeedContext, 'dependencies' | 'dates'>> {
+): Promise<SeedAccounts> {
   const operator = await createUser(dependencies, testStaffEmails.operator, { role: 'operator' });
   const supportAgent = await createUser(dependencies, testStaffEmails.support, { role: 'support' });
   const { employerId } = await createEmployer(dependencies, operator, {

@@ -89,11 +89,11 @@ function buildAtmRows(cityQuery: string): AtmRow[] {
   }));
 }
 
-export function planAtmEvents({ dependencies, operator }: SeedContext): SeedEvent[] {
+export function planAtmEvents({ dependencies, operator, startTime }: SeedContext): SeedEvent[] {
   const atms = cityQueries.flatMap(buildAtmRows);
   return [
     {
-      time: dependencies.clock.getCurrentTime(),
+      time: startTime,
       run: async () => assertRowsSucceeded(await importAtms(dependencies, operator, { atms })),
     },
   ];

@@ -3,7 +3,7 @@ import { min } from 'date-fns/min';
 import { sampleMerchants } from '@/dev/sampleMerchants';
 import { assertRowsSucceeded } from '@/dev/server/assertRowsSucceeded';
 import { getCurrentCardRef } from '@/dev/server/getCurrentCardRef';
-import { addCalendarDays, getDateInTimeZone } from '@/domain/calendar';
+import { addCalendarDays } from '@/domain/calendar';
 import { budgets, getBudgetId, type Budget } from '@/domain/transactions/budget';
 import type { CardEvent } from '@/domain/transactions/cardEvent';
 import { lockCard } from '@/functions/src/card/lockCard';
@@ -11,7 +11,7 @@ import { postDueCashback } from '@/functions/src/rewards/postDueCashback';
 import { saveOffers } from '@/functions/src/rewards/saveOffers';
 import { handleCardIssuerEvent } from '@/functions/src/transactions/handleCardIssuerEvent';
 import { listRoutinePurchases, offerRows, type PlannedPurchase } from './cardData';
-import { getSeedTime, SEED_TIME_ZONE, type SeedContext, type SeedEvent } from './seedContext';
+import { getSeedTime, type SeedContext, type SeedEvent } from './seedContext';
 
 const refundedPurchase: PlannedPurchase = {
   workerName: 'maya',
@@ -33,20 +33,18 @@ const pendingPurchase: PlannedPurchase = {
 };
 
 /** Plans offers, budgets, purchases and cash back. Today's take place by `endTime`, however early that is. */
-export function planCardEvents(context: SeedContext, endTime: Date): SeedEvent[] {
-  const { dependencies, dates } = context;
-  const today = getDateInTimeZone(endTime, SEED_TIME_ZONE);
+export function planCardEvents(context: SeedContext): SeedEvent[] {
+  const { dependencies, dates, today, startTime, endTime } = context;
 
-  function getTime(daysAgo: number, hour: number, minute = 0): Date {
+  function getEventTime(daysAgo: number, hour: number, minute = 0): Date {
     return min([getSeedTime(addCalendarDays(today, -daysAgo), hour, minute), endTime]);
   }
 
   // One capture without an authorization halves the events of a routine purchase.
   const routineEvents = listRoutinePurchases().map((purchase, index) => ({
-    time: getTime(purchase.daysAgo, 12 + (index % 8), (14 + index * 23) % 60),
+    time: getEventTime(purchase.daysAgo, 12 + (index % 8), (14 + index * 23) % 60),
     run: () => sendEvent(context, 'capture', purchase),
   }));
-  const startTime = getTime(dates.length - 1, 0);
   return [
     { time: startTime, run: () => submitOffers(context) },
     { time: startTime, run: () => saveWeeklyBudget(context, 'groceries', 15_000) },
@@ -57,15 +55,18 @@ export function planCardEvents(context: SeedContext, endTime: Date): SeedEvent[]
       run: () => postDueCashback(dependencies),
     })),
     {
-      time: getTime(refundedPurchase.daysAgo, 15, 40),
+      time: getEventTime(refundedPurchase.daysAgo, 15, 40),
       run: () => sendEvent(context, 'capture', refundedPurchase),
     },
     {
-      time: getTime(9, 11, 25),
+      time: getEventTime(9, 11, 25),
       run: () => sendEvent(context, 'refund', { ...refundedPurchase, amountCents: 3_900 }),
     },
-    { time: getTime(0, 8, 5), run: () => authorizeOnLockedCard(context, declinedPurchase) },
-    { time: getTime(0, 10, 32), run: () => sendEvent(context, 'authorization', pendingPurchase) },
+    { time: getEventTime(0, 8, 5), run: () => authorizeOnLockedCard(context, declinedPurchase) },
+    {
+      time: getEventTime(0, 10, 32),
+      run: () => sendEvent(context, 'authorization', pendingPurchase),
+    },
     { time: endTime, run: () => postDueCashback(dependencies) },
   ];
 }

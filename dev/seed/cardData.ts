@@ -1,11 +1,9 @@
 import { sampleMerchants, type SampleMerchantKey } from '@/dev/sampleMerchants';
-import type { testWorkers } from '@/dev/testLogins';
 import { getCategoryForMcc } from '@/domain/categories';
 import type { OfferRow } from '@/domain/rewards/api';
 import { PAYDAY_OFFSET_DAYS } from './accounts';
 import { HISTORY_DAY_COUNT, PERIOD_DAY_COUNT } from './payData';
-
-type WorkerName = keyof typeof testWorkers;
+import type { WorkerName } from './seedContext';
 
 export interface PlannedPurchase {
   workerName: WorkerName;

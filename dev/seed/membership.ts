@@ -17,27 +17,23 @@ async function addActiveCard(dependencies: Dependencies, worker: SeedWorker): Pr
   await activateCard(dependencies, worker.caller, { idempotencyKey: randomUUID(), activationCode });
 }
 
+async function sendInvitations({ dependencies, employerAdmin }: SeedContext): Promise<void> {
+  assertRowsSucceeded(
+    await inviteWorkers(dependencies, employerAdmin, { workers: invitedWorkers }),
+  );
+}
+
 /**
  * Gives each worker an active card on the first day and invites two more today. The outbox trigger
  * delivers the invitations and their cards, so the terminal shows their codes.
  */
-export function planMembershipEvents({
-  dependencies,
-  workers,
-  employerAdmin,
-  dates,
-}: SeedContext): SeedEvent[] {
-  const cardEvents = dates.slice(0, 1).map((firstDate) => ({
-    time: getSeedTime(firstDate, 0),
-    run: () =>
-      Promise.all(Object.values(workers).map((worker) => addActiveCard(dependencies, worker))),
+export function planMembershipEvents(context: SeedContext): SeedEvent[] {
+  const cardEvents = Object.values(context.workers).map((worker) => ({
+    time: context.startTime,
+    run: () => addActiveCard(context.dependencies, worker),
   }));
-  const invitationEvents = dates.slice(-1).map((today) => ({
-    time: getSeedTime(today, 0),
-    run: () =>
-      inviteWorkers(dependencies, employerAdmin, { workers: invitedWorkers }).then(
-        assertRowsSucceeded,
-      ),
-  }));
-  return [...cardEvents, ...invitationEvents];
+  return [
+    ...cardEvents,
+    { time: getSeedTime(context.today, 0), run: () => sendInvitations(context) },
+  ];
 }

@@ -24,7 +24,7 @@ import { getSeedTime, type SeedContext, type SeedEvent } from './seedContext';
 const NET_PAY_RATIO = 0.8437;
 
 /** Plans shifts, deposits, advances and paydays. Today's take place by `endTime`, however early that is. */
-export function planPayEvents(context: SeedContext, endTime: Date): SeedEvent[] {
+export function planPayEvents(context: SeedContext): SeedEvent[] {
   const events = context.dates.flatMap((date, historyIndex) =>
     planDay(context, {
       date,
@@ -34,7 +34,7 @@ export function planPayEvents(context: SeedContext, endTime: Date): SeedEvent[] 
   );
   return [
     planAutoPayConsent(context),
-    ...events.map((event) => ({ ...event, time: min([event.time, endTime]) })),
+    ...events.map((event) => ({ ...event, time: min([event.time, context.endTime]) })),
   ];
 }
 

@@ -1,8 +1,7 @@
 import { testWorkers } from '@/dev/testLogins';
 import { addCalendarDays, type CalendarDate } from '@/domain/calendar';
 import type { DepositRow, ShiftRow } from '@/domain/pay/api';
-
-type WorkerName = keyof typeof testWorkers;
+import type { WorkerName } from './seedContext';
 
 /** A day of the history. Both indexes start at 0; `dayIndex` counts within the pay period. */
 interface DayPosition {

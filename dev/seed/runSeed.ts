@@ -15,20 +15,20 @@ import { planTransferEvents } from './transfers';
 /** Creates the test accounts and runs their history up to the time on `clock`, the clock of `dependencies`. */
 export async function runSeed(dependencies: Dependencies, clock: ManualClock): Promise<void> {
   const endTime = clock.getCurrentTime();
-  const firstDate = addCalendarDays(
-    getDateInTimeZone(endTime, SEED_TIME_ZONE),
-    1 - HISTORY_DAY_COUNT,
-  );
+  const today = getDateInTimeZone(endTime, SEED_TIME_ZONE);
+  const firstDate = addCalendarDays(today, 1 - HISTORY_DAY_COUNT);
+  const startTime = getSeedTime(firstDate, 0);
   const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
     addCalendarDays(firstDate, index),
   );
 
-  clock.setTime(getSeedTime(firstDate, 0));
-  const context = { dependencies, dates, ...(await createSeedAccounts(dependencies, firstDate)) };
+  clock.setTime(startTime);
+  const accounts = await createSeedAccounts(dependencies, firstDate);
+  const context = { ...accounts, dependencies, dates, today, startTime, endTime };
   const events = [
     ...planMembershipEvents(context),
-    ...planPayEvents(context, endTime),
-    ...planCardEvents(context, endTime),
+    ...planPayEvents(context),
+    ...planCardEvents(context),
     ...planAtmEvents(context),
     ...planTransferEvents(context),
     ...planSupportEvents(context),

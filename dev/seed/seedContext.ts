@@ -11,19 +11,27 @@ import type { Dependencies } from '@/functions/src/dependencies';
 
 export const SEED_TIME_ZONE = 'America/Toronto';
 
+export type WorkerName = keyof typeof testWorkers;
+
 export interface SeedWorker extends Member {
   caller: MemberCaller;
 }
 
 /** The accounts that exist before the history begins. */
-export interface SeedContext {
-  dependencies: Dependencies;
-  workers: Record<keyof typeof testWorkers, SeedWorker>;
+export interface SeedAccounts {
+  workers: Record<WorkerName, SeedWorker>;
   employerAdmin: EmployerAdminCaller;
   supportAgent: StaffCaller;
   operator: StaffCaller;
-  /** Every day of the history in ascending order. The last one is today. */
+}
+
+export interface SeedContext extends SeedAccounts {
+  dependencies: Dependencies;
+  /** Every day of the history in ascending order. The last one is `today`. */
   dates: CalendarDate[];
+  today: CalendarDate;
+  startTime: Date;
+  endTime: Date;
 }
 
 /** The seed runs the events of all areas in order, with the clock at `time`, and skips future ones. */

@@ -4,12 +4,12 @@ import { supportMessages, type SupportMessage } from '@/domain/support/supportMe
 import type { Dependencies } from '@/functions/src/dependencies';
 import { replyToMember } from '@/functions/src/support/replyToMember';
 import { updateSupportThread } from '@/functions/src/support/updateSupportThread';
-import { getSeedTime, type SeedContext, type SeedEvent } from './seedContext';
+import { getSeedTime, type SeedContext, type SeedEvent, type WorkerName } from './seedContext';
 
 type PlannedMessage = Pick<SupportMessage, 'fromAgent' | 'body'>;
 
 interface PlannedThread {
-  workerName: keyof SeedContext['workers'];
+  workerName: WorkerName;
   messages: PlannedMessage[];
 }
 

@@ -5,11 +5,11 @@ import type { FinalReport, ProviderReport } from '@/functions/src/gateways/eTran
 import { eTransfer } from '@/functions/src/transfers/eTransfer';
 import { handleETransferEvent } from '@/functions/src/transfers/handleETransferEvent';
 import { memberTransfer } from '@/functions/src/transfers/memberTransfer';
-import { getSeedTime, type SeedContext, type SeedEvent } from './seedContext';
+import { getSeedTime, type SeedContext, type SeedEvent, type WorkerName } from './seedContext';
 
 interface PlannedMemberTransfer {
-  senderName: keyof SeedContext['workers'];
-  recipientName: keyof SeedContext['workers'];
+  senderName: WorkerName;
+  recipientName: WorkerName;
   amountCents: number;
   note: string;
 }

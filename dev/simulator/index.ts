@@ -17,5 +17,10 @@ void runCommand(async () => {
   addCardCommands(program, dependencies);
   addTransferCommands(program, dependencies);
   addSupportCommands(program, dependencies);
-  await program.parseAsync();
+  try {
+    await program.parseAsync();
+  } finally {
+    // The SDK does not await the rollback of a refused transaction. Exiting first would leave its locks held.
+    await dependencies.database.firestore.terminate();
+  }
 });

@@ -33,7 +33,7 @@ export function addPayCommands(program: Command, dependencies: Dependencies): vo
     .description('record a shift and its gross pay')
     .addOption(createMemberOption())
     .addOption(createAmountOption(16_000))
-    .option('--hours <hours>', 'hours worked', Number, 8)
+    .option('--hours <hours>', 'hours worked, such as 7.5', Number, 8)
     .option('--date <YYYY-MM-DD>', 'day of the shift (default: today)')
     .option('--unapproved', 'leave the shift waiting for approval')
     .action(async (options: ShiftOptions) =>
@@ -100,13 +100,9 @@ async function simulatePayday(dependencies: Dependencies, contact: string): Prom
   const member = await getMemberByContact(dependencies, contact);
   const { openPeriodStart } = await dependencies.database.getDocument(employers, member.employerId);
 
-  const { creditedCents, nextPayday } = await settlePayPeriod(
-    dependencies,
-    getAdminCaller(member),
-    {
-      payPeriodStart: openPeriodStart,
-    },
-  );
+  const caller = getAdminCaller(member);
+  const request = { payPeriodStart: openPeriodStart };
+  const { creditedCents, nextPayday } = await settlePayPeriod(dependencies, caller, request);
   const total = formatCents(creditedCents, 'en');
   return `Paid ${total} in all for the period from ${openPeriodStart}. The next payday is ${nextPayday}.`;
 }
