@@ -30,7 +30,7 @@ const nonIdempotentCallables: StaffCallableName[] = [
   'resolveDispute',
 ];
 
-export interface Connection {
+interface Connection {
   auth: Auth;
   functions: Functions;
   email: string;

@@ -17,7 +17,7 @@ export function groupRows<Row>(
 }
 
 /** Keeps the first of several equal rows. Use it only where a field proves that they are one record. */
-export function skipRepeatedRows<Row>(table: Table<Row>): Table<Row> {
+function skipRepeatedRows<Row>(table: Table<Row>): Table<Row> {
   const groups = groupRows(table.rows, (row) => JSON.stringify(row));
   const notes = groups.flatMap(([first, ...repeats]) =>
     repeats.map(
