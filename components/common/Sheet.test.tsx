@@ -6,6 +6,8 @@ import { renderComponent } from '@/tests/support/renderComponent';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { Sheet } from './Sheet';
 
+jest.mock('expo-router', () => ({ useFocusEffect: jest.fn() }));
+
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 /** Calls the newest listener, as Android does, and returns whether it consumed the event. */

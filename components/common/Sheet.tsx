@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { durationsMs } from '@/constants/motion';
 import { sheetThemes } from '@/constants/theme';
+import { useHideOnBlur } from '@/hooks/common/useHideOnBlur';
 import { useRetainedValue } from '@/hooks/common/useRetainedValue';
 import { ThemeContext, useTheme } from '@/hooks/common/useTheme';
 
@@ -18,20 +19,22 @@ import { SheetFrame, type SheetProps } from './SheetFrame';
 export function Sheet(props: SheetProps): ReactElement | null {
   const portalKey = useId();
   const { scheme } = useTheme();
+  // A link or a pressed alert can push a screen, which the sheet must not cover.
+  const isOpen = useHideOnBlur(props.isOpen);
   // The last open props stay on screen during the closing animation.
-  const visibleProps = useRetainedValue(props.isOpen ? props : null, durationsMs.medium);
+  const visibleProps = useRetainedValue(isOpen ? props : null, durationsMs.medium);
 
   // This runs before the content mounts, so a field with `autoFocus` still gets the keyboard.
   useEffect(() => {
-    if (props.isOpen) Keyboard.dismiss();
-  }, [props.isOpen]);
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   if (!visibleProps) return null;
 
   return (
     <Portal>
       <ThemeContext key={portalKey} value={sheetThemes[scheme]}>
-        <SheetFrame {...visibleProps} isOpen={props.isOpen} />
+        <SheetFrame {...visibleProps} isOpen={isOpen} />
       </ThemeContext>
     </Portal>
   );
