@@ -16,7 +16,7 @@ export default function NotFoundRoute(): ReactElement {
         message={t('navigation.notFoundMessage')}
         action={{
           label: t('navigation.notFoundAction'),
-          onPress: () => router.replace(session ? memberPath : '/welcome'),
+          onPress: () => router.dismissTo(session ? memberPath : '/welcome'),
         }}
       />
     </Screen>

@@ -1,10 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
 import { useCallback, useEffect } from 'react';
 import { z } from 'zod/v3';
 import type { InputOf } from '@/domain/api';
 import { authContracts } from '@/domain/auth/api';
 import { normalizeEnteredCode } from '@/domain/auth/enteredCode';
 import { formatInvitationCode, invitationCodeSchema } from '@/domain/auth/invitationCode';
+import { useFormatters } from '@/hooks/common/useFormatters';
 import { useCall } from '@/hooks/requests/useCall';
 import { useServerAction, type ServerAction } from '@/hooks/requests/useServerAction';
 import { callFunction } from '@/services/firebase/callables';
@@ -29,11 +31,13 @@ export function useSavedSignUpStep(step: SignUpStep | null): void {
 
 /** Returns to the saved step when a link repeats the invitation of the sign-up in progress. */
 export function useSignUpResumption(linkedCode: string): void {
+  // Each link gives the route a new `params` object, even if `linkedCode` is unchanged.
+  const { params } = useRoute();
   useEffect(() => {
     const { step, invitation } = useSignUpStore.getState();
     const isSameInvitation = invitation?.invitationCode === normalizeEnteredCode(linkedCode);
     if (step && isSameInvitation) router.dismissTo(`/sign-up/${step}`);
-  }, [linkedCode]);
+  }, [linkedCode, params]);
 }
 
 export function leaveSignUp(invitationCode: string): void {
@@ -75,9 +79,10 @@ export function useSignUpContactForm(invitationCode: string): ActionForm<Contact
 
 /** A correct code starts the session, and the root navigator then shows the password step. */
 export function useSignUpCodeForm(request: InputOf<'requestSignUpCode'>): ActionForm<CodeValues> {
+  const { language } = useFormatters();
   const verification = useServerAction(async (firebase, values: CodeValues) => {
     const response = await callFunction(firebase, 'verifySignUpCode', { ...request, ...values });
-    await signInNewMember(firebase, request, response.customToken);
+    await signInNewMember(firebase, { ...request, language }, response.customToken);
   });
   return useActionForm(codeFormSchema, { verificationCode: '' }, verification);
 }

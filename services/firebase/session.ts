@@ -10,10 +10,10 @@ import {
 import type { InputOf } from '@/domain/api';
 import { getAuthEmail } from '@/domain/contact';
 import { parseRefusal, RefusalError, type ErrorCode } from '@/domain/errors';
+import type { Language } from '@/domain/language';
 import { unlockApp } from '@/stores/lockStore';
 import { usePasswordChangeStore } from '@/stores/passwordChangeStore';
 import { clearPendingRequests } from '@/stores/pendingRequestStore';
-import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore, type Session, type SignOutReason } from '@/stores/sessionStore';
 import { clearSignUp } from '@/stores/signUpStore';
 import type { FirebaseClient } from './client';
@@ -86,7 +86,7 @@ export function signInWithPassword(
 /** Signs in with the token of `verifySignUpCode`, which is issued only to a member with no password. */
 export function signInNewMember(
   firebase: FirebaseClient,
-  { contact, invitationCode }: InputOf<'requestSignUpCode'>,
+  { contact, invitationCode, language }: InputOf<'requestSignUpCode'> & { language: Language },
   customToken: string,
 ): Promise<void> {
   return startSession(firebase, signInWithCustomToken(firebase.auth, customToken), {
@@ -94,7 +94,7 @@ export function signInNewMember(
     hasPassword: false,
     acceptedInvitationCode: invitationCode,
     isCardActivationDue: true,
-    unsavedLanguage: usePreferencesStore.getState().language,
+    unsavedLanguage: language,
   });
 }
 

@@ -7,6 +7,7 @@ import { createTestMember, generateEmail, generatePhoneNumber } from '@/tests/fi
 import { waitForVerificationCode } from '@/tests/fixtures/messages';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { creditWallet } from '@/tests/fixtures/wallets';
+import { openDeepLink } from './deepLinks';
 import { confirmSignOut } from './signOut';
 
 test('a wrong password is refused', async () => {
@@ -75,6 +76,17 @@ test('a launch after a sign-out opens Sign in', async () => {
   await app.restart();
 
   expect(await screen.findByText('Sign in to see your pay.')).toBeOnTheScreen();
+});
+
+test('an unknown link leads back to the open app, not to a second copy of it', async () => {
+  await renderApp({ member: await createTestMember(sharedServer, { balanceCents: 5_000 }) });
+  await screen.findByText('$50.00');
+  await openDeepLink('sunup://unknown');
+
+  await pressControl('Go to Sunup');
+
+  await screen.findByText('$50.00');
+  expect(screen.getAllByText('$50.00', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 describe('after one member signs out and another signs in', () => {
