@@ -7,8 +7,8 @@ import { ContactField } from '@/components/auth/ContactField';
 import { ExistingPasswordField } from '@/components/auth/ExistingPasswordField';
 import { QuestionLink } from '@/components/auth/QuestionLink';
 import { StepHeading } from '@/components/auth/StepHeading';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Banner, Screen, TextLink } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -16,6 +16,7 @@ export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();
   const { form, action, submitForm } = useSignInForm();
   const signOutReason = useSessionStore((state) => state.signOutReason);
+  const isRateLimited = action.refusal?.errorCode === 'rate_limited';
 
   function openPasswordReset(): void {
     router.push({ pathname: '/forgot-password', params: { contact: form.getValues('contact') } });
@@ -55,7 +56,7 @@ export default function SignInRoute(): ReactElement {
       <ExistingPasswordField
         control={form.control}
         name="password"
-        error={action.errorMessage}
+        error={isRateLimited ? t('auth.signIn.tooManyAttempts') : action.errorMessage}
         enterKeyHint="go"
         onChange={action.reset}
         onSubmitEditing={submitForm}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField, TextLink } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { spacing } from '@/constants/layout';
 import { formatInvitationCode } from '@/domain/auth/invitationCode';
 import { useInvitationForm } from '@/hooks/auth/useSignUp';
 import { usePasteText } from '@/hooks/common/usePasteText';
-import { SubmitButton } from './SubmitButton';
 
 export function InvitationForm({ initialCode }: { initialCode: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '@/components/common';
-import { formatContact } from '@/domain/contact';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { useResetContactForm } from '@/hooks/auth/usePasswordReset';
-import { useGateways } from '@/hooks/common/useGateways';
 import { useSessionStore } from '@/stores/sessionStore';
 import type { CodeDelivery } from '@/stores/signUpStore';
+import { CallSupportLink } from './CallSupportLink';
 import { ContactField } from './ContactField';
 import { StepHeading } from './StepHeading';
-import { SubmitButton } from './SubmitButton';
 
 interface ResetContactStepProps {
   initialContact: string;
@@ -22,7 +21,6 @@ export function ResetContactStep({
   onSent,
 }: ResetContactStepProps): ReactElement {
   const { t } = useTranslation();
-  const { support } = useGateways().config;
   const isSignedOut = useSessionStore((state) => state.session === null);
   const { form, action, submitForm } = useResetContactForm(initialContact, onSent);
 
@@ -41,7 +39,6 @@ export function ResetContactStep({
       <ContactField
         control={form.control}
         name="contact"
-        hint={t('auth.passwordReset.noAccess', { phone: formatContact(support.phone) })}
         error={action.errorMessage}
         editable={isSignedOut}
         autoFocus={initialContact === ''}
@@ -49,6 +46,7 @@ export function ResetContactStep({
         onChange={action.reset}
         onSubmitEditing={submitForm}
       />
+      <CallSupportLink question={t('auth.passwordReset.noAccessQuestion')} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { formatContact } from '@/domain/contact';
 import { useCodeErrorMessage } from '@/hooks/auth/useCodeErrorMessage';
 import { useResetCodeRequest, useResetPasswordForm } from '@/hooks/auth/usePasswordReset';
@@ -9,7 +10,6 @@ import type { CodeDelivery } from '@/stores/signUpStore';
 import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeLink } from './ResendCodeLink';
 import { StepHeading } from './StepHeading';
-import { SubmitButton } from './SubmitButton';
 import { VerificationCodeField } from './VerificationCodeField';
 
 interface ResetPasswordStepProps {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, ScreenHeader } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { formatContact } from '@/domain/contact';
 import { useCodeErrorMessage } from '@/hooks/auth/useCodeErrorMessage';
 import {
@@ -11,11 +12,11 @@ import {
 } from '@/hooks/auth/useSignUp';
 import { useToast } from '@/hooks/common/useToast';
 import type { CodeDelivery, ValidInvitation } from '@/stores/signUpStore';
+import { CallSupportLink } from './CallSupportLink';
 import { InviterPanel } from './InviterPanel';
 import { ResendCodeLink } from './ResendCodeLink';
 import { SignUpProgress } from './SignUpProgress';
 import { StepHeading } from './StepHeading';
-import { SubmitButton } from './SubmitButton';
 import { VerificationCodeField } from './VerificationCodeField';
 
 interface SignUpCodeStepProps {
@@ -67,6 +68,7 @@ export function SignUpCodeStep({ invitation, delivery }: SignUpCodeStepProps): R
         onComplete={submitForm}
       />
       <InviterPanel employerName={employerName} />
+      <CallSupportLink question={t('signUp.code.noCodeQuestion')} />
     </Screen>
   );
 }

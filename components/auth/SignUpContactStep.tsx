@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, Screen, ScreenHeader } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { leaveSignUp, useSavedSignUpStep, useSignUpContactForm } from '@/hooks/auth/useSignUp';
 import type { ValidInvitation } from '@/stores/signUpStore';
 import { InviterPanel } from './InviterPanel';
 import { SignUpProgress } from './SignUpProgress';
 import { StepHeading } from './StepHeading';
-import { SubmitButton } from './SubmitButton';
 
 export function SignUpContactStep({ invitation }: { invitation: ValidInvitation }): ReactElement {
   const { t } = useTranslation();

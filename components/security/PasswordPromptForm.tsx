@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExistingPasswordField } from '@/components/auth/ExistingPasswordField';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Button } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { durationsMs } from '@/constants/motion';
+import { usePasswordErrorMessage } from '@/hooks/auth/usePasswordErrorMessage';
 import { usePasswordPromptForm } from '@/hooks/security/usePasswordPromptForm';
 
 interface PasswordPromptFormProps {
@@ -19,7 +20,7 @@ export function PasswordPromptForm({
 }: PasswordPromptFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, action, submitForm } = usePasswordPromptForm(onConfirmed);
-  const isIncorrect = action.refusal?.errorCode === 'credentials_invalid';
+  const passwordError = usePasswordErrorMessage(action);
 
   // The keyboard waits for the sheet to rise, so that the two animations do not compete.
   useEffect(() => {
@@ -32,7 +33,7 @@ export function PasswordPromptForm({
       <ExistingPasswordField
         control={form.control}
         name="password"
-        error={isIncorrect ? t('security.passwordPrompt.incorrect') : action.errorMessage}
+        error={passwordError ?? action.errorMessage}
         enterKeyHint="done"
         onChange={action.reset}
         onSubmitEditing={submitForm}

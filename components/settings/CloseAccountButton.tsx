@@ -1,7 +1,8 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmationSheet, InlineMessage } from '@/components/common';
+import { ConfirmationSheet, InlineMessage } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { PasswordConfirmationSheet } from '@/components/security/PasswordConfirmationSheet';
 import type { ServerAction } from '@/hooks/requests/useServerAction';
 import { usePasswordConfirmation } from '@/hooks/security/usePasswordConfirmation';
@@ -19,13 +20,11 @@ export function CloseAccountButton({ action }: { action: ServerAction<void> }): 
   return (
     <>
       <InlineMessage message={action.errorMessage} align="center" />
-      <Button
+      <SubmitButton
         label={t('settings.closeAccount.submit')}
         variant="destructive"
+        action={action}
         onPress={() => setIsConfirmationOpen(true)}
-        isPending={action.isPending}
-        isDisabled={action.disabledReason !== null}
-        disabledReason={action.disabledReason}
       />
       <ConfirmationSheet
         isOpen={isConfirmationOpen}

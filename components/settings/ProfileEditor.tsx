@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Avatar, FormTextField, Screen } from '@/components/common';
 import { OfflineBanner } from '@/components/connection/OfflineBanner';
 import { DiscardChangesSheet } from '@/components/navigation/DiscardChangesSheet';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { spacing } from '@/constants/layout';
 import { authContracts } from '@/domain/auth/api';
 import type { Employer } from '@/domain/employers/employer';
@@ -39,7 +39,7 @@ export function ProfileEditor({ header, member, employer }: ProfileEditorProps):
     action,
   );
   const typedName = useWatch({ control: form.control, name: 'displayName' }).trim();
-  const hasChanges = typedName !== displayName;
+  const hasChanges = typedName !== displayName && !action.isSuccess;
 
   return (
     <Screen
@@ -70,7 +70,7 @@ export function ProfileEditor({ header, member, employer }: ProfileEditorProps):
         containerStyle={styles.field}
       />
       <MembershipDetails member={member} employerName={employer.name} />
-      <DiscardChangesSheet hasChanges={hasChanges && !action.isSuccess} />
+      <DiscardChangesSheet hasChanges={hasChanges} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ export const auth = {
     contactInvalid: 'Enter a 10-digit mobile number or an email address.',
     passwordLabel: 'Password',
     passwordMissing: 'Enter your password.',
+    tooManyAttempts: 'That’s too many tries. Wait a few minutes, or reset your password.',
     submit: 'Sign in',
     forgotPassword: 'Forgot your password?',
     newMemberQuestion: 'New to Sunup?',
@@ -14,7 +15,7 @@ export const auth = {
   signedOut: {
     revoked: {
       title: 'You were signed out',
-      message: 'This happens when your password changes or your session ends. Sign in again.',
+      message: 'This can happen when your password changes. Sign in again.',
     },
     passwordChanged: {
       title: 'Your password was changed',
@@ -47,6 +48,7 @@ export const auth = {
     description: 'We’ll send a 6-digit code to the number or email on your account.',
     codeTitle: 'Choose a new password',
     codeDescription: 'If <strong>{{contact}}</strong> has an account, we sent it a 6-digit code.',
-    noAccess: 'Lost access to that number or email? Call us at {{phone}}.',
+    noAccessQuestion: 'Lost that number or email?',
   },
+  callSupport: 'Call us',
 };

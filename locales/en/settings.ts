@@ -91,7 +91,7 @@ export const settings = {
       },
       open_dispute: {
         title: 'We’re reviewing a purchase you reported',
-        message: 'You may get money back. Wait for our answer, or ask us for news.',
+        message: 'You may get money back. Wait for our answer, or ask us for an update.',
         action: 'Chat with us',
       },
       pending_cashback: {

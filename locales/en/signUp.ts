@@ -18,7 +18,7 @@ export const signUp = {
   contact: {
     phone: {
       title: 'Confirm your number',
-      description: 'Enter your number that ends in <strong>{{hint}}</strong>.',
+      description: 'Enter the number ending in <strong>{{hint}}</strong>.',
       label: 'Mobile number',
       invalid: 'Enter your 10-digit mobile number.',
     },
@@ -37,6 +37,7 @@ export const signUp = {
       phone: 'We texted 6 digits to <strong>{{contact}}</strong>.',
       email: 'We emailed 6 digits to <strong>{{contact}}</strong>.',
     },
+    noCodeQuestion: 'Still no code?',
     submit: 'Verify',
   },
   password: {

@@ -9,6 +9,8 @@ export const auth: Translation<typeof english> = {
     contactInvalid: 'Entrez un numéro de cellulaire à 10 chiffres ou une adresse courriel.',
     passwordLabel: 'Mot de passe',
     passwordMissing: 'Entrez votre mot de passe.',
+    tooManyAttempts:
+      'Trop d’essais. Attendez quelques minutes ou réinitialisez votre mot de passe.',
     submit: 'Se connecter',
     forgotPassword: 'Mot de passe oublié?',
     newMemberQuestion: 'Pas de compte?',
@@ -53,6 +55,7 @@ export const auth: Translation<typeof english> = {
     codeTitle: 'Votre nouveau mot de passe',
     codeDescription:
       'Si un compte est lié à <strong>{{contact}}</strong>, nous y avons envoyé un code à 6 chiffres.',
-    noAccess: 'Vous n’avez plus accès à ce numéro ou à ce courriel? Appelez-nous au {{phone}}.',
+    noAccessQuestion: 'Vous n’y avez plus accès?',
   },
+  callSupport: 'Appelez-nous',
 };

@@ -20,7 +20,7 @@ export const security: Translation<typeof english> = {
     unlockWith: 'Ouvrir avec {{method}}',
     unlock: 'Déverrouiller Sunup',
     usePassword: 'Utiliser le mot de passe',
-    notRecognized: 'Toujours verrouillée. Réessayez.',
+    notRecognized: 'L’appli reste verrouillée. Réessayez.',
     forgotPassword:
       'Déconnectez-vous, puis touchez «\u00A0Mot de passe oublié?\u00A0» pour en choisir un nouveau.',
   },

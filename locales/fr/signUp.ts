@@ -37,9 +37,10 @@ export const signUp: Translation<typeof english> = {
   code: {
     title: 'Entrez votre code',
     sentTo: {
-      phone: 'Nous avons texté 6 chiffres au <strong>{{contact}}</strong>.',
-      email: 'Nous avons envoyé 6 chiffres à <strong>{{contact}}</strong>.',
+      phone: 'Nous l’avons envoyé par texto au <strong>{{contact}}</strong>.',
+      email: 'Nous l’avons envoyé à <strong>{{contact}}</strong>.',
     },
+    noCodeQuestion: 'Toujours rien?',
     submit: 'Vérifier',
   },
   password: {
@@ -48,7 +49,7 @@ export const signUp: Translation<typeof english> = {
     submit: 'Créer le mot de passe',
     leaveTitle: 'Terminer plus tard?',
     leaveMessage:
-      'Il faut un mot de passe à votre compte. Pour reprendre, entrez le même code d’invitation.',
+      'Votre compte n’a pas encore de mot de passe. Pour reprendre, entrez le même code d’invitation.',
     leave: 'Terminer plus tard',
     stay: 'Poursuivre',
   },

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ExistingPasswordField } from '@/components/auth/ExistingPasswordField';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { AppText, navigateBack, Screen, ScreenHeader, TextLink } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { spacing } from '@/constants/layout';
+import { usePasswordErrorMessage } from '@/hooks/auth/usePasswordErrorMessage';
 import { useChangePasswordForm } from '@/hooks/settings/useChangePasswordForm';
 
 export default function ChangePasswordRoute(): ReactElement {
   const { t } = useTranslation();
   const { form, action, submitForm } = useChangePasswordForm(navigateBack);
-  const isIncorrect = action.refusal?.errorCode === 'credentials_invalid';
+  const currentPasswordError = usePasswordErrorMessage(action);
 
   return (
     <Screen
@@ -28,7 +29,7 @@ export default function ChangePasswordRoute(): ReactElement {
         control={form.control}
         name="currentPassword"
         label={t('settings.password.current')}
-        error={isIncorrect ? t('security.passwordPrompt.incorrect') : null}
+        error={currentPasswordError}
         autoFocus
         enterKeyHint="next"
         submitBehavior="submit"
@@ -38,7 +39,7 @@ export default function ChangePasswordRoute(): ReactElement {
       <NewPasswordField
         control={form.control}
         name="password"
-        error={isIncorrect ? null : action.errorMessage}
+        error={currentPasswordError ? null : action.errorMessage}
         onSubmitEditing={submitForm}
       />
       <TextLink

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { getStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
 import { members } from '@/domain/members/member';
 import { useSignUpStore } from '@/stores/signUpStore';
 import { pressControl, typeInField } from '@/tests/app/support/interactions';
@@ -126,6 +127,52 @@ describe('Sign up', () => {
     await app.restart(`/welcome?code=${invitationCode}`);
 
     expect(await screen.findByText('Confirm your email')).toBeOnTheScreen();
+  });
+
+  test('tapping the invitation link again stays at the code step', async () => {
+    const invitation = await createTestInvitation(sharedServer);
+    await renderApp({ url: `/welcome?code=${invitation.invitationCode}` });
+    const code = await openCodeStep(invitation);
+
+    await openDeepLink(`sunup://welcome?code=${invitation.invitationCode}`);
+    await typeInField('6-digit code', code);
+
+    expect(await screen.findByText('Create a password')).toBeOnTheScreen();
+  });
+
+  test('a worker who gets no code can call support', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderApp();
+    await openCodeStep(await createTestInvitation(sharedServer));
+
+    await pressControl('Call us');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+18005550199');
+  });
+
+  test('a worker who finishes later returns with the same invitation', async () => {
+    const invitation = await createTestInvitation(sharedServer);
+    await renderApp();
+    await openPasswordStep(invitation);
+    await pressControl('Close');
+    await pressControl('Finish later');
+
+    await enterInvitationCode(invitation.invitationCode);
+
+    expect(await screen.findByText('Confirm your email')).toBeOnTheScreen();
+  });
+
+  test('later messages use the language in which the worker signed up', async () => {
+    const invitation = await createTestInvitation(sharedServer, { language: 'fr' });
+    await renderApp();
+    await openPasswordStep(invitation);
+
+    await submitFirstPassword();
+
+    await waitFor(async () => {
+      const member = await sharedServer.database.getDocument(members, invitation.memberId);
+      expect(member.preferences.language).toBe('en');
+    });
   });
 
   test('Back leads from a resumed step to Welcome', async () => {
