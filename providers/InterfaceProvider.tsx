@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -43,4 +43,8 @@ export function InterfaceProvider({
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // On iOS, `display: 'none'` destroys the native views, with their scroll offsets and gestures.
+  hidden: Platform.OS === 'ios' ? { opacity: 0, pointerEvents: 'none' } : { display: 'none' },
+});

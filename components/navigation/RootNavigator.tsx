@@ -8,6 +8,9 @@ import { useStackOptions } from '@/hooks/common/useStackOptions';
 import { useConnectionMonitor } from '@/hooks/connection/useConnectionMonitor';
 import { useSessionStore } from '@/stores/sessionStore';
 
+// A transition would show the member's last screen to whoever signs out from the lock screen.
+const sessionScreenOptions = { animation: 'none' } as const;
+
 function SessionValidator(): null {
   useSessionValidation();
   return null;
@@ -25,13 +28,13 @@ export function RootNavigator(): ReactElement {
     <>
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={isSignedIn && hasPassword}>
-          <Stack.Screen name="(member)" />
+          <Stack.Screen name="(member)" options={sessionScreenOptions} />
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn && !hasPassword}>
           <Stack.Screen name="set-password" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="(auth)" />
+          <Stack.Screen name="(auth)" options={sessionScreenOptions} />
         </Stack.Protected>
       </Stack>
       {isSignedIn && <SessionValidator />}

@@ -19,7 +19,7 @@ describe('hasLockTimeoutElapsed', () => {
 });
 
 describe('isPasswordEntryRecent', () => {
-  const now = new Date('2027-01-08T12:05:00Z');
+  const nowMs = Date.parse('2027-01-08T12:05:00Z');
 
   test.each([
     ['just under five minutes ago', Date.parse('2027-01-08T12:00:01Z'), true],
@@ -27,6 +27,6 @@ describe('isPasswordEntryRecent', () => {
     ['in the future', Date.parse('2027-01-08T12:05:01Z'), false],
     ['never', null, false],
   ])('an entry made %s', (_title, enteredAtMs, expected) => {
-    expect(isPasswordEntryRecent(enteredAtMs, now)).toBe(expected);
+    expect(isPasswordEntryRecent(enteredAtMs, nowMs)).toBe(expected);
   });
 });

@@ -16,8 +16,8 @@ export function hasLockTimeoutElapsed(start: ClockReading, end: ClockReading): b
   return wallElapsedMs < 0 || Math.max(wallElapsedMs, monotonicElapsedMs) >= LOCK_TIMEOUT_MS;
 }
 
-/** An `enteredAtMs` after `now` means that the clock was set backwards, so it is not recent. */
-export function isPasswordEntryRecent(enteredAtMs: number | null, now: Date): boolean {
-  if (enteredAtMs === null || enteredAtMs > now.getTime()) return false;
-  return isSignInRecent(new Date(enteredAtMs), now);
+/** An `enteredAtMs` after `nowMs` means that the clock was set backwards, so it is not recent. */
+export function isPasswordEntryRecent(enteredAtMs: number | null, nowMs: number): boolean {
+  if (enteredAtMs === null || enteredAtMs > nowMs) return false;
+  return isSignInRecent(new Date(enteredAtMs), new Date(nowMs));
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { isPasswordEntryRecent } from '@/domain/security/timeouts';
 import { useSession } from '@/hooks/auth/useSession';
+import { updateSession } from '@/stores/sessionStore';
 
 export interface PasswordPrompt {
   isOpen: boolean;
@@ -21,9 +22,11 @@ export function usePasswordConfirmation(): PasswordConfirmation {
   const [deferredAction, setDeferredAction] = useState<{ run: () => void } | null>(null);
 
   function runAfterConfirmation(action: () => void): void {
-    if (biometricUnlock === 'on' || isPasswordEntryRecent(passwordEnteredAtMs, new Date())) {
+    if (biometricUnlock === 'on' || isPasswordEntryRecent(passwordEnteredAtMs, Date.now())) {
       action();
     } else {
+      // Otherwise, setting the phone's clock back could make the expired entry recent again.
+      updateSession({ passwordEnteredAtMs: null });
       setDeferredAction({ run: action });
     }
   }

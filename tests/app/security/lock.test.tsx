@@ -61,10 +61,10 @@ test('the app stays unlocked after four minutes in the background', async () => 
   expect(screen.getByText('$50.00')).toBeOnTheScreen();
 });
 
-test('the app locks when the clock was set backwards', async () => {
+test('the app locks after five minutes in the background', async () => {
   await renderWithUnlockOn();
 
-  returnFromBackground({ elapsedMinutes: -60 });
+  returnFromBackground({ elapsedMinutes: 5 });
 
   expect(screen.getByText(LOCK_MESSAGE)).toBeOnTheScreen();
   expect(screen.queryByText('$50.00')).toBeNull();
@@ -98,6 +98,17 @@ test('the password unlocks', async () => {
   await pressControl('Unlock Sunup');
 
   expect(await screen.findByText('$50.00')).toBeOnTheScreen();
+});
+
+test('a wrong password does not unlock', async () => {
+  await renderLockedApp();
+
+  await pressControl('Use password');
+  await typeInField('Password', 'wrong password');
+  await pressControl('Unlock Sunup');
+
+  await screen.findByText('That password isn’t right.');
+  expect(screen.queryByText('$50.00')).toBeNull();
 });
 
 test('signing out removes the lock screen', async () => {
@@ -162,13 +173,28 @@ test('turning Face ID on asks for a password that is no longer recent', async ()
   expect(await screen.findByRole('switch', { name: 'Face ID', checked: true })).toBeOnTheScreen();
 });
 
+test('setting the clock back does not avoid a password that was already asked for', async () => {
+  await renderWithFaceId('/settings');
+  await screen.findByText('Face ID');
+  expirePasswordEntry();
+  await pressControl('Face ID', 'switch');
+  await pressControl('Close');
+  await waitFor(() => expect(screen.queryByText('Enter your password')).toBeNull());
+
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 4 * 60_000);
+  fireEvent.press(screen.getByRole('switch', { name: 'Face ID' }));
+  clock.mockRestore();
+
+  expect(await screen.findByText('Enter your password')).toBeOnTheScreen();
+});
+
 test('closing the password sheet before the server answers confirms nothing', async () => {
   await renderWithFaceId('/settings');
   await screen.findByText('Face ID');
   expirePasswordEntry();
-  const expiredSession = useSessionStore.getState().session;
   await pressControl('Face ID', 'switch');
   await typeInField('Password', 'correct horse battery');
+  const expiredSession = useSessionStore.getState().session;
 
   fireEvent.press(screen.getByText('Confirm password'));
   fireEvent.press(screen.getByLabelText('Close'));
