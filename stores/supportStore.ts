@@ -1,5 +1,6 @@
-import { create } from 'zustand';
 import type { OutgoingMessage } from '@/domain/support/chatTimeline';
+import { createPersistedStore } from './createPersistedStore';
+import { usePendingRequestStore, type PendingRequest } from './pendingRequestStore';
 import { useSessionStore } from './sessionStore';
 
 export interface EmailDraft {
@@ -15,16 +16,19 @@ interface SupportState {
   emailDraft: EmailDraft;
 }
 
-/** What the member has written to support and not yet sent. It outlasts the Help screen, not the session. */
-export const useSupportStore = create<SupportState>(() => ({
+/** What the member has written to support and not yet sent. Sign-out erases it. */
+export const useSupportStore = createPersistedStore<SupportState>('support', {
   chatDraft: '',
   outgoingMessages: [],
   emailDraft: { replyToEmail: '', subject: '', body: '' },
-}));
-
-useSessionStore.subscribe(({ session }) => {
-  if (!session) useSupportStore.setState(useSupportStore.getInitialState());
 });
+
+/** Keeps `replyToEmail` for the next email. */
+export function clearEmailDraft(): void {
+  useSupportStore.setState(({ emailDraft }) => ({
+    emailDraft: { ...emailDraft, subject: '', body: '' },
+  }));
+}
 
 export function addOutgoingMessage(message: OutgoingMessage): void {
   useSupportStore.setState(({ outgoingMessages }) => ({
@@ -45,3 +49,23 @@ export function removeOutgoingMessages(ids: string[]): void {
     outgoingMessages: outgoingMessages.filter(({ id }) => !ids.includes(id)),
   }));
 }
+
+/** For launch, when the process that was sending these messages has ended. */
+export function markSendingMessagesFailed(): void {
+  for (const { id, status } of useSupportStore.getState().outgoingMessages) {
+    if (status === 'sending') setOutgoingMessageStatus(id, 'failed');
+  }
+}
+
+function isCompletedEmail({ name, status }: PendingRequest): boolean {
+  return name === 'sendSupportEmail' && status === 'completed';
+}
+
+// The server can confirm an email after its form has closed.
+usePendingRequestStore.subscribe(({ requests }) => {
+  if (requests.some(isCompletedEmail)) clearEmailDraft();
+});
+
+useSessionStore.subscribe(({ session }) => {
+  if (!session) useSupportStore.setState(useSupportStore.getInitialState());
+});

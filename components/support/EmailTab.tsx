@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, InlineMessage, Screen, Skeleton, SkeletonGroup } from '@/components/common';
+import { InlineMessage, Screen, Skeleton, SkeletonGroup } from '@/components/common';
 import { QueryView } from '@/components/queries/QueryView';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import { radii } from '@/constants/layout';
 import { useMember } from '@/hooks/account/useAccount';
@@ -30,13 +31,7 @@ export function EmailTab(): ReactElement {
       {!sendEmail.disabledReason && (
         <InlineMessage message={sendEmail.errorMessage} align="center" />
       )}
-      <Button
-        label={t('support.email.send')}
-        onPress={submitForm}
-        isPending={sendEmail.isPending}
-        isDisabled={sendEmail.disabledReason !== null}
-        disabledReason={sendEmail.disabledReason}
-      />
+      <SubmitButton label={t('support.email.send')} action={sendEmail} onPress={submitForm} />
     </>
   );
 

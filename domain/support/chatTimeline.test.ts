@@ -14,7 +14,7 @@ function createStoredMessage(localTime, fields = {}) {
 const failedMessage = {
   id: 'outgoing',
   body: 'Hello',
-  sentAt: new Date('2027-01-08T09:00'),
+  sentAtMs: Date.parse('2027-01-08T09:00'),
   status: 'failed',
 };
 

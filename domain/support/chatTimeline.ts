@@ -4,11 +4,13 @@ import type { SupportMessage } from './supportMessage';
 const MAX_GROUP_GAP_MS = 5 * 60_000;
 
 /** A member's message on the phone that wrote it. The stored message gets the same `id`. */
-export interface OutgoingMessage extends Pick<SupportMessage, 'id' | 'body' | 'sentAt'> {
+export interface OutgoingMessage extends Pick<SupportMessage, 'id' | 'body'> {
+  /** Not a Date, because the message is saved as JSON. */
+  sentAtMs: number;
   status: 'sending' | 'sent' | 'failed';
 }
 
-type ChatMessage = OutgoingMessage & Pick<SupportMessage, 'fromAgent'>;
+type ChatMessage = Omit<SupportMessage, 'memberId'> & Pick<OutgoingMessage, 'status'>;
 
 export interface ChatEntry extends ChatMessage {
   startsDay: boolean;
@@ -39,7 +41,11 @@ export function buildChatTimeline(
   const messages: ChatMessage[] = [
     ...outgoingMessages
       .filter(({ id }) => !storedIds.has(id))
-      .map((message) => ({ ...message, fromAgent: false })),
+      .map(({ sentAtMs, ...message }) => ({
+        ...message,
+        sentAt: new Date(sentAtMs),
+        fromAgent: false,
+      })),
     ...storedMessages.map((message) => ({ ...message, status: 'sent' as const })),
   ];
 

@@ -38,14 +38,14 @@ export function useChatTimeline(): QueryResult<PagedList<ChatEntry>> {
 
 interface ChatActions {
   sendDraft: () => void;
-  retryMessage: (message: OutgoingMessage) => void;
+  retryMessage: (entry: ChatEntry) => void;
 }
 
 export function useChatActions(): ChatActions {
   const { firebase } = useGateways();
   const { memberId } = useSession();
 
-  async function sendMessage({ id, body }: OutgoingMessage): Promise<void> {
+  async function sendMessage({ id, body }: Pick<OutgoingMessage, 'id' | 'body'>): Promise<void> {
     setOutgoingMessageStatus(id, 'sending');
     try {
       await createSupportMessage(firebase, { id, memberId, body });
@@ -63,7 +63,7 @@ export function useChatActions(): ChatActions {
     const message: OutgoingMessage = {
       id: randomUUID(),
       body,
-      sentAt: new Date(),
+      sentAtMs: Date.now(),
       status: 'sending',
     };
     useSupportStore.setState({ chatDraft: '' });

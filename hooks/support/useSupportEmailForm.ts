@@ -5,7 +5,7 @@ import { z } from 'zod/v3';
 import type { ResponseOf } from '@/domain/api';
 import { replyToEmailSchema, supportEmailFieldsSchema } from '@/domain/support/fields';
 import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
-import { useSupportStore, type EmailDraft } from '@/stores/supportStore';
+import { clearEmailDraft, useSupportStore, type EmailDraft } from '@/stores/supportStore';
 
 interface SupportEmailForm {
   control: Control<EmailDraft>;
@@ -38,10 +38,19 @@ export function useSupportEmailForm(hasAccountEmail: boolean): SupportEmailForm 
     [subscribe],
   );
 
+  // The stored draft differs from the form only after `clearEmailDraft`.
+  useEffect(
+    () =>
+      useSupportStore.subscribe(({ emailDraft }) => {
+        if (emailDraft.body !== getValues('body')) reset(emailDraft);
+      }),
+    [getValues, reset],
+  );
+
   const sendEmail = useIdempotentCall('sendSupportEmail', {
     onSuccess(response) {
       setReceipt(response);
-      reset({ ...getValues(), subject: '', body: '' });
+      clearEmailDraft();
     },
   });
 

@@ -1,16 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { sendSupportEmail } from '@/functions/src/support/sendSupportEmail';
+import { pressControl, typeInField } from '@/tests/app/support/interactions';
+import { renderApp } from '@/tests/app/support/renderApp';
 import { createTestMember, generatePhoneNumber } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
-import { pressControl, typeInField } from './interactions';
-import { renderApp } from './renderApp';
 
 async function writeEmail(member) {
-  await renderApp({ member, url: '/help?tab=email' });
+  const app = await renderApp({ member, url: '/help?tab=email' });
   await typeInField('Subject', 'Missing tip');
   await typeInField('Message', 'Friday’s tip is missing.');
+  return app;
 }
 
 test('a phone member must enter a reply address', async () => {
@@ -30,6 +31,20 @@ test('a sent email leaves no draft', async () => {
   await screen.findByText('Your email is on its way');
   await pressControl('Chat', 'tab');
   await pressControl('Email', 'tab');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('an email that is confirmed after a restart leaves no draft', async () => {
+  const app = await writeEmail(await createTestMember(sharedServer));
+  app.network.interceptCalls('sendSupportEmail', 'holdRequest');
+  await pressControl('Send email');
+  await waitFor(() => expect(app.network.calls).toEqual(['sendSupportEmail']));
+  await app.network.deliverHeldRequest();
+
+  await app.restart('/help?tab=email');
+  await screen.findByText('Your email to support was sent.');
+  await pressControl('Done');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
 });

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notifications } from '@/domain/notifications/notification';
 import { supportMessages } from '@/domain/support/supportMessage';
+import { pressControl, typeInField } from '@/tests/app/support/interactions';
+import { renderApp } from '@/tests/app/support/renderApp';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
 import { createTestMember } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { sendSupportReply } from '@/tests/fixtures/support';
-import { pressControl, typeInField } from './interactions';
-import { renderApp } from './renderApp';
 
 async function openChat() {
   const member = await createTestMember(sharedServer);
