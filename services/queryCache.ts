@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 import superjson from 'superjson';
 
 /** Query options that keep the data on the phone, without expiry, until sign-out. */
@@ -31,6 +32,8 @@ export function createCachePersistence(): Omit<PersistQueryClientOptions, 'query
       deserialize: superjson.parse,
     }),
     maxAge: Infinity,
+    // Saved data is not parsed again, and another version of the app may have saved another shape.
+    buster: Constants.expoConfig?.version,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.isSaved === true && state.data !== undefined,
       shouldDehydrateMutation: () => false,

@@ -10,3 +10,7 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   hasNetwork: true,
   isServerReachable: true,
 }));
+
+export function isConnectionDown({ hasNetwork, isServerReachable }: ConnectionState): boolean {
+  return !hasNetwork || !isServerReachable;
+}

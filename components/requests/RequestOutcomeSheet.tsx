@@ -12,7 +12,7 @@ import {
   usePendingRequestStore,
 } from '@/stores/pendingRequestStore';
 
-/** Tells the member the outcome of a request whose screen closed before the server answered. */
+/** Tells the member the outcome of a request whose screen was not visible when the server answered. */
 export function RequestOutcomeSheet(): ReactElement {
   const { t } = useTranslation();
   const getRequestText = useRequestText();

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useGateways } from '@/hooks/common/useGateways';
@@ -6,16 +6,20 @@ import { reconnectFirestore, watchServerReachability } from '@/services/firebase
 import { useConnectionStore } from '@/stores/connectionStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
-/** Keeps the connection store current, and reconnects when the network or the app returns. */
+/** Keeps the connection store current, and reconnects when the network changes or the app returns. */
 export function useConnectionMonitor(): void {
   const { firestore } = useGateways().firebase;
   const memberId = useSessionStore((state) => state.session?.memberId);
 
   useEffect(() => {
-    return NetInfo.addEventListener(({ isConnected }) => {
+    let previousType: NetInfoState['type'] | undefined;
+    return NetInfo.addEventListener(({ isConnected, type }) => {
       const hasNetwork = isConnected !== false;
-      if (hasNetwork && !useConnectionStore.getState().hasNetwork)
-        void reconnectFirestore(firestore);
+      const hadNetwork = useConnectionStore.getState().hasNetwork;
+      // A switch between Wi-Fi and cellular can stall the open connection without closing it.
+      const hasSwitched = previousType !== undefined && type !== previousType;
+      if (hasNetwork && (!hadNetwork || hasSwitched)) void reconnectFirestore(firestore);
+      previousType = type;
       useConnectionStore.setState({ hasNetwork });
     });
   }, [firestore]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IdempotentCallableName, InputOf, ResponseOf } from '@/domain/api';
 import { playHaptic } from '@/services/device/haptics';
@@ -13,6 +13,7 @@ import {
   usePendingRequestStore,
   type RequestSummary,
 } from '@/stores/pendingRequestStore';
+import { useScreenVisibility } from './useScreenVisibility';
 import { useServerAction, type ActionOptions, type ServerAction } from './useServerAction';
 
 interface Submission<Name extends IdempotentCallableName> {
@@ -29,8 +30,8 @@ export interface IdempotentCall<Name extends IdempotentCallableName> extends Ser
 
 /**
  * The money path. It saves a new idempotency key, sends the request until its outcome is certain, and
- * leaves that outcome to `RequestOutcomeSheet` if the screen or the app has closed by then. After a
- * success it ignores `submit` until `reset`, so a tap during the exit transition sends nothing.
+ * leaves that outcome to `RequestOutcomeSheet` unless the member is looking at the screen by then. After
+ * a success it ignores `submit` until `reset`, so a tap during the exit transition sends nothing.
  */
 export function useIdempotentCall<Name extends IdempotentCallableName>(
   name: Name,
@@ -40,15 +41,8 @@ export function useIdempotentCall<Name extends IdempotentCallableName>(
   const unresolvedRequest = usePendingRequestStore(({ requests }) =>
     requests.find((request) => request.name === name && isUnresolved(request)),
   );
-  const isMounted = useRef(false);
+  const isScreenVisible = useScreenVisibility();
   const isCommitted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
 
   async function sendRequest(
     firebase: FirebaseClient,
@@ -65,12 +59,9 @@ export function useIdempotentCall<Name extends IdempotentCallableName>(
       playHaptic('success');
       return response;
     } finally {
-      if (isMounted.current) void removePendingRequest(idempotencyKey);
-      else
-        void setPendingRequestStatus(
-          idempotencyKey,
-          isCommitted.current ? 'completed' : 'cancelled',
-        );
+      const outcome = isCommitted.current ? 'completed' : 'cancelled';
+      if (isScreenVisible()) void removePendingRequest(idempotencyKey);
+      else void setPendingRequestStatus(idempotencyKey, outcome);
     }
   }
 

@@ -57,7 +57,7 @@ export const requests: Translation<typeof english> = {
   completedTitle: 'C’est fait',
   cancelledTitle: 'Ça n’a pas fonctionné',
   unknownMessage:
-    'Nous attendons la confirmation. Rien ne sera fait en double, et nous vous aviserons dès que nous l’aurons.',
+    'Rien ne sera fait en double. Nous vous aviserons dès que nous aurons la confirmation.',
   blockedByEarlierRequest:
     'Nous vérifions encore votre dernière demande. Vous pourrez continuer ensuite.',
   discard: {

@@ -5,8 +5,6 @@ import type { FirebaseClient } from './client';
 import { reconnectFirestore } from './reachability';
 import { endSession } from './session';
 
-const CALL_TIMEOUT_MS = 15_000;
-
 /** Calls a Cloud Function once. Every failure is a `RefusalError`; a revoked session also signs out. */
 export async function callFunction<Name extends CallableName>(
   firebase: FirebaseClient,
@@ -14,7 +12,7 @@ export async function callFunction<Name extends CallableName>(
   input: InputOf<Name>,
 ): Promise<ResponseOf<Name>> {
   const call = httpsCallable<InputOf<Name>, ResponseOf<Name>>(firebase.functions, name, {
-    timeout: CALL_TIMEOUT_MS,
+    timeout: firebase.callTimeoutMs,
   });
   try {
     // When a token refresh fails, the SDK sends the call without a token. Refreshing here reports a

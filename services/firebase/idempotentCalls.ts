@@ -42,6 +42,26 @@ export async function resolveOutcome(
 }
 
 /**
+ * Calls `name` once. After half of `callTimeoutMs` the request becomes `confirming`, which lets the
+ * member leave: with a token refresh, an attempt can take over a minute to fail.
+ */
+async function sendAttempt<Name extends IdempotentCallableName>(
+  firebase: FirebaseClient,
+  name: Name,
+  input: InputOf<Name>,
+): Promise<ResponseOf<Name>> {
+  const timeout = setTimeout(
+    () => void setPendingRequestStatus(input.idempotencyKey, 'confirming'),
+    firebase.callTimeoutMs / 2,
+  );
+  try {
+    return await callFunction(firebase, name, input);
+  } finally {
+    clearTimeout(timeout);
+  }
+}
+
+/**
  * Sends a pending request and settles only when its outcome is certain: it returns the response of a
  * committed request, and throws for one that did not and cannot commit.
  */
@@ -60,7 +80,7 @@ export async function sendIdempotentRequest<Name extends IdempotentCallableName>
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
     if (Date.now() > deadlineMs || !isPending(idempotencyKey)) break;
     try {
-      return await callFunction(firebase, name, input);
+      return await sendAttempt(firebase, name, input);
     } catch (error) {
       const refusal = parseRefusal(error);
       if (refusal.errorCode !== 'unavailable') {
@@ -70,7 +90,7 @@ export async function sendIdempotentRequest<Name extends IdempotentCallableName>
         break;
       }
     }
-    if (attemptIndex === 0) void setPendingRequestStatus(idempotencyKey, 'confirming');
+    void setPendingRequestStatus(idempotencyKey, 'confirming');
     await waitMilliseconds(RETRY_DELAY_MS);
   }
 

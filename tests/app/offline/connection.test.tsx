@@ -1,11 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { transfers } from '@/domain/transfers/transfer';
 import { setAppState, setNetworkConnected } from '@/tests/app/support/deviceEvents';
 import { pressControl } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
 import { lookUpMember, renderMemberTransferReview } from '@/tests/app/transfers/sendInteractions';
 import { createTestMember } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { createSenderAndRecipient, sendToMember } from '@/tests/fixtures/transfers';
 import { creditWallet } from '@/tests/fixtures/wallets';
 import { backdateSavedCache, waitForSavedHome } from './savedCache';
 
@@ -49,11 +51,38 @@ test('a connected network that cannot reach the server disables Send', async () 
 test('a connection that stalls without closing counts as offline once a call times out', async () => {
   const { app } = await renderSavedHome();
   await pressControl('Send');
+  app.firebase.callTimeoutMs = 100;
   app.network.stallConnections();
 
   await lookUpMember('daniel@example.com');
 
   expect(await screen.findByText(OFFLINE_REASON)).toBeOnTheScreen();
+});
+
+test('a connection that stalls on a switch from Wi-Fi to cellular counts as offline', async () => {
+  const { app } = await renderSavedHome();
+  const [reportNetworkState] = NetInfo.addEventListener.mock.lastCall;
+  reportNetworkState({ isConnected: true, type: 'wifi' });
+  app.network.stallConnections();
+
+  reportNetworkState({ isConnected: true, type: 'cellular' });
+
+  expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+test('a screen that failed to load recovers on return to the foreground', async () => {
+  const { sender, recipient } = await createSenderAndRecipient(sharedServer);
+  const { transferId } = await sendToMember(sharedServer, sender, recipient);
+  const transferRef = sharedServer.database.getRef(transfers, transferId);
+  await transferRef.update({ recipientName: null });
+  await renderApp({ member: sender, url: `/transfers/${transferId}` });
+  await screen.findByText('We couldn’t load this');
+  await transferRef.update({ recipientName: 'Daniel O.' });
+
+  setAppState('background');
+  setAppState('active');
+
+  expect(await screen.findByText('sent to Daniel O.')).toBeOnTheScreen();
 });
 
 test('the app recovers by itself when the server is reachable again', async () => {
