@@ -1,7 +1,8 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmationSheet, InlineMessage } from '@/components/common';
+import { ConfirmationSheet, InlineMessage } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import type { ETransferReceipt } from '@/domain/transfers/receipt';
 import { canRequestCancellation } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -14,6 +15,8 @@ export function CancelETransferButton({ transfer }: { transfer: ETransferReceipt
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const cancellation = useIdempotentCall('cancelETransfer');
   const canCancel = canRequestCancellation(transfer);
+  // The response can precede the change of `transfer`.
+  const isPending = cancellation.isPending || cancellation.isSuccess;
 
   function confirmCancellation(): void {
     setIsSheetOpen(false);
@@ -24,14 +27,11 @@ export function CancelETransferButton({ transfer }: { transfer: ETransferReceipt
     <>
       <InlineMessage message={cancellation.errorMessage} align="center" />
       {canCancel && (
-        <Button
+        <SubmitButton
           variant="destructiveText"
           label={t('transfers.cancel.open')}
           onPress={() => setIsSheetOpen(true)}
-          // The response can precede the change of `transfer`.
-          isPending={cancellation.isPending || cancellation.isSuccess}
-          isDisabled={cancellation.disabledReason !== null}
-          disabledReason={cancellation.disabledReason}
+          action={{ ...cancellation, isPending }}
         />
       )}
       <ConfirmationSheet

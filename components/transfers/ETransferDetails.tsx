@@ -15,7 +15,7 @@ import { ETransferTimeline } from './ETransferTimeline';
 import { TransferHeadline } from './TransferHeadline';
 
 const headlineByStatus = {
-  submitted: { icon: Send, tone: 'accent', caption: 'sentTo' },
+  submitted: { icon: Send, tone: 'accent', caption: 'sendingTo' },
   sent: { icon: Send, tone: 'accent', caption: 'sentTo' },
   completed: { icon: Check, tone: 'positive', caption: 'depositedBy' },
   cancelled: { icon: Undo2, tone: 'warning', caption: 'refunded' },

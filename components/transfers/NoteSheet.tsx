@@ -10,7 +10,12 @@ export function NoteSheet({ form }: { form: MemberTransferForm }): ReactElement 
   const closeSheet = (): void => form.setIsNoteOpen(false);
 
   return (
-    <Sheet isOpen={form.isNoteOpen} onClose={closeSheet} title={t('transfers.note.add')}>
+    <Sheet
+      isOpen={form.isNoteOpen}
+      onClose={closeSheet}
+      title={t('transfers.note.add')}
+      footer={<Button label={t('common.done')} onPress={closeSheet} />}
+    >
       <FormTextField
         control={form.noteControl}
         name="note"
@@ -25,7 +30,6 @@ export function NoteSheet({ form }: { form: MemberTransferForm }): ReactElement 
         submitBehavior="blurAndSubmit"
         onSubmitEditing={closeSheet}
       />
-      <Button label={t('common.done')} onPress={closeSheet} />
     </Sheet>
   );
 }

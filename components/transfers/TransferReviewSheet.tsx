@@ -1,77 +1,67 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, InlineMessage, Sheet } from '@/components/common';
-import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
+import { InlineMessage, Sheet } from '@/components/common';
 import { PasswordConfirmationSheet } from '@/components/security/PasswordConfirmationSheet';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { usePasswordConfirmation } from '@/hooks/security/usePasswordConfirmation';
 import type { TransferReview } from '@/hooks/transfers/useTransferReview';
 import { TransferDraftSummary } from './TransferDraftSummary';
+import { TransferReviewActions } from './TransferReviewActions';
+
+function navigateHome(): void {
+  router.dismissTo('/');
+}
 
 /** The last step before money leaves the wallet, with the password prompt if one is due. */
-export function TransferReviewSheet({ review }: { review: TransferReview }): ReactElement {
+export function TransferReviewSheet({ review }: { review: TransferReview }): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { runAfterConfirmation, sheetProps: passwordPrompt } = usePasswordConfirmation();
-  const { draft, call, isSubmitted, closeReview, sendDraft } = review;
-  const kind = draft?.kind ?? 'member';
-  const amount = formatMoney(draft?.amountCents ?? 0);
+  const { draft, isOpen, call, closeReview, sendDraft } = review;
+  if (!draft) return null;
+
+  const { kind, recipientName } = draft;
+  const amount = formatMoney(draft.amountCents);
   const confirmLabel = t('transfers.review.confirm', { amount });
-  const isAmountRefused = call.refusal?.details.availableCents !== undefined;
-  const navigateHome = (): void => router.dismissTo('/');
+
+  function getTitle(): string {
+    if (call.isConfirming) return t('transfers.review.title.confirming');
+    if (call.refusal) return t('transfers.review.title.refused');
+    return t(`transfers.review.title.${kind}`);
+  }
+
+  function openPasswordReset(): void {
+    closeReview();
+    router.push('/settings/reset-password');
+  }
 
   return (
     <>
       <Sheet
-        isOpen={draft !== null && !passwordPrompt.isOpen && !call.isSuccess}
+        isOpen={isOpen && !passwordPrompt.isOpen}
         isDismissable={!call.isPending || call.isConfirming}
         onClose={call.isConfirming ? navigateHome : closeReview}
-        title={t(`transfers.review.title.${kind}`)}
+        title={getTitle()}
+        footer={
+          <TransferReviewActions
+            review={review}
+            confirmLabel={confirmLabel}
+            onConfirm={() => runAfterConfirmation(sendDraft)}
+            onLeave={navigateHome}
+          />
+        }
       >
-        {draft && <TransferDraftSummary draft={draft} />}
-        {!call.errorMessage && !call.isConfirming && (
+        <TransferDraftSummary draft={draft} />
+        {!call.refusal && !call.isConfirming && (
           <InlineMessage tone="muted" message={t(`transfers.review.notice.${kind}`)} />
-        )}
-        <InlineMessage message={call.errorMessage} />
-        {call.isConfirming ? (
-          <>
-            <UnresolvedRequestBanner name={kind === 'member' ? 'memberTransfer' : 'eTransfer'} />
-            <Button
-              variant="secondary"
-              label={t('transfers.review.leave')}
-              onPress={navigateHome}
-            />
-          </>
-        ) : (
-          <View>
-            {!isAmountRefused && (
-              <Button
-                label={confirmLabel}
-                onPress={() => runAfterConfirmation(sendDraft)}
-                isPending={isSubmitted}
-                isDisabled={!isSubmitted && call.disabledReason !== null}
-                disabledReason={call.disabledReason}
-              />
-            )}
-            <Button
-              variant={isAmountRefused ? 'primary' : 'text'}
-              label={t('common.edit')}
-              onPress={closeReview}
-              isDisabled={isSubmitted}
-            />
-          </View>
         )}
       </Sheet>
       <PasswordConfirmationSheet
         {...passwordPrompt}
-        message={t('transfers.review.passwordMessage', { amount, name: draft?.recipientName })}
+        message={t('transfers.review.passwordMessage', { amount, name: recipientName })}
         submitLabel={confirmLabel}
-        onForgotPassword={() => {
-          closeReview();
-          router.push('/settings/reset-password');
-        }}
+        onForgotPassword={openPasswordReset}
       />
     </>
   );

@@ -12,7 +12,7 @@ export function useTimelineCaptions(
 ): Record<TimelineStep['name'], string | null> {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
-  const { createdAt, expiresAt, finalizedAt, failureReason } = transfer;
+  const { createdAt, expiresAt, finalizedAt, cancelRequestedAt, failureReason } = transfer;
   const contact = formatContact(transfer.recipient);
   const finalTime = finalizedAt && formatDateTime(finalizedAt);
   const reason = t(`transfers.timeline.failureReasons.${failureReason ?? 'provider_rejected'}`, {
@@ -27,7 +27,7 @@ export function useTimelineCaptions(
     waiting: t('transfers.timeline.expiresOn', { date: formatDate(getLocalDate(expiresAt)) }),
     cancelling: t('transfers.timeline.refundPending'),
     expiring: t('transfers.timeline.refundPending'),
-    deposited: finalTime,
+    deposited: cancelRequestedAt ? t('transfers.timeline.depositedBeforeCancellation') : finalTime,
     cancelled: t('transfers.timeline.notDeposited'),
     expired: reason,
     failed: reason,

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import type { ResponseOf } from '@/domain/api';
 import type { TransferDraft } from '@/domain/transfers/draft';
 import { buildReceipt } from '@/domain/transfers/receipt';
@@ -9,8 +9,9 @@ import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdem
 import { getTransferSource } from '@/services/firebase/transfers';
 
 export interface TransferReview {
-  /** The transfer under review, or null while the member is editing. */
+  /** The transfer that was last opened for review. */
   draft: TransferDraft | null;
+  isOpen: boolean;
   call: Omit<IdempotentCall<'memberTransfer' | 'eTransfer'>, 'submit'>;
   /** True from the confirmation on, unless the transfer is refused. */
   isSubmitted: boolean;
@@ -19,23 +20,38 @@ export interface TransferReview {
   sendDraft: () => void;
 }
 
-/** Takes a transfer of either kind from its review to its receipt, which replaces the screen. */
+/** Takes a transfer of either kind from its review to its receipt. */
 export function useTransferReview(): TransferReview {
   const queryClient = useQueryClient();
   const { memberId } = useSession();
   const [draft, setDraft] = useState<TransferDraft | null>(null);
+  const [isReviewing, setIsReviewing] = useState(false);
+  const [committedId, setCommittedId] = useState<string | null>(null);
 
-  function showReceipt(response: ResponseOf<'memberTransfer' | 'eTransfer'>): void {
-    const { transferId } = response;
+  // `replace` acts on the top screen, so it waits while a link or an alert has covered this one.
+  useFocusEffect(
+    useCallback(() => {
+      if (committedId) router.replace(`/transfers/${committedId}`);
+    }, [committedId]),
+  );
+
+  function saveReceipt(response: ResponseOf<'memberTransfer' | 'eTransfer'>): void {
     // The receipt renders from this entry without waiting for its listener.
-    const { queryKey } = getTransferSource(memberId, transferId);
+    const { queryKey } = getTransferSource(memberId, response.transferId);
     if (draft) queryClient.setQueryData(queryKey, [buildReceipt(draft, response, new Date())]);
-    router.replace({ pathname: '/transfers/[id]', params: { id: transferId } });
+    setCommittedId(response.transferId);
   }
 
-  const memberTransfer = useIdempotentCall('memberTransfer', { onSuccess: showReceipt });
-  const eTransfer = useIdempotentCall('eTransfer', { onSuccess: showReceipt });
+  const memberTransfer = useIdempotentCall('memberTransfer', { onSuccess: saveReceipt });
+  const eTransfer = useIdempotentCall('eTransfer', { onSuccess: saveReceipt });
   const call = draft?.kind === 'etransfer' ? eTransfer : memberTransfer;
+  // A transfer with an unknown outcome blocks both kinds, or it could be repeated in the other tab.
+  const disabledReason = memberTransfer.disabledReason ?? eTransfer.disabledReason;
+
+  function openReview(nextDraft: TransferDraft): void {
+    setDraft(nextDraft);
+    setIsReviewing(true);
+  }
 
   function sendDraft(): void {
     if (!draft) return;
@@ -54,14 +70,16 @@ export function useTransferReview(): TransferReview {
 
   function closeReview(): void {
     call.reset();
-    setDraft(null);
+    setIsReviewing(false);
   }
 
   return {
     draft,
-    call,
+    // A tap right after the confirmation can close the review, which must still show the outcome.
+    isOpen: (isReviewing || call.isPending || call.refusal !== null) && !call.isSuccess,
+    call: { ...call, disabledReason },
     isSubmitted: call.isPending || call.isSuccess,
-    openReview: setDraft,
+    openReview,
     closeReview,
     sendDraft,
   };

@@ -66,16 +66,22 @@ export const transfers = {
   },
   review: {
     open: 'Review',
-    title: { member: 'Review your transfer', etransfer: 'Review your e-Transfer' },
+    title: {
+      member: 'Review your transfer',
+      etransfer: 'Review your e-Transfer',
+      confirming: 'Waiting for confirmation',
+      refused: 'Nothing was sent',
+    },
     notice: {
       member: 'It arrives right away and can’t be undone.',
       etransfer: 'Give them the answer yourself. We can’t show it again.',
     },
     confirm: 'Send {{amount}}',
-    passwordMessage: 'Confirm it’s you to send {{name}} {{amount}}.',
+    passwordMessage: 'To send {{amount}} to {{name}}, confirm it’s you.',
     leave: 'Back to Home',
   },
   receipt: {
+    sendingTo: 'on its way to {{name}}',
     sentTo: 'sent to {{name}}',
     depositedBy: 'deposited by {{name}}',
     refunded: 'is back in your wallet',
@@ -115,6 +121,7 @@ export const transfers = {
     expiresOn: 'Comes back to you on {{date}} if unclaimed',
     refundPending: 'The money comes back once we confirm it wasn’t deposited',
     notDeposited: 'It can no longer be deposited',
+    depositedBeforeCancellation: 'They deposited it before it could be cancelled',
     failureReasons,
   },
   cancel: {

@@ -18,7 +18,7 @@ export const transfers: Translation<typeof english> = {
     contactLabel: 'Son cellulaire ou son courriel',
     hint: 'Vous verrez son nom avant d’envoyer.',
     submit: 'Trouver le membre',
-    notMemberTitle: 'Pas sur Sunup?',
+    notMemberTitle: 'Pas membre de Sunup?',
     notMemberMessage: 'Le Virement Interac est aussi sans frais.',
     useETransfer: 'Faire un virement',
     changeRecipient: 'Changer de destinataire',
@@ -60,7 +60,12 @@ export const transfers: Translation<typeof english> = {
   },
   review: {
     open: 'Vérifier',
-    title: { member: 'Vérifiez votre envoi', etransfer: 'Vérifiez votre virement' },
+    title: {
+      member: 'Vérifiez votre envoi',
+      etransfer: 'Vérifiez votre virement',
+      confirming: 'Confirmation en attente',
+      refused: 'Rien n’a été envoyé',
+    },
     notice: {
       member: 'L’envoi est immédiat et ne peut pas être annulé.',
       etransfer: 'Donnez-lui la réponse vous-même. Nous ne pourrons plus l’afficher.',
@@ -70,6 +75,7 @@ export const transfers: Translation<typeof english> = {
     leave: 'Retour à l’accueil',
   },
   receipt: {
+    sendingTo: 'en cours d’envoi à {{name}}',
     sentTo: 'envoyés à {{name}}',
     depositedBy: 'déposés par {{name}}',
     refunded: 'de retour dans votre portefeuille',
@@ -107,8 +113,9 @@ export const transfers: Translation<typeof english> = {
       refunded: 'Remis dans votre portefeuille',
     },
     expiresOn: 'Vous revient le {{date}} s’il n’est pas déposé',
-    refundPending: 'L’argent vous reviendra une fois confirmé qu’il n’a pas été déposé',
+    refundPending: 'L’argent vous reviendra dès que nous saurons qu’il n’a pas été déposé',
     notDeposited: 'Il ne peut plus être déposé',
+    depositedBeforeCancellation: 'Il a été déposé avant de pouvoir être annulé',
     failureReasons: {
       recipient_declined: 'Le destinataire l’a refusé',
       recipient_unreachable:

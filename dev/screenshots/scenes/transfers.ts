@@ -1,26 +1,17 @@
+import { clickButton, waitForText } from '@/dev/browser/interactions';
 import {
   delayCallable,
-  delayFirestore,
   disconnectNetwork,
   dropCallableResponse,
   failCallable,
 } from '@/dev/browser/network';
 import { expirePasswordEntry, signIn } from '@/dev/browser/signIn';
-import { transfers } from '@/domain/transfers/transfer';
 import { createTestMember, generatePhoneNumber } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
-import { sendETransferEvent, sendToMember, submitETransfer } from '@/tests/fixtures/transfers';
+import { sendToMember, submitETransfer } from '@/tests/fixtures/transfers';
 import type { Scenes } from '../scene';
 
 const LONG_NAME = 'Marie-Alexandrine Beauchamp-Villeneuve de la Rochefoucauld Jr';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
 
 async function clickKeys(page, digits) {
   for (const digit of digits) await clickButton(page, digit);
@@ -124,46 +115,6 @@ export const scenes: Scenes = {
     await clickButton(page, t('transfers.cancel.confirm'));
     await waitForText(page, t('transfers.timeline.steps.refunded'));
     await capture('etransfer-cancelled');
-  },
-
-  async outcomes({ page, t, language, capture }) {
-    const member = await createTestMember(sharedServer, { language, balanceCents: 100_000 });
-    const outcomes = {
-      deposited: { status: 'completed' },
-      failed: { status: 'failed', reason: 'recipient_unreachable' },
-      expired: { status: 'cancelled', reason: 'expired' },
-    };
-    await signIn(page, member);
-
-    for (const [name, event] of Object.entries(outcomes)) {
-      const { transferId } = await submitETransfer(sharedServer, member, {
-        recipientName: LONG_NAME,
-      });
-      await sendETransferEvent(sharedServer, { transferId, ...event });
-      await page.goto(`/transfers/${transferId}`);
-      await waitForText(page, t('transfers.limits.today'));
-      await capture(`etransfer-${name}`);
-    }
-
-    const { transferId } = await submitETransfer(sharedServer, member);
-    await page.goto(`/transfers/${transferId}`);
-    await waitForText(page, t('transfers.timeline.steps.sent'));
-    const reconnect = await disconnectNetwork(page);
-    await capture('etransfer-offline');
-    await reconnect();
-    await sharedServer.database
-      .getRef(transfers, transferId)
-      .update({ cancelRequestedAt: new Date() });
-    await waitForText(page, t('transfers.timeline.refundPending'));
-    await capture('etransfer-cancelling');
-
-    const releaseReads = await delayFirestore(page);
-    await page.goto('/transfers/unknown');
-    await page.getByRole('button', { name: t('common.close') }).waitFor();
-    await capture('transfer-loading');
-    await releaseReads();
-    await waitForText(page, t('transfers.receipt.notFoundTitle'));
-    await capture('transfer-not-found');
   },
 
   async largeAmount({ page, t, language, capture }) {

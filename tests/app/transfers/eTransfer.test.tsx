@@ -94,6 +94,13 @@ describe('the status', () => {
     return { app, member, transferId };
   }
 
+  /** The fake provider confirms at once, so this records the request without delivering it. */
+  function recordCancellationRequest(transferId) {
+    return sharedServer.database
+      .getRef(transfers, transferId)
+      .update({ cancelRequestedAt: new Date() });
+  }
+
   test('follows a deposit live, and then offers no cancellation', async () => {
     const { transferId } = await renderSentETransfer();
 
@@ -116,13 +123,21 @@ describe('the status', () => {
   test('reports no refund while the provider has not confirmed a cancellation', async () => {
     const { transferId } = await renderSentETransfer();
 
-    // The fake provider confirms at once, so this records the request without delivering it.
-    await sharedServer.database
-      .getRef(transfers, transferId)
-      .update({ cancelRequestedAt: new Date() });
+    await recordCancellationRequest(transferId);
 
     expect(await screen.findByText('Cancelling')).toBeOnTheScreen();
     expect(screen.queryByText('is back in your wallet')).not.toBeOnTheScreen();
+  });
+
+  test('says that a deposit came before the cancellation', async () => {
+    const { transferId } = await renderSentETransfer();
+    await recordCancellationRequest(transferId);
+
+    await sendETransferEvent(sharedServer, { transferId, status: 'completed' });
+
+    expect(
+      await screen.findByText('They deposited it before it could be cancelled'),
+    ).toBeOnTheScreen();
   });
 
   test.each([

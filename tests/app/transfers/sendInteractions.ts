@@ -15,8 +15,7 @@ export async function pressDigits(digits) {
 /** Launches the app for a member with $50, and stops at the review of $20 to Daniel Okafor. */
 export async function renderMemberTransferReview() {
   const { sender, recipient } = await createSenderAndRecipient(sharedServer);
-  const app = await renderApp({ member: sender });
-  await pressControl('Send');
+  const app = await renderApp({ member: sender, url: '/send' });
   await lookUpMember(recipient.contact);
   await pressDigits('20');
   await pressControl('Review');
