@@ -2,7 +2,7 @@ import type { IncomeKind } from '@/domain/statements/totals';
 
 const incomeKinds = {
   wages: 'Wages on payday',
-  advance: 'Wages taken early',
+  advance: 'Early pay',
   tip: 'Tips',
   bonus: 'Bonuses',
   commission: 'Commissions',
@@ -26,7 +26,7 @@ export const statements = {
   incomeKinds,
   entries: 'Transactions',
   noEntries: 'No transactions for this month.',
-  adjustments: { credit: 'Amount returned', debit: 'Amount added' },
+  adjustments: { credit: 'Amount returned', debit: 'Rest of the final amount' },
   share: 'Share PDF',
   pdf: {
     fileName: 'Sunup-statement-{{month}}.pdf',
@@ -42,9 +42,9 @@ export const statements = {
     description: 'Description',
     balance: 'Balance',
     incomeNote:
-      'Employment income is what the employer paid into this account during the period. Wages on payday exclude wages taken early, so nothing is counted twice.',
+      'Employment income is what the employer paid into this account during the period. Early pay is wages already earned and taken before payday. Wages on payday exclude it, so nothing is counted twice.',
     amountNote:
-      'Amounts are in Canadian dollars, and balances include pending purchases. Dates follow the employer’s time zone ({{timeZone}}).',
+      'Amounts are in Canadian dollars, and balances include pending purchases. Dates follow the employer’s time zone.',
     contactNote: 'Questions about this statement? Write to {{email}} or call {{phone}}.',
   },
 };

@@ -18,14 +18,14 @@ export const statements: Translation<typeof english> = {
   incomeTotal: 'Revenu total',
   incomeKinds: {
     wages: 'Salaire du jour de paie',
-    advance: 'Salaire pris d’avance',
+    advance: 'Paie anticipée',
     tip: 'Pourboires',
     bonus: 'Primes',
     commission: 'Commissions',
   },
   entries: 'Opérations',
   noEntries: 'Aucune opération pour ce mois.',
-  adjustments: { credit: 'Montant remis', debit: 'Montant ajouté' },
+  adjustments: { credit: 'Montant remis', debit: 'Reste du montant final' },
   share: 'Partager le PDF',
   pdf: {
     fileName: 'Sunup-releve-{{month}}.pdf',
@@ -41,9 +41,9 @@ export const statements: Translation<typeof english> = {
     description: 'Description',
     balance: 'Solde',
     incomeNote:
-      'Le revenu d’emploi correspond aux sommes versées par l’employeur dans ce compte pendant la période. Le salaire du jour de paie exclut le salaire pris d’avance; rien n’est donc compté deux fois.',
+      'Le revenu d’emploi correspond aux sommes versées par l’employeur dans ce compte pendant la période. La paie anticipée est du salaire déjà gagné et touché d’avance. Le salaire du jour de paie ne la comprend pas; rien n’est donc compté deux fois.',
     amountNote:
-      'Les montants sont en dollars canadiens et les soldes tiennent compte des achats en attente. Les dates suivent le fuseau horaire de l’employeur ({{timeZone}}).',
+      'Les montants sont en dollars canadiens et les soldes tiennent compte des achats en attente. Les dates suivent le fuseau horaire de l’employeur.',
     contactNote: 'Des questions sur ce relevé? Écrivez à {{email}} ou composez le {{phone}}.',
   },
 };

@@ -10,7 +10,12 @@ import type { Statement, StatementEntry } from '@/domain/statements/statement';
 import { calculateStatementTotals } from '@/domain/statements/totals';
 import { html, type Markup } from '@/services/html';
 import { statementStyles } from './statementStyles';
-import { listBalanceLines, listIncomeLines, type StatementLine } from './statementText';
+import {
+  getClosingLabel,
+  listBalanceLines,
+  listIncomeLines,
+  type StatementLine,
+} from './statementText';
 
 interface RenderContext {
   t: TFunction;
@@ -85,8 +90,17 @@ function renderEntry(entry: StatementEntry, { language, getEntryTitle }: RenderC
   </tr>`;
 }
 
+function renderBalanceRow(label: string, balanceCents: number, language: Language): Markup {
+  return html`<tr class="balance">
+    <td></td>
+    <td colspan="3" class="description">${label}</td>
+    <td class="amount">${formatCents(balanceCents, language)}</td>
+  </tr>`;
+}
+
 /** The head of the table repeats on each page, so it also identifies the statement. */
-function renderEntries({ entries, memberName, month }: Statement, context: RenderContext): Markup {
+function renderEntries(statement: Statement, context: RenderContext): Markup {
+  const { entries, memberName, month, openingBalanceCents, closingBalanceCents } = statement;
   const { t, language } = context;
   if (entries.length === 0) return html`<p>${t('statements.noEntries')}</p>`;
   return html`<table>
@@ -106,7 +120,9 @@ function renderEntries({ entries, memberName, month }: Statement, context: Rende
       </tr>
     </thead>
     <tbody>
+      ${renderBalanceRow(t('statements.openingBalance'), openingBalanceCents, language)}
       ${entries.map((entry) => renderEntry(entry, context))}
+      ${renderBalanceRow(getClosingLabel(statement, t), closingBalanceCents, language)}
     </tbody>
   </table>`;
 }
@@ -139,8 +155,7 @@ export function renderStatementHtml(statement: Statement, context: RenderContext
         ${statement.isFinal ? '' : html`<p class="notice">${t('statements.pdf.inProgress')}</p>`}
         ${renderTotals(statement, context)}
         <aside>
-          ${t('statements.pdf.incomeNote')}
-          ${t('statements.pdf.amountNote', { timeZone: statement.timeZone })}
+          ${t('statements.pdf.incomeNote')} ${t('statements.pdf.amountNote')}
           ${t('statements.pdf.contactNote', contacts)}
         </aside>
         ${renderEntries(statement, context)}

@@ -72,6 +72,7 @@ export const statementStyles: Markup = {
     th, td { padding: 4.5pt 0; text-align: left; vertical-align: top; white-space: nowrap; }
     th { border-bottom: 1px solid ${lightColors.text}; font-size: 8pt; font-weight: 600; }
     td { border-bottom: 1px solid ${lightColors.border}; }
+    .balance { font-weight: 700; }
     .description { padding-left: 16pt; white-space: normal; width: 100%; }
     .amount { font-variant-numeric: tabular-nums; padding-left: 22pt; text-align: right; }
     .table-title { border: 0; padding: 0; }

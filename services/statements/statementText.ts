@@ -9,6 +9,10 @@ export interface StatementLine {
   value: string;
 }
 
+export function getClosingLabel({ isFinal }: Statement, t: TFunction): string {
+  return isFinal ? t('statements.closingBalance') : t('statements.currentBalance');
+}
+
 /** Returns the lines from the opening balance to the closing balance, for the screen and the PDF. */
 export function listBalanceLines(
   statement: Statement,
@@ -27,7 +31,7 @@ export function listBalanceLines(
     },
     { label: t('statements.moneyOut'), value: formatCents(-debitCents, language) },
     {
-      label: statement.isFinal ? t('statements.closingBalance') : t('statements.currentBalance'),
+      label: getClosingLabel(statement, t),
       value: formatCents(statement.closingBalanceCents, language),
     },
   ];

@@ -1,8 +1,8 @@
 import { delayCallable, disconnectNetwork, failCallable } from '@/dev/browser/network';
 import { signIn } from '@/dev/browser/signIn';
-import { createTestEmployer } from '@/tests/fixtures/employers';
+import { createTestEmployer, getToday } from '@/tests/fixtures/employers';
 import { createTestMember } from '@/tests/fixtures/members';
-import { sendDeposit } from '@/tests/fixtures/pay';
+import { recordShift, runPayday, sendDeposit, takeAdvance } from '@/tests/fixtures/pay';
 import { createCardholder, preparePurchase, testMerchants } from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { getServerMonthsAgo } from '@/tests/fixtures/statements';
@@ -11,7 +11,19 @@ import type { Scenes } from '../scene';
 
 /** Creates a member whose statement for last month fills two pages. */
 async function createMemberWithHistory(language) {
-  const member = await createCardholder(getServerMonthsAgo(3), { language, balanceCents: 57_523 });
+  const employer = await createTestEmployer(sharedServer, {
+    openPeriodStart: getToday(getServerMonthsAgo(1, 1)),
+  });
+  const member = await createCardholder(getServerMonthsAgo(3), {
+    language,
+    employer,
+    balanceCents: 57_523,
+  });
+  for (const dayOfMonth of [1, 2, 5, 8, 12])
+    await recordShift(getServerMonthsAgo(1, dayOfMonth), member);
+  await takeAdvance(getServerMonthsAgo(1, 3), member, 15_000);
+  await runPayday(getServerMonthsAgo(1, 19), employer);
+
   const merchants = Object.values(testMerchants).slice(0, 12);
   for (const [index, merchant] of merchants.entries()) {
     await creditWallet(getServerMonthsAgo(1, index * 2 + 1), member, 6_150 + index * 425);
