@@ -39,6 +39,7 @@ test('lists a thread that waits for a reply', async () => {
 
 test('shows a reply after the member’s message', async () => {
   const member = await createThread('Where is my card?');
+  server.clock.advanceBy({ minutes: 1 });
   await runAdminCommand(client, ['reply', member.id, 'It is in the mail.']);
 
   const { stdout } = await runAdminCommand(client, ['read-thread', member.id]);
