@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, ScreenHeader } from '@/components/common';
+import { Button, InlineMessage, Screen, ScreenHeader } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import { formatContact } from '@/domain/contact';
 import { useCodeErrorMessage } from '@/hooks/auth/useCodeErrorMessage';
@@ -48,11 +48,14 @@ export function SignUpCodeStep({ invitation, delivery }: SignUpCodeStepProps): R
         />
       }
       footer={
-        action.refusal?.errorCode === 'contact_in_use' ? (
-          <Button label={t('auth.signIn.submit')} onPress={() => router.push('/sign-in')} />
-        ) : (
-          <SubmitButton label={t('signUp.code.submit')} action={action} onPress={submitForm} />
-        )
+        <>
+          <InlineMessage message={codeError ? null : action.errorMessage} align="center" />
+          {action.refusal?.errorCode === 'contact_in_use' ? (
+            <Button label={t('auth.signIn.submit')} onPress={() => router.push('/sign-in')} />
+          ) : (
+            <SubmitButton label={t('signUp.code.submit')} action={action} onPress={submitForm} />
+          )}
+        </>
       }
     >
       <StepHeading
@@ -62,7 +65,7 @@ export function SignUpCodeStep({ invitation, delivery }: SignUpCodeStepProps): R
       <VerificationCodeField
         control={form.control}
         name="verificationCode"
-        error={codeError ?? action.errorMessage}
+        error={codeError}
         resendControl={<ResendCodeLink delivery={delivery} action={resend} />}
         onChange={action.reset}
         onComplete={submitForm}

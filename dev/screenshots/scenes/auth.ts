@@ -22,6 +22,9 @@ export const scenes: Scenes = {
     await page.getByRole('alert').waitFor();
     await capture('auth-welcome-expired');
     await stopFailing();
+    const reconnect = await disconnectNetwork(page);
+    await capture('auth-welcome-offline');
+    await reconnect();
 
     await page.getByRole('button', { name: t('common.continue') }).click();
     await page.getByLabel(t('signUp.contact.phone.label')).fill(contact.slice(2));
@@ -44,15 +47,14 @@ export const scenes: Scenes = {
     await page.getByRole('button', { name: t('common.close') }).click();
     await page.getByText(t('signUp.password.leaveMessage')).waitFor();
     await capture('auth-password-leave');
-    await page.getByRole('button', { name: t('signUp.password.stay') }).click();
-    await page.getByRole('button', { name: t('signUp.password.submit') }).click();
-    await page.waitForURL('**/card/activate');
-    await capture('auth-card-step');
   },
 
   async signIn({ page, t, capture }) {
     const { contact } = await createTestMember(sharedServer);
-    await page.goto('/');
+    await page.goto('/unknown');
+    await page.getByText(t('navigation.notFoundTitle')).waitFor();
+    await capture('auth-not-found');
+    await page.getByRole('button', { name: t('navigation.notFoundAction') }).click();
     await page.getByRole('button', { name: t('auth.signIn.submit') }).click();
     await page.getByText(t('auth.signIn.title')).waitFor();
     await capture('auth-sign-in');
@@ -61,8 +63,9 @@ export const scenes: Scenes = {
     await page.getByLabel(t('auth.signIn.passwordLabel'), { exact: true }).fill('wrong password');
     await page.keyboard.press('Enter');
     await page.getByRole('alert').waitFor();
+    await capture('auth-sign-in-refused');
     const reconnect = await disconnectNetwork(page);
-    await capture('auth-sign-in-refused-offline');
+    await capture('auth-sign-in-offline');
     await reconnect();
 
     await page.getByRole('button', { name: t('auth.signIn.forgotPassword') }).click();
@@ -82,6 +85,7 @@ export const scenes: Scenes = {
       language,
     });
     await signIn(page, member);
+    await page.getByText('Maya', { exact: true }).waitFor();
     await sharedServer.database
       .getRef(members, member.id)
       .update({ sessionsRevokedAt: new Date(Date.now() + 1_000) });

@@ -13,6 +13,7 @@ export const scenes: Scenes = {
     });
     await signIn(page, member);
     await page.getByText(t('security.biometrics.offerMessage')).waitFor();
+    await page.getByText('Maya', { exact: true }).waitFor();
     await capture('security-offer');
 
     await page.evaluate('fakeDevice.biometrics.isOwnerRecognized = true');

@@ -41,6 +41,10 @@ export const scenes: Scenes = {
     await page.getByRole('button', { name: `${t('settings.profile.title')}, Maya` }).click();
     await page.getByLabel(t('settings.profile.name')).fill('Maya Tremblay-Roy');
     await capture('settings-profile');
+    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    await page.getByText(t('requests.discard.message')).waitFor();
+    await capture('settings-profile-discard');
+    await page.getByRole('button', { name: t('requests.discard.keepEditing') }).click();
     await page.getByRole('button', { name: t('common.save') }).click();
     await page.getByText(t('settings.profile.saved')).click();
     await page.getByRole('button', { name: t('common.back'), exact: true }).click();
