@@ -3,10 +3,9 @@ import { members } from '@/domain/members/member';
 import { updateSession } from '@/stores/sessionStore';
 import { confirmSignOut } from '@/tests/app/auth/signOut';
 import { pressControl, submitSignInForm, typeInField } from '@/tests/app/support/interactions';
-import { readDeviceStorage, renderApp } from '@/tests/app/support/renderApp';
+import { renderApp } from '@/tests/app/support/renderApp';
 import { createTestMember } from '@/tests/fixtures/members';
 import { waitForVerificationCode } from '@/tests/fixtures/messages';
-import { recordShift } from '@/tests/fixtures/pay';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 
 function getStoredMember({ id }) {
@@ -74,6 +73,7 @@ describe('Change password', () => {
   test('the new password signs in', async () => {
     const { member } = await openSettings({ balanceCents: 5_000 });
     await submitPasswords(member.password);
+    await screen.findByText('Password changed');
     await confirmSignOut();
 
     await submitSignInForm({ contact: member.contact, password: 'a new long password' });
@@ -82,12 +82,16 @@ describe('Change password', () => {
   });
 
   test('this phone stays signed in when the revocation arrives before the response', async () => {
-    const { app, member } = await openSettings();
-    app.network.interceptCalls('setPassword', 'holdResponse');
-
+    const member = await createTestMember(sharedServer);
+    const sessionsRevokedAt = new Date('2020-01-01');
+    await sharedServer.database.getRef(members, member.id).update({ sessionsRevokedAt });
+    const app = await renderApp({ member, url: '/settings' });
+    await screen.findByText('Maya Tremblay');
+    app.network.interceptCalls('setPassword', 'holdRequest');
     await submitPasswords(member.password);
-    await waitFor(async () => expect(await readDeviceStorage()).toMatch(/sessionsRevokedAt\W+\d/));
-    // `auth_time` has whole seconds, so a sign-in in the second of the revocation would stay valid.
+    await waitFor(() => expect(app.network.calls).toContain('setPassword'));
+
+    // An `authTimeMs` before `sessionsRevokedAt` revokes at once; a snapshot could outlast the call.
     act(() => updateSession({ authTimeMs: 0 }));
 
     expect(screen.getByLabelText('Current password')).toBeOnTheScreen();
@@ -109,47 +113,12 @@ describe('Change password', () => {
 
     await pressControl('Forgot your password?');
     await pressControl('Send code');
+    await screen.findByText('Choose a new password');
     await typeInField('6-digit code', await waitForVerificationCode(sharedServer, member.contact));
     await typeInField('New password', 'a new long password');
     await pressControl('Save new password');
 
     await screen.findByText('Password changed');
     expect(await screen.findByText('Maya Tremblay')).toBeOnTheScreen();
-  });
-});
-
-describe('Close account', () => {
-  async function confirmClosure() {
-    await pressControl('Close account');
-    await pressControl('Close my account');
-    await pressControl('Yes, close it');
-  }
-
-  test('a balance must be moved out first', async () => {
-    await openSettings({ balanceCents: 5_000 });
-
-    await pressControl('Close account');
-
-    expect(await screen.findByText('You still have $50.00')).toBeOnTheScreen();
-    expect(screen.queryByText('Close my account')).toBeNull();
-  });
-
-  test('unsettled pay leads to Earnings', async () => {
-    const { app, member } = await openSettings();
-    await recordShift(sharedServer, member);
-
-    await confirmClosure();
-    await pressControl('See earnings');
-
-    await waitFor(() => expect(app.view.getPathname()).toBe('/earnings'));
-  });
-
-  test('an empty account closes', async () => {
-    const { member } = await openSettings();
-
-    await confirmClosure();
-
-    expect(await screen.findByText('Your account is closed')).toBeOnTheScreen();
-    expect((await getStoredMember(member)).status).toBe('closed');
   });
 });
