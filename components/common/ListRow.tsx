@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { maxFontScales } from '@/constants/fonts';
 import { sizes, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import type { Tone } from '@/constants/theme';
 
 import { AppText } from './AppText';
@@ -43,7 +43,7 @@ export function ListRow({
   onPress,
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > maxFontScales.heading;
+  const isStacked = useHasLargeText();
 
   return (
     <RowContainer

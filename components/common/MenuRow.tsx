@@ -3,6 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
+
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
@@ -28,6 +30,7 @@ interface MenuRowProps {
   'aria-label'?: string;
 }
 
+/** A row of settings; with large text the value moves under the title. */
 export function MenuRow({
   title,
   subtitle,
@@ -44,6 +47,8 @@ export function MenuRow({
 }: MenuRowProps): ReactElement {
   const enabledTone = isDestructive ? 'negative' : 'default';
   const tone = isDisabled ? 'disabled' : enabledTone;
+  const isStacked = useHasLargeText();
+  const stackedSubtitle = [value, subtitle].filter(Boolean).join('\n');
 
   return (
     <RowContainer
@@ -55,8 +60,8 @@ export function MenuRow({
       style={menuRowStyles.row}
     >
       {icon ? <Icon icon={icon} tone={tone} /> : leading}
-      <RowText title={title} titleTone={tone} subtitle={subtitle} />
-      {value ? (
+      <RowText title={title} titleTone={tone} subtitle={isStacked ? stackedSubtitle : subtitle} />
+      {value && !isStacked ? (
         <AppText variant="label" tone="muted" align="right" style={menuRowStyles.value}>
           {value}
         </AppText>

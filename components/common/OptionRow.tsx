@@ -13,7 +13,6 @@ import { RowText } from './RowText';
 
 interface OptionRowProps {
   title: string;
-  subtitle?: string;
   /** An `Icon` or a `CategoryIcon`. */
   leading?: ReactNode;
   isSelected: boolean;
@@ -24,7 +23,6 @@ interface OptionRowProps {
 /** One option of a single choice. */
 export function OptionRow({
   title,
-  subtitle,
   leading,
   isSelected,
   onPress,
@@ -42,13 +40,12 @@ export function OptionRow({
       role="radio"
       aria-label={title}
       aria-checked={isSelected}
-      accessibilityHint={subtitle}
       isDisabled={isDisabled}
       onPress={selectOption}
       style={menuRowStyles.row}
     >
       {leading ? <View style={menuRowStyles.control}>{leading}</View> : null}
-      <RowText title={title} titleTone={isDisabled ? 'disabled' : 'default'} subtitle={subtitle} />
+      <RowText title={title} titleTone={isDisabled ? 'disabled' : 'default'} />
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         {isSelected && <Icon icon={Check} size={14} strokeWidth={3} tone="onAccent" />}
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { playHaptic } from '@/services/device/haptics';
 
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   function selectValue(nextValue: Value): void {
     if (nextValue === value) return;
@@ -41,7 +43,11 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !hasLargeText && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="detail"
@@ -59,17 +65,24 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { ...getSurfaceStyle(colors), borderRadius: radii.pill, flexDirection: 'row', padding: 1 },
+  track: {
+    ...getSurfaceStyle(colors),
+    borderRadius: radii.hero,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 1,
+  },
   // The border is part of the touch target but looks like the track's padding.
   segment: {
     borderColor: colors.surface,
     borderRadius: radii.pill,
     borderWidth: 2,
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.selectedSurface },
 }));

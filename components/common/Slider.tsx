@@ -32,7 +32,6 @@ interface SliderProps extends SliderRange {
   label: string;
   /** Formats the spoken value and the captions under the track's ends. */
   formatValue: (value: number) => string;
-  isDisabled?: boolean;
 }
 
 /** Picks an integer; the thumb follows the finger on the UI thread and `onChange` fires per step. */
@@ -44,7 +43,6 @@ export function Slider({
   step,
   label,
   formatValue,
-  isDisabled = false,
 }: SliderProps): ReactElement {
   const styles = useStyles();
   const range = { min, max, step };
@@ -64,12 +62,10 @@ export function Slider({
   }
 
   function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
-    if (isDisabled) return;
     changeValue(getAdjacentValue(value, nativeEvent.actionName === 'increment' ? 1 : -1, range));
   }
 
   const panGesture = Gesture.Pan()
-    .enabled(!isDisabled)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onStart(() => {
       lastDraggedValue.set(null);
@@ -85,11 +81,9 @@ export function Slider({
     })
     .onEnd(() => scheduleOnRN(setIsDragging, false));
 
-  const tapGesture = Gesture.Tap()
-    .enabled(!isDisabled)
-    .onStart((event) => {
-      scheduleOnRN(changeValue, getSliderValue((event.x - TRACK_INSET) / trackWidth, range));
-    });
+  const tapGesture = Gesture.Tap().onStart((event) => {
+    scheduleOnRN(changeValue, getSliderValue((event.x - TRACK_INSET) / trackWidth, range));
+  });
 
   const fillStyle = useAnimatedStyle(() => ({ width: thumbRatio.get() * trackWidth }));
   const thumbStyle = useAnimatedStyle(() => ({
@@ -97,7 +91,7 @@ export function Slider({
   }));
 
   return (
-    <View style={[styles.slider, isDisabled && styles.disabled]}>
+    <View style={styles.slider}>
       <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
         <View
           accessible
@@ -105,7 +99,6 @@ export function Slider({
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={adjustValue}
           aria-label={label}
-          aria-disabled={isDisabled}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={clamp(value, min, max)}
@@ -144,7 +137,6 @@ export function Slider({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   slider: { alignSelf: 'stretch' },
-  disabled: { opacity: 0.45 },
   touchArea: { height: HALO_SIZE, justifyContent: 'center' },
   track: {
     backgroundColor: colors.track,

@@ -1,22 +1,59 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { playHaptic } from '@/services/device/haptics';
 
 import { Icon } from './Icon';
+import { menuRowStyles } from './menuRowStyles';
+import { RowContainer } from './RowContainer';
 import { RowText } from './RowText';
-import { Switch, type SwitchProps } from './Switch';
+import { Spinner } from './Spinner';
+import { SwitchTrack } from './SwitchTrack';
 
-interface SwitchRowProps extends Omit<SwitchProps, 'label' | 'hint' | 'children'> {
+interface SwitchRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isPending?: boolean;
 }
 
 /** A menu row that toggles its switch when any part of it is pressed. */
-export function SwitchRow({ title, subtitle, icon, ...switchProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  title,
+  subtitle,
+  icon,
+  isOn,
+  onChange,
+  isDisabled = false,
+  isPending = false,
+}: SwitchRowProps): ReactElement {
+  function toggleValue(): void {
+    playHaptic('selection');
+    onChange(!isOn);
+  }
+
   return (
-    <Switch label={title} hint={subtitle} {...switchProps}>
+    <RowContainer
+      role="switch"
+      aria-label={title}
+      aria-checked={isOn}
+      aria-busy={isPending}
+      accessibilityHint={subtitle}
+      isDisabled={isDisabled || isPending}
+      onPress={toggleValue}
+      style={menuRowStyles.row}
+    >
       {icon && <Icon icon={icon} />}
       <RowText title={title} subtitle={subtitle} />
-    </Switch>
+      {isPending && <Spinner />}
+      <View style={menuRowStyles.control}>
+        <SwitchTrack isOn={isOn} isDisabled={isDisabled} />
+      </View>
+    </RowContainer>
   );
 }

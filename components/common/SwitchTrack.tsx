@@ -17,7 +17,7 @@ interface SwitchTrackProps {
   isDisabled: boolean;
 }
 
-/** The drawing of a switch; `Switch` and `SwitchRow` add the behaviour. */
+/** The drawing of a switch; `SwitchRow` adds the behaviour. */
 export function SwitchTrack({ isOn, isDisabled }: SwitchTrackProps): ReactElement {
   const { colors } = useTheme();
   const trackColor = isOn ? colors.accent : colors.strongTrack;
