@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/common';
 import { MIN_ADVANCE_CENTS } from '@/domain/pay/availability';
+import { HOLD_DAYS, LODGING_AND_CAR_RENTAL_HOLD_DAYS } from '@/domain/transactions/authorization';
 import { DAILY_LIMIT_CENTS, MONTHLY_LIMIT_CENTS } from '@/domain/transfers/limits';
 import { E_TRANSFER_EXPIRY_DAYS } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -26,6 +27,8 @@ export function CommonQuestions(): ReactElement {
     dailyLimit: formatMoney(DAILY_LIMIT_CENTS, { omitZeroCents: true }),
     monthlyLimit: formatMoney(MONTHLY_LIMIT_CENTS, { omitZeroCents: true }),
     expiryDays: E_TRANSFER_EXPIRY_DAYS,
+    holdDays: HOLD_DAYS,
+    longHoldDays: LODGING_AND_CAR_RENTAL_HOLD_DAYS,
   };
 
   return (

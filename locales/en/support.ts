@@ -54,7 +54,7 @@ export const support = {
     earlyPay: {
       question: 'How much pay can I get early?',
       answer:
-        'Your employer sets a share, up to half, of the wages from your approved shifts in this pay period. You can take any part of it, from {{minimum}}. A shift counts once it’s approved.',
+        'Your employer sets a share, up to half, of the wages from your approved shifts in this pay period. You can take {{minimum}} or more at a time, until you reach that share. A shift counts once it’s approved.',
       action: 'Set your own limit',
     },
     payday: {
@@ -66,7 +66,7 @@ export const support = {
     holds: {
       question: 'Why is a purchase pending, or higher than what I spent?',
       answer:
-        'Gas stations, hotels and some stores hold an estimate first. The difference comes back as soon as they send the final amount. If they never do, the hold ends after 7 days, or 31 for hotels and car rentals.',
+        'Gas stations, hotels and some stores hold an estimate first. When they send the final amount, it replaces the hold, and anything extra comes back to you. If they never do, the hold ends after {{holdDays}} days, or {{longHoldDays}} for hotels and car rentals.',
       action: 'See your transactions',
     },
     limits: {
@@ -78,7 +78,7 @@ export const support = {
     lostCard: {
       question: 'What if my card is lost or stolen?',
       answer:
-        'Lock it right away. You can unlock it if it turns up, or report it lost and we’ll send a new one. You don’t pay for purchases you didn’t make: open one and choose “Report a problem”.',
+        'Lock it right away. You can unlock it if it turns up, or report it lost and we’ll send a new one. You don’t pay for purchases you didn’t make: once one is no longer pending, open it and choose “Report a problem”.',
       action: 'Go to your card',
     },
     proofOfIncome: {

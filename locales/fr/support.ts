@@ -57,7 +57,7 @@ export const support: Translation<typeof english> = {
     earlyPay: {
       question: 'Quelle part de ma paie puis-je obtenir d’avance?',
       answer:
-        'Votre employeur fixe une part, jusqu’à la moitié, du salaire de vos quarts approuvés dans la période de paie. Vous en prenez ce que vous voulez, à partir de {{minimum}}. Un quart compte dès qu’il est approuvé.',
+        'Votre employeur fixe une part, jusqu’à la moitié, du salaire de vos quarts approuvés dans la période de paie. Vous pouvez prendre {{minimum}} ou plus à la fois, sans dépasser cette part. Un quart compte dès qu’il est approuvé.',
       action: 'Fixer votre propre limite',
     },
     payday: {
@@ -69,7 +69,7 @@ export const support: Translation<typeof english> = {
     holds: {
       question: 'Pourquoi un achat est-il en attente ou plus élevé que prévu?',
       answer:
-        'Les stations-service, les hôtels et certains commerces retiennent d’abord un montant estimé. La différence vous revient dès qu’ils envoient le montant final. Sinon, la retenue prend fin après 7 jours, ou 31 pour un hôtel ou une location d’auto.',
+        'Les stations-service, les hôtels et certains commerces retiennent d’abord un montant estimé. Le montant final remplace ensuite cette retenue, et l’excédent vous revient. S’il n’arrive jamais, la retenue prend fin après {{holdDays}} jours, ou {{longHoldDays}} pour un hôtel ou une location d’auto.',
       action: 'Voir vos opérations',
     },
     limits: {
@@ -81,7 +81,7 @@ export const support: Translation<typeof english> = {
     lostCard: {
       question: 'Que faire si ma carte est perdue ou volée?',
       answer:
-        'Verrouillez-la tout de suite. Si vous la retrouvez, déverrouillez-la; sinon, déclarez-la perdue et nous vous en enverrons une autre. Vous ne payez pas les achats que vous n’avez pas faits\u00A0: ouvrez l’achat et choisissez «\u00A0Signaler un problème\u00A0».',
+        'Verrouillez-la tout de suite. Si vous la retrouvez, déverrouillez-la; sinon, déclarez-la perdue et nous vous en enverrons une autre. Vous ne payez pas les achats que vous n’avez pas faits\u00A0: dès qu’un achat n’est plus en attente, ouvrez-le et choisissez «\u00A0Signaler un problème\u00A0».',
       action: 'Voir votre carte',
     },
     proofOfIncome: {

@@ -112,7 +112,7 @@ export const scenes: Scenes = {
     await capture('support-email-invalid');
 
     await page.getByRole('button', { name: t('support.questions.title') }).click();
-    await page.getByRole('button', { name: t('support.questions.fees.question') }).click();
+    await page.getByRole('button', { name: t('support.questions.holds.question') }).click();
     await capture('support-questions');
     await page.goBack();
 
@@ -128,16 +128,16 @@ export const scenes: Scenes = {
     await capture('support-email-refused');
     await stopRefusing();
 
-    const reconnect = await disconnectNetwork(page);
-    await capture('support-email-offline');
-    await reconnect();
-
     const resumeSending = await delayCallable(page, 'sendSupportEmail');
     await sendButton.click();
     await capture('support-email-pending');
     await resumeSending();
     await page.getByText(t('support.email.sentTitle')).waitFor();
     await capture('support-email-sent');
+
+    await page.getByRole('button', { name: t('support.email.writeAnother') }).click();
+    await disconnectNetwork(page);
+    await capture('support-email-offline');
   },
 
   async crash({ page, t, language, capture }) {
