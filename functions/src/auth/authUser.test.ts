@@ -19,8 +19,9 @@ import {
 } from '@/tests/fixtures/invitations';
 import { createTestMember, generateEmail, generatePhoneNumber } from '@/tests/fixtures/members';
 import { waitForVerificationCode } from '@/tests/fixtures/messages';
-// The Auth emulator serves the client SDK from the development project only.
-import { sharedServer as server } from '@/tests/fixtures/sharedServer';
+import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { systemClock } from '../gateways/clock';
 import { requestPasswordReset } from './requestPasswordReset';
 import { resetPassword } from './resetPassword';
 import { setPassword } from './setPassword';
@@ -28,9 +29,12 @@ import { updateProfile } from './updateProfile';
 
 const NEW_PASSWORD = 'a brand new password';
 
+let server;
 let clientAuth;
 
 beforeEach(() => {
+  // The Auth emulator serves the client SDK from the development project only.
+  server = { ...createTestServer({ clock: systemClock }), auth: sharedServer.auth };
   clientAuth = getAuth(initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'test' }, randomUUID()));
   connectAuthEmulator(clientAuth, `http://${emulatorEnvironment.FIREBASE_AUTH_EMULATOR_HOST}`, {
     disableWarnings: true,

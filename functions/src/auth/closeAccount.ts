@@ -13,7 +13,7 @@ import { transactions } from '@/domain/transactions/transaction';
 import type { MemberCaller } from '../callables/caller';
 import { applyCardAction, readCard } from '../card/cardStatus';
 import type { Database } from '../database/Database';
-import type { DatabaseTransaction } from '../database/DatabaseTransaction';
+import { listDocuments } from '../database/paging';
 import type { Dependencies } from '../dependencies';
 import { assertSessionValid } from '../members/assertSessionValid';
 import { getMemberContactId, memberContacts } from '../members/memberContacts';
@@ -40,7 +40,7 @@ export function closeAccount(
     assertSessionValid(member, caller);
 
     const card = await readCard(database, transaction, member.currentCardId);
-    const reason = await findNotEmptyReason(database, transaction, wallet);
+    const reason = await findNotEmptyReason(database, wallet);
     if (reason) {
       throw new RefusalError('account_not_empty', `Member ${member.id} cannot close: ${reason}`, {
         reason,
@@ -55,9 +55,12 @@ export function closeAccount(
   });
 }
 
+/**
+ * These queries take no lock; the caller's lock on the wallet excludes a change of balance. A shift
+ * that commits in the same instant is still paid, and reconciliation lists it for payout.
+ */
 async function findNotEmptyReason(
   database: Database,
-  transaction: DatabaseTransaction,
   { memberId, balanceCents, shortfallCents }: Wallet,
 ): Promise<AccountNotEmptyReason | null> {
   function listOwned<Document extends StoredDocument & { status?: string }>(
@@ -65,7 +68,7 @@ async function findNotEmptyReason(
     status?: Document['status'],
   ): Promise<Document[]> {
     const query = database.getCollection(collection).where('memberId', '==', memberId);
-    return transaction.list(status ? query.where('status', '==', status) : query);
+    return listDocuments(status ? query.where('status', '==', status) : query);
   }
 
   if (balanceCents > 0) return 'balance';

@@ -3,14 +3,18 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { postWebhook, sendWebhookRequest, signWebhook } from '@/dev/server/postWebhook';
 import { createCardholder, listRowsOfType, testMerchants } from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { createTestServer } from '@/tests/fixtures/testServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
+import { webhooks } from '../areas';
+import { receiveWebhook } from './receiveWebhook';
 
 const WEBHOOK_NAME = 'handleCardIssuerEvent';
 
-let member, event;
+let server, member, event;
 
 beforeEach(async () => {
-  member = await createCardholder(sharedServer, { balanceCents: 10_000 });
+  server = createTestServer();
+  member = await createCardholder(server, { balanceCents: 10_000 });
   event = {
     type: 'authorization',
     issuerCardRef: member.card.issuerCardRef,
@@ -19,32 +23,45 @@ beforeEach(async () => {
   };
 });
 
-async function expectRefusal(request, status, errorCode) {
-  const response = await sendWebhookRequest(WEBHOOK_NAME, request);
-
-  expect(response.status).toBe(status);
-  expect(await response.json()).toMatchObject({ errorCode });
-  expect(await getBalanceCents(sharedServer, member)).toBe(10_000);
-  expect(await listRowsOfType(sharedServer, member, 'card_purchase')).toEqual([]);
+function receiveEvent(fields, eventId) {
+  const request = signWebhook(WEBHOOK_NAME, JSON.stringify({ ...event, ...fields }), { eventId });
+  return receiveWebhook(server, webhooks[WEBHOOK_NAME], request);
 }
 
-test('applies a signed event', async () => {
-  expect(await postWebhook(WEBHOOK_NAME, event)).toEqual({ approved: true });
-  expect(await getBalanceCents(sharedServer, member)).toBe(8_000);
+async function expectRefusal(request, status, errorCode) {
+  const response = await receiveWebhook(server, webhooks[WEBHOOK_NAME], request);
+
+  expect(response).toMatchObject({ status, body: { errorCode } });
+  expect(await getBalanceCents(server, member)).toBe(10_000);
+  expect(await listRowsOfType(server, member, 'card_purchase')).toEqual([]);
+}
+
+describe('over HTTP', () => {
+  test('applies a signed event', async () => {
+    const sharedMember = await createCardholder(sharedServer, { balanceCents: 10_000 });
+    const { issuerCardRef } = sharedMember.card;
+
+    expect(await postWebhook(WEBHOOK_NAME, { ...event, issuerCardRef })).toEqual({
+      approved: true,
+    });
+    expect(await getBalanceCents(sharedServer, sharedMember)).toBe(8_000);
+  });
+
+  test('answers a refusal with its status and error code', async () => {
+    const response = await sendWebhookRequest(WEBHOOK_NAME, { body: 'unsigned', headers: {} });
+
+    expect(response.status).toBe(401);
+    expect(await response.json()).toMatchObject({ errorCode: 'unauthenticated' });
+  });
 });
 
 test('answers a repeated webhook-id with the first response', async () => {
   const eventId = randomUUID();
-  await postWebhook(
-    WEBHOOK_NAME,
-    { ...event, authorizationId: 'a', amountCents: 12_000 },
-    { eventId },
-  );
+  await receiveEvent({ authorizationId: 'a', amountCents: 12_000 }, eventId);
 
-  expect(await postWebhook(WEBHOOK_NAME, { ...event, authorizationId: 'b' }, { eventId })).toEqual({
-    approved: false,
-    declineReason: 'insufficient_funds',
-  });
+  const { body } = await receiveEvent({ authorizationId: 'b' }, eventId);
+
+  expect(body).toEqual({ approved: false, declineReason: 'insufficient_funds' });
 });
 
 describe('refuses with status 401 and changes nothing', () => {
@@ -103,8 +120,7 @@ describe('refuses with status 400 and changes nothing', () => {
   });
 
   test('a body that is not JSON', async () => {
-    const { body, headers } = signWebhook(WEBHOOK_NAME, 'type=authorization');
-    const request = { body, headers: { ...headers, 'content-type': 'text/plain' } };
+    const request = signWebhook(WEBHOOK_NAME, 'type=authorization');
 
     await expectRefusal(request, 400, 'invalid_request');
   });
