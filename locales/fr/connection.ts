@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const connection: Translation<typeof english> = {
   offline: 'Vous êtes hors ligne',
   offlineSince: 'Hors ligne · Dernière mise à jour\u00A0: {{time}}',
-  actionDisabled: 'Vous êtes hors ligne. Reconnectez-vous à Internet pour continuer.',
+  actionDisabled: 'Une connexion Internet est requise.',
   notSaved: 'Tout s’affichera dès le retour de la connexion.',
   olderItemsOffline: 'La suite s’affichera dès le retour de la connexion.',
   loadOlderItems: 'Afficher la suite',

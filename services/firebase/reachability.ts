@@ -10,10 +10,12 @@ import { wallets } from '@/domain/ledger/wallet';
 
 /** A reconnection that takes less than this is not reported. */
 const GRACE_PERIOD_MS = 2_500;
+/** Firestore waits 10 minutes for a handshake that has stalled, so it is restarted at this interval. */
+const RECONNECT_INTERVAL_MS = 20_000;
 
 /**
- * Reports whether the server answers, which the phone's network status cannot tell. It observes the
- * wallet listener that Home opens anyway, so it costs no document read.
+ * Reports whether the server answers, which the phone's network status cannot tell, and reconnects
+ * while it does not. It observes the wallet listener that Home opens anyway, so it costs no read.
  */
 export function watchServerReachability(
   firestore: Firestore,
@@ -21,23 +23,34 @@ export function watchServerReachability(
   onChange: (isReachable: boolean) => void,
 ): Unsubscribe {
   let timeout: ReturnType<typeof setTimeout> | undefined;
+  let interval: ReturnType<typeof setInterval> | undefined;
+
+  function clearTimers(): void {
+    clearTimeout(timeout);
+    clearInterval(interval);
+  }
+
+  function handleConnection(): void {
+    clearTimers();
+    onChange(true);
+  }
+
+  function handleDisconnection(): void {
+    clearTimers();
+    timeout = setTimeout(() => onChange(false), GRACE_PERIOD_MS);
+    interval = setInterval(() => void reconnectFirestore(firestore), RECONNECT_INTERVAL_MS);
+  }
+
   const unsubscribe = onSnapshot(
     doc(firestore, wallets.name, memberId),
     { includeMetadataChanges: true },
-    ({ metadata }) => {
-      clearTimeout(timeout);
-      if (metadata.fromCache) timeout = setTimeout(() => onChange(false), GRACE_PERIOD_MS);
-      else onChange(true);
-    },
+    ({ metadata }) => (metadata.fromCache ? handleDisconnection() : handleConnection()),
     // Only the server ends a listener with an error.
-    () => {
-      clearTimeout(timeout);
-      onChange(true);
-    },
+    handleConnection,
   );
 
   return () => {
-    clearTimeout(timeout);
+    clearTimers();
     unsubscribe();
   };
 }

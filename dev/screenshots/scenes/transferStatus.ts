@@ -51,10 +51,6 @@ export const scenes: Scenes = {
   async cancellation(context) {
     const { page, t, capture } = context;
     const transferId = await openSentETransfer(context, await signInSender(context));
-    const reconnect = await disconnectNetwork(page);
-    await capture('etransfer-offline');
-    await reconnect();
-
     const releaseCall = await delayCallable(page, 'cancelETransfer');
     await clickButton(page, t('transfers.cancel.open'));
     await clickButton(page, t('transfers.cancel.confirm'));
@@ -68,6 +64,10 @@ export const scenes: Scenes = {
   async lateCancellation(context) {
     const { page, t, capture } = context;
     const transferId = await openSentETransfer(context, await signInSender(context));
+    const reconnect = await disconnectNetwork(page);
+    await capture('etransfer-offline');
+    await reconnect();
+
     await updateTransfer(transferId, { cancelRequestedAt: new Date() });
     await waitForText(page, t('transfers.timeline.refundPending'));
     await capture('etransfer-cancelling');
