@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { IconCircle, ListRow, Panel } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import type { PayPeriod } from '@/domain/pay/payPeriod';
-import type { PaySummary } from '@/domain/pay/paySummary';
+import { getPeriodStatus, type PaySummary } from '@/domain/pay/paySummary';
 import { calculateSettlement } from '@/domain/pay/settlement';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -22,7 +22,7 @@ export function IncomingPayRow({ period, summary }: IncomingPayRowProps): ReactE
   const { formatMoney, formatDate } = useFormatters();
   const isHidden = usePreferencesStore((state) => state.isBalanceHidden);
   const { creditedCents } = calculateSettlement(period, summary.member.status);
-  const isOverdue = period.payday < summary.today;
+  const isOverdue = getPeriodStatus(period, summary.today) === 'overdue';
 
   return (
     <Panel style={styles.panel}>

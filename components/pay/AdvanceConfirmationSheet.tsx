@@ -59,15 +59,17 @@ export function AdvanceConfirmationSheet({
       isDismissable={!isPending || isConfirming}
       onClose={isConfirming ? returnToHome : closeQuote}
       aria-label={t('pay.confirmation.title')}
+      footer={
+        quote && (
+          <>
+            <UnresolvedRequestBanner name="createAdvance" />
+            <InlineMessage message={errorMessage} />
+            {renderAction(quote.amountCents)}
+          </>
+        )
+      }
     >
-      {quote && (
-        <>
-          <AdvanceTerms quote={quote} />
-          <UnresolvedRequestBanner name="createAdvance" />
-          <InlineMessage message={errorMessage} />
-          {renderAction(quote.amountCents)}
-        </>
-      )}
+      {quote && <AdvanceTerms quote={quote} />}
     </Sheet>
   );
 }

@@ -27,7 +27,23 @@ export function EarlyPayInfoButton({ summary }: { summary: PaySummary }): ReactE
   return (
     <>
       <IconButton icon={Info} label={t('pay.explanation.title')} onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('pay.explanation.title')}>
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        title={t('pay.explanation.title')}
+        footer={
+          <View style={styles.buttons}>
+            <Button label={t('pay.explanation.dismiss')} onPress={closeSheet} />
+            {summary.member.preferences.personalLimitCents === null && (
+              <Button
+                label={t('pay.explanation.setLimit')}
+                variant="text"
+                onPress={openPersonalLimit}
+              />
+            )}
+          </View>
+        }
+      >
         <View style={styles.rows}>
           <ExplanationRow
             icon={Sunrise}
@@ -48,16 +64,6 @@ export function EarlyPayInfoButton({ summary }: { summary: PaySummary }): ReactE
               payday: formatDate(summary.currentPeriod.payday),
             })}
           />
-        </View>
-        <View style={styles.buttons}>
-          <Button label={t('pay.explanation.dismiss')} onPress={closeSheet} />
-          {summary.member.preferences.personalLimitCents === null && (
-            <Button
-              label={t('pay.explanation.setLimit')}
-              variant="text"
-              onPress={openPersonalLimit}
-            />
-          )}
         </View>
       </Sheet>
     </>

@@ -27,8 +27,7 @@ export const home = {
   },
   overduePayday: {
     title: 'Your {{payday}} pay is delayed',
-    message:
-      'It arrives as soon as {{employerName}} finishes payroll. Your manager can tell you when.',
+    message: 'It arrives as soon as {{employerName}} finishes payroll.',
     action: 'Get help',
   },
   activateCard: {

@@ -30,8 +30,7 @@ export const home: Translation<typeof english> = {
   },
   overduePayday: {
     title: 'Votre paie du {{payday}} est en retard',
-    message:
-      'Elle arrivera quand {{employerName}} l’aura traitée. Informez-vous auprès de votre gestionnaire.',
+    message: 'Elle arrivera quand {{employerName}} l’aura traitée.',
     action: 'Aide',
   },
   activateCard: {
