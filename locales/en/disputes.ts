@@ -21,8 +21,8 @@ export const disputes = {
     submit: 'Send report',
   },
   lockOffer: 'Could someone else have your card or its number? Lock it now.',
-  cardLocked: 'Your card is locked. If someone else used it, report it to get a new one.',
-  cardBlocked: 'Nobody can use the one ending in {{last4}}.',
+  cardLocked: 'Your card is locked. If someone else has used it, it’s safest to replace it.',
+  cardBlocked: 'The card ending in {{last4}} is blocked',
   sentTitle: 'We got your report',
   sentMessage: 'We’ll look into it and notify you. If we approve it, you get your money back.',
   unavailable: {

@@ -22,8 +22,8 @@ export const disputes: Translation<typeof english> = {
   },
   lockOffer: 'Quelqu’un a peut-être votre carte ou son numéro? Verrouillez-la maintenant.',
   cardLocked:
-    'Votre carte est verrouillée. Si quelqu’un d’autre l’a utilisée, faites-la remplacer.',
-  cardBlocked: 'Personne ne peut utiliser celle qui se termine par {{last4}}.',
+    'Votre carte est verrouillée. Si quelqu’un d’autre l’a utilisée, mieux vaut la remplacer.',
+  cardBlocked: 'La carte se terminant par {{last4}} est bloquée',
   sentTitle: 'Signalement reçu',
   sentMessage:
     'Nous allons l’examiner et vous aviser. S’il est accepté, l’argent retourne dans votre portefeuille.',

@@ -6,8 +6,10 @@ import {
 } from '@/dev/browser/network';
 import { configureFakeDevice } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
-import { createTestMember } from '@/tests/fixtures/members';
+import { cards } from '@/domain/card/card';
 import { createInactiveCard } from '@/tests/fixtures/cards';
+import { runWithInvalidDocument } from '@/tests/fixtures/invalidDocuments';
+import { createTestMember } from '@/tests/fixtures/members';
 import { createCardholder } from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import type { Scenes } from '../scene';
@@ -40,20 +42,23 @@ export const scenes: Scenes = {
     await page.getByText(t('card.status.locked')).waitFor();
     await capture('card-locked');
 
-    const reconnect = await disconnectNetwork(page);
-    await page.getByText(t('connection.actionDisabled')).last().waitFor();
-    await capture('card-offline');
-    await reconnect();
-
     await pressButton('card.reportLost.title');
-    await page
-      .getByRole('button', { name: t('card.reportLost.confirm'), disabled: false })
-      .waitFor();
+    await page.getByRole('dialog').waitFor();
     await capture('card-report-lost');
     await pressButton('card.reportLost.confirm');
-    await page.getByText(t('card.reportLost.success')).click();
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await page.getByText(t('card.reportLost.success')).waitFor({ state: 'hidden' });
     await page.getByText(t('card.pending.newCard'), { exact: true }).waitFor();
     await capture('card-lost');
+  },
+
+  async offline({ page, t, language, capture }) {
+    await signIn(page, await createCardholder(sharedServer, { language }));
+    await page.getByRole('button', { name: t('card.title'), exact: true }).click();
+    await page.getByRole('switch', { name: t('card.lock.title') }).waitFor();
+    await disconnectNetwork(page);
+    await page.getByText(t('connection.actionDisabled')).last().waitFor();
+    await capture('card-offline');
   },
 
   async firstCard({ page, t, language, capture }) {
@@ -72,5 +77,10 @@ export const scenes: Scenes = {
     await createInactiveCard(sharedServer, member);
     await page.getByText(t('card.status.inactive')).waitFor();
     await capture('card-inactive');
+
+    await runWithInvalidDocument(cards, { memberId: member.id, status: 'active' }, async () => {
+      await page.getByText(t('common.loadFailedTitle')).last().waitFor();
+      await capture('card-error');
+    });
   },
 };

@@ -1,5 +1,8 @@
 import { delayCallable, failCallable } from '@/dev/browser/network';
+import { configureFakeDevice } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
+import { members } from '@/domain/members/member';
+import { issueCard } from '@/tests/fixtures/cards';
 import { approveDispute, declineDispute, disputePurchase } from '@/tests/fixtures/disputes';
 import { createCardholder, createPostedPurchase, testMerchants } from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
@@ -41,6 +44,45 @@ export const scenes: Scenes = {
     await approveDispute(sharedServer, purchase);
     await page.getByRole('button', { name: t('transactions.kinds.dispute_credit') }).waitFor();
     await capture('dispute-approved');
+  },
+
+  async stolenCard({ page, t, language, capture }) {
+    const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
+    const member = await createCardholder(sharedServer, { language });
+    const { arcade } = testMerchants;
+    const purchase = await createPostedPurchase(sharedServer, member.card, 5_999, arcade);
+    await configureFakeDevice(page, { qrScanner: { permission: 'granted' } });
+    await signIn(page, member);
+    await page.getByRole('button', { name: arcade.name }).click();
+    await capture('stolen-card-purchase');
+    await pressButton('disputes.title');
+    await page.getByRole('radio', { name: t('disputes.reasons.unauthorized') }).click();
+    await page.getByLabel(t('disputes.form.detailsLabel')).fill('My card was stolen on the bus.');
+    await pressButton('disputes.form.submit');
+
+    await page.getByRole('switch', { name: t('card.lock.title') }).click();
+    await page.getByText(t('disputes.cardLocked')).waitFor();
+    await capture('stolen-card-locked');
+    await pressButton('card.reportLost.title');
+    await capture('stolen-card-confirmation');
+    await pressButton('card.reportLost.confirm');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await capture('stolen-card-blocked');
+
+    await pressButton('common.done');
+    await pressButton('common.back');
+    await approveDispute(sharedServer, purchase);
+    await page.getByRole('button', { name: t('transactions.kinds.dispute_credit') }).waitFor();
+    await capture('stolen-card-credited');
+
+    const { pendingCardId } = await sharedServer.database.getDocument(members, member.id);
+    const { activationCode } = await issueCard(sharedServer, member, pendingCardId);
+    await pressButton('home.activateCard.action');
+    await page.getByText(t('activation.scanner.message')).waitFor();
+    await capture('stolen-card-scanner');
+    await page.evaluate(`fakeDevice.qrScanner.scanCode('${activationCode}')`);
+    await page.getByText(t('activation.success.title')).waitFor();
+    await capture('stolen-card-replaced');
   },
 
   async declined({ page, t, language, capture }) {

@@ -1,11 +1,13 @@
 import { delayFirestore, disconnectNetwork } from '@/dev/browser/network';
 import { signIn } from '@/dev/browser/signIn';
+import { budgets } from '@/domain/transactions/budget';
 import { createBudget } from '@/tests/fixtures/budgets';
 import {
   createEstablishedCardholder,
   createPostedPurchases,
   getServerDaysAgo,
 } from '@/tests/fixtures/history';
+import { runWithInvalidDocument } from '@/tests/fixtures/invalidDocuments';
 import { createPostedPurchase, testMerchants } from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { submitETransfer } from '@/tests/fixtures/transfers';
@@ -79,5 +81,10 @@ export const scenes: Scenes = {
     await page.getByRole('button', { name: t('insights.budget.add') }).click();
     await page.getByRole('button', { name: t('insights.budget.save') }).click();
     await capture('insights-budget-invalid');
+
+    await runWithInvalidDocument(budgets, { memberId: member.id, period: 'month' }, async () => {
+      await page.getByText(t('common.loadFailedTitle')).last().waitFor();
+      await capture('insights-error');
+    });
   },
 };

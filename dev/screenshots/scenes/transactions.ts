@@ -1,7 +1,10 @@
 import { delayFirestore, disconnectNetwork } from '@/dev/browser/network';
 import { signIn } from '@/dev/browser/signIn';
+import { transactions } from '@/domain/transactions/transaction';
 import { setCardLocked } from '@/tests/fixtures/cards';
+import { endOffer } from '@/tests/fixtures/cashback';
 import { createEstablishedCardholder, getServerDaysAgo } from '@/tests/fixtures/history';
+import { runWithInvalidDocument } from '@/tests/fixtures/invalidDocuments';
 import { createTestMember } from '@/tests/fixtures/members';
 import { createTestOffer } from '@/tests/fixtures/offers';
 import { recordShift, runPayday, sendDeposit, takeAdvance } from '@/tests/fixtures/pay';
@@ -29,6 +32,7 @@ async function createEverydayHistory(language) {
   await submitETransfer(getServerDaysAgo(3), member);
   await sendToMember(getServerDaysAgo(1), member, colleague, { note: 'Taxi' });
   await createPostedPurchase(getServerDaysAgo(1), card, 1_840, offer.merchant);
+  await endOffer(offer);
   await createPostedPurchase(getServerDaysAgo(1), card, 375, testMerchants.transit);
   await setCardLocked(sharedServer, member, true);
   await preparePurchase(sharedServer, card, testMerchants.arcade).authorize(1_999);
@@ -129,7 +133,8 @@ export const scenes: Scenes = {
   },
 
   async empty({ page, t, language, capture }) {
-    await signIn(page, await createTestMember(sharedServer, { language }));
+    const member = await createTestMember(sharedServer, { language });
+    await signIn(page, member);
     const restoreFirestore = await delayFirestore(page);
     await page.getByRole('tab', { name: t('navigation.transactions') }).click();
     await capture('transactions-loading');
@@ -139,5 +144,14 @@ export const scenes: Scenes = {
     await page.goto('/transactions/unknown');
     await page.getByText(t('transactions.detail.notFoundTitle')).waitFor();
     await capture('transaction-not-found');
+
+    const invalidRow = { id: 'unknown', memberId: member.id, createdAt: new Date() };
+    await runWithInvalidDocument(transactions, invalidRow, async () => {
+      await page.getByText(t('common.loadFailedTitle')).last().waitFor();
+      await capture('transaction-error');
+      await page.goto('/transactions');
+      await page.getByText(t('common.loadFailedTitle')).last().waitFor();
+      await capture('transactions-error');
+    });
   },
 };
