@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
+import { addHours } from 'date-fns/addHours';
 import { Linking } from 'react-native';
-import { sendSupportEmail } from '@/functions/src/support/sendSupportEmail';
 import { pressControl, typeInField } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
 import { createTestMember, generatePhoneNumber } from '@/tests/fixtures/members';
@@ -12,6 +11,12 @@ async function writeEmail(member) {
   await typeInField('Subject', 'Missing tip');
   await typeInField('Message', 'Friday’s tip is missing.');
   return app;
+}
+
+function exhaustEmailRateLimit({ id }) {
+  return sharedServer.database.firestore
+    .doc(`supportEmailWindows/${id}`)
+    .set({ id, emailCount: 5, expiresAt: addHours(new Date(), 1) });
 }
 
 test('a phone member must enter a reply address', async () => {
@@ -51,13 +56,7 @@ test('an email that is confirmed after a restart leaves no draft', async () => {
 
 test('a refused email keeps its draft after the member leaves the form', async () => {
   const member = await createTestMember(sharedServer);
-  for (const subject of ['One', 'Two', 'Three', 'Four', 'Five']) {
-    await sendSupportEmail(sharedServer, member.caller, {
-      idempotencyKey: randomUUID(),
-      subject,
-      body: 'Hello',
-    });
-  }
+  await exhaustEmailRateLimit(member);
   await writeEmail(member);
 
   await pressControl('Send email');
