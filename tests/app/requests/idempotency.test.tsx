@@ -126,7 +126,7 @@ test('a member who leaves while the outcome is unknown is told on reconnecting',
   app.network.interceptCalls('memberTransfer', 'forward');
   await screen.findByText(UNKNOWN_OUTCOME);
   await pressControl('Back to Home');
-  await screen.findByText('Wallet balance');
+  await waitFor(() => expect(app.view.getPathname()).toBe('/'));
 
   app.goOnline();
 
