@@ -108,20 +108,27 @@ interface AuthorizationRequest {
   balanceCents: number;
 }
 
+/** Returns the funds that raising the authorized total to `amountCents` needs. */
+function getRequiredCents(authorization: Authorization, amountCents: number): number {
+  // Nothing is on hold after a capture, so the whole uncaptured part needs funds.
+  if (authorization.capturedCents > 0) return amountCents - authorization.capturedCents;
+  const holdCents = getHoldCents({ ...authorization, authorizedCents: amountCents });
+  return holdCents - getHoldCents(authorization);
+}
+
 /**
  * Returns why the request is declined, or null to approve it. A repeated request gets the first
- * decision, and one that raises an approved amount needs funds only for the increase.
+ * decision, and one above the authorized and captured totals needs an active card and funds.
  */
 export function findDeclineReason(
   authorization: Authorization,
   { amountCents, cardStatus, balanceCents }: AuthorizationRequest,
 ): DeclineReason | null {
-  if (authorization.declineReason) return authorization.declineReason;
-  if (amountCents <= authorization.authorizedCents || authorization.capturedCents > 0) return null;
+  const { declineReason, authorizedCents, capturedCents } = authorization;
+  if (declineReason) return declineReason;
+  if (amountCents <= Math.max(authorizedCents, capturedCents)) return null;
   if (cardStatus !== 'active') return `card_${cardStatus}`;
-
-  const holdCents = getHoldCents({ ...authorization, authorizedCents: amountCents });
-  return holdCents - getHoldCents(authorization) > balanceCents ? 'insufficient_funds' : null;
+  return getRequiredCents(authorization, amountCents) > balanceCents ? 'insufficient_funds' : null;
 }
 
 function getHoldExpiry(authorization: Authorization, now: Date): Date | null {

@@ -150,3 +150,36 @@ describe('repeated under a new event ID', () => {
     ]);
   });
 });
+
+describe('after a capture of $20', () => {
+  beforeEach(() => purchase.capture(2_000));
+
+  test('approves the captured amount on a locked card', async () => {
+    await setCardLocked(server, member, true);
+
+    expect(await purchase.authorize(2_000)).toEqual({ approved: true });
+  });
+
+  test('declines a higher amount on a locked card', async () => {
+    await setCardLocked(server, member, true);
+
+    expect(await purchase.authorize(2_001)).toMatchObject({ declineReason: 'card_locked' });
+  });
+
+  test('approves an increase that the balance covers, and holds nothing', async () => {
+    expect(await purchase.authorize(10_000)).toEqual({ approved: true });
+    expect(await getBalanceCents(server, member)).toBe(8_000);
+  });
+
+  test('declines an uncaptured total above the balance, also in small increases', async () => {
+    await purchase.authorize(10_000);
+
+    expect(await purchase.authorize(10_001)).toMatchObject({ declineReason: 'insufficient_funds' });
+  });
+
+  test('does not notify the member that the posted purchase was declined', async () => {
+    await purchase.authorize(10_001);
+
+    expect(await listNotificationEvents(server, member, 'decline')).toEqual([]);
+  });
+});

@@ -19,17 +19,17 @@ export async function applyAuthorization(
   amountCents: number,
 ): Promise<AuthorizationResponse> {
   const { authorization, cardStatus, wallet } = purchase;
-  const { id, memberId, merchant, authorizedCents } = authorization;
+  const { id, memberId, merchant, authorizedCents, capturedCents } = authorization;
   const declineReason = findDeclineReason(authorization, {
     amountCents,
     cardStatus,
     balanceCents: wallet.balanceCents,
   });
-  const isFirstRequest = authorizedCents === 0;
+  const isFirstRequest = authorizedCents === 0 && capturedCents === 0;
   const notification = { transactionId: id, amountCents, merchant: merchant.name };
 
   if (declineReason) {
-    // A declined increase leaves the approved hold as it is.
+    // A declined increase leaves the hold or the capture as it is.
     if (isFirstRequest) {
       await updatePurchase(database, transaction, purchase, {
         changes: { authorizedCents: amountCents, declineReason },

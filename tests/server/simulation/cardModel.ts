@@ -42,12 +42,15 @@ export function getPurchaseEffectCents(purchase) {
 /** Applies an authorization request, and returns whether it must be approved. */
 export function applyAuthorization(purchase, amountCents, { balanceCents, isCardLocked }) {
   if (purchase.isDeclined) return false;
-  if (amountCents <= purchase.approvedCents || purchase.capturedCents > 0) return true;
+  const { approvedCents, capturedCents } = purchase;
+  if (amountCents <= approvedCents || amountCents <= capturedCents) return true;
 
   const increaseCents =
-    getHoldCents({ ...purchase, approvedCents: amountCents }) - getHoldCents(purchase);
+    capturedCents > 0
+      ? amountCents - capturedCents
+      : getHoldCents({ ...purchase, approvedCents: amountCents }) - getHoldCents(purchase);
   if (isCardLocked || increaseCents > balanceCents) {
-    purchase.isDeclined = purchase.approvedCents === 0;
+    purchase.isDeclined = approvedCents === 0 && capturedCents === 0;
     return false;
   }
   purchase.approvedCents = amountCents;
