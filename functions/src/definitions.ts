@@ -37,6 +37,7 @@ export interface WebhookEndpoint<Event = unknown> {
 
 /** A kind of external call. Delivery is at least once, so `deliver` must be safe to repeat. */
 export interface OutboxTask<Payload = unknown> {
+  /** A verb and a noun, such as `orderCard`. Messages store it, so it must never change. */
   kind: string;
   payloadSchema: z.ZodType<Payload, z.ZodTypeDef, unknown>;
   deliver(dependencies: Dependencies, payload: Payload): Promise<void>;

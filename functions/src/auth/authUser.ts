@@ -50,7 +50,7 @@ export async function ensureAuthUser(auth: Auth, member: Member): Promise<void> 
 }
 
 export const authUserDeletionTask: OutboxTask<{ userId: string }> = {
-  kind: 'authUser.delete',
+  kind: 'deleteAuthUser',
   payloadSchema: z.object({ userId: z.string() }),
   async deliver({ auth }, { userId }) {
     const { users } = await auth.getUsers([{ uid: userId }]);

@@ -6,7 +6,7 @@ import { inviteWorkers } from './inviteWorkers';
 import { requestPasswordReset } from './requestPasswordReset';
 import { requestSignUpCode } from './requestSignUpCode';
 import { resetPassword } from './resetPassword';
-import { messageTask } from './sendMessage';
+import { invitationTask, messageTask } from './sendMessage';
 import { setPassword } from './setPassword';
 import { updateProfile } from './updateProfile';
 import { validateInvitation } from './validateInvitation';
@@ -25,5 +25,5 @@ export const authArea = {
     verifySignUpCode,
   },
   scheduledJobs: { expireInvitations: { schedule: 'every 1 hours', run: expireInvitations } },
-  outboxTasks: [authUserDeletionTask, messageTask],
+  outboxTasks: [authUserDeletionTask, invitationTask, messageTask],
 } satisfies Area;

@@ -38,8 +38,12 @@ export function getMemberReservationId(employerId: string, contact: string): str
 }
 
 /** Checks `expiresAt` as well as `status`, because the expiry job runs only once an hour. */
+export function isInvitationExpired(invitation: Invitation, now: Date): boolean {
+  return invitation.status === 'expired' || now >= invitation.expiresAt;
+}
+
 export function assertInvitationUnexpired(invitation: Invitation, now: Date): void {
-  if (invitation.status === 'expired' || now >= invitation.expiresAt) {
+  if (isInvitationExpired(invitation, now)) {
     throw new RefusalError('invitation_expired', `Invitation ${invitation.id} has expired`);
   }
 }

@@ -29,7 +29,7 @@ import {
   memberReservations,
 } from './invitation';
 import { messageTemplates } from './messageTemplates';
-import { messageTask } from './sendMessage';
+import { invitationTask, messageTask } from './sendMessage';
 
 /** Invites each worker, or reactivates one whom the caller's employer has offboarded. */
 export async function inviteWorkers(
@@ -97,7 +97,8 @@ async function inviteWorker(
       expiresAt: addHours(transaction.now, INVITATION_VALIDITY_DAYS * 24),
       createdAt: transaction.now,
     });
-    enqueueOutboxMessage(transaction, messageTask, {
+    enqueueOutboxMessage(transaction, invitationTask, {
+      messageId: invitationId,
       to: contact,
       ...messageTemplates[language].buildInvitation(employer.name, invitationCode),
     });
@@ -116,6 +117,7 @@ function reactivateMember(
 
   transaction.update(members, member.id, { status: 'active' });
   enqueueOutboxMessage(transaction, messageTask, {
+    messageId: randomUUID(),
     to: member.contact,
     ...messageTemplates[member.preferences.language].buildReactivation(employer.name),
   });

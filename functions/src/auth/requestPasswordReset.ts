@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { RequestOf, ResponseOf } from '@/domain/api';
 import type { PublicCaller } from '../callables/caller';
 import type { Dependencies } from '../dependencies';
@@ -21,7 +22,7 @@ export async function requestPasswordReset(
 
   const content = messageTemplates[member.preferences.language].buildPasswordResetCode(code);
   try {
-    await sendMessage(dependencies, { to: contact, ...content });
+    await sendMessage(dependencies, { messageId: randomUUID(), to: contact, ...content });
   } catch (error) {
     // A refusal would reveal the account.
     dependencies.logger.error(`Sending the reset code of member ${member.id} failed`, error);

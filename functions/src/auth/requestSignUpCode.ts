@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { RequestOf, ResponseOf } from '@/domain/api';
 import { RefusalError } from '@/domain/errors';
 import type { PublicCaller } from '../callables/caller';
@@ -19,7 +20,7 @@ export async function requestSignUpCode(
   const code = await issueVerificationCode(dependencies, { purpose: 'sign_up', contact });
   const content = messageTemplates[language].buildSignUpCode(code);
   try {
-    await sendMessage(dependencies, { to: contact, ...content });
+    await sendMessage(dependencies, { messageId: randomUUID(), to: contact, ...content });
   } catch (error) {
     // The code stays valid and counted, because the provider may have sent it before a timeout.
     dependencies.logger.error(`Sending the code of invitation ${invitation.id} failed`, error);

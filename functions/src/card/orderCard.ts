@@ -16,7 +16,7 @@ const cardOrderSchema = z.object({
 });
 
 export const cardOrderTask: OutboxTask<z.infer<typeof cardOrderSchema>> = {
-  kind: 'card.order',
+  kind: 'orderCard',
   payloadSchema: cardOrderSchema,
   async deliver({ cardIssuer, database, settings }, order) {
     const { cardId, memberId } = order;

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { postSignedRequest, type ProviderEndpoint } from './signedHttpClient';
 
 interface SmsMessage {
+  /** The same for every attempt, so that the provider sends the message once. */
+  messageId: string;
   /** An E.164 phone number. */
   to: string;
   body: string;
@@ -13,12 +14,8 @@ export interface SmsGateway {
 
 export function createHttpSmsGateway(endpoint: ProviderEndpoint): SmsGateway {
   return {
-    async sendSms(message) {
-      await postSignedRequest(endpoint, {
-        messageId: randomUUID(),
-        type: 'sms.send',
-        data: message,
-      });
+    async sendSms({ messageId, to, body }) {
+      await postSignedRequest(endpoint, { messageId, type: 'sms.send', data: { to, body } });
     },
   };
 }
