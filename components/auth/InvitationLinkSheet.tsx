@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Sheet } from '@/components/common';
-import { spacing } from '@/constants/layout';
 import { formatContact } from '@/domain/contact';
 import { useSignedInInvitationLink } from '@/hooks/auth/useSignedInInvitationLink';
 import { useSignOut } from '@/hooks/auth/useSignOut';
@@ -27,16 +25,16 @@ export function InvitationLinkSheet(): ReactElement | null {
       isOpen={invitationCode !== null}
       onClose={dismissLink}
       title={t('signUp.signedIn.title')}
+      footer={
+        <>
+          <Button label={t('signUp.signedIn.stay')} onPress={dismissLink} />
+          <Button label={t('signUp.signedIn.signOut')} variant="text" onPress={openInvitation} />
+        </>
+      }
     >
       <AppText variant="detail" tone="muted" align="center">
         {t('signUp.signedIn.message', { contact: formatContact(contact) })}
       </AppText>
-      <View style={styles.buttons}>
-        <Button label={t('signUp.signedIn.stay')} onPress={dismissLink} />
-        <Button label={t('signUp.signedIn.signOut')} variant="text" onPress={openInvitation} />
-      </View>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { gap: spacing.xs, marginTop: spacing.sm } });
