@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '@/components/common';
@@ -39,8 +38,6 @@ export default function GetPayRoute(): ReactElement {
         )
       }
     >
-      {/* iOS 26 goes back on a swipe from anywhere, which would compete with the slider. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {result.status === 'ready' && <OfflineBanner updatedAt={result.updatedAt} />}
       {!confirmation.quote && <UnresolvedRequestBanner name="createAdvance" />}
       <QueryView result={result} skeleton={<GetPaySkeleton />}>

@@ -3,6 +3,7 @@ import { listConsoleProblems } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
 import { importCsv, runCli } from '@/tests/fixtures/cli';
 import { getToday } from '@/tests/fixtures/employers';
+import { createWorkerWithWages } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createAdminAndWorker } from '@/tests/fixtures/staff';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
@@ -51,4 +52,21 @@ test('a timesheet becomes early pay and then a payday, with no refresh', async (
 
   expect(await getBalanceCents(sharedServer, worker)).toBe(20_000);
   expect(await listConsoleProblems(page)).toEqual([]);
+});
+
+test('with $100 available, dragging the slider to 80% of its width selects $85', async () => {
+  const page = await openPreview();
+  await signIn(page, await createWorkerWithWages());
+  await page.getByRole('button', { name: 'Get pay' }).click();
+  const slider = page.getByRole('slider');
+  const { width, height } = await slider.boundingBox();
+
+  await slider.dragTo(slider, {
+    sourcePosition: { x: width * 0.2, y: height / 2 },
+    targetPosition: { x: width * 0.8, y: height / 2 },
+    steps: 10,
+  });
+
+  await page.getByText('Leaves $115.00').waitFor();
+  expect(await slider.getAttribute('aria-valuetext')).toBe('$85');
 });
