@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   // Any callable
   'invalid_request',
   'unauthenticated',
@@ -56,7 +56,7 @@ export const errorCodeSchema = z.enum([
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 /** The `details` of an HttpsError: the error code and the values that a screen needs to explain it. */
-export const refusalSchema = z.object({
+const refusalSchema = z.object({
   errorCode: errorCodeSchema,
   availableCents: z.number().optional(),
   attemptsRemaining: z.number().optional(),
