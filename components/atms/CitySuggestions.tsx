@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState, MenuRow, RowGroup } from '@/components/common';
+import { AppText, EmptyState, MenuRow, RowGroup } from '@/components/common';
 import type { CityOrigin } from '@/domain/atms/searchOrigin';
 
 interface CitySuggestionsProps {
@@ -25,16 +25,21 @@ export function CitySuggestions({ cities, onSelect }: CitySuggestionsProps): Rea
   }
 
   return (
-    <RowGroup>
-      {cities.map((city) => (
-        <MenuRow
-          key={city.cityLabel}
-          icon={MapPin}
-          title={city.cityLabel}
-          onPress={() => onSelect(city)}
-        />
-      ))}
-    </RowGroup>
+    <>
+      <RowGroup>
+        {cities.map((city) => (
+          <MenuRow
+            key={city.cityLabel}
+            icon={MapPin}
+            title={city.cityLabel}
+            onPress={() => onSelect(city)}
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="caption" tone="muted" align="center">
+        {t('atms.cityDataCredit')}
+      </AppText>
+    </>
   );
 }
 

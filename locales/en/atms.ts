@@ -35,6 +35,7 @@ export const atms = {
     turnOn: 'Turn on',
     nearMe: 'Near me',
   },
+  cityDataCredit: 'City data from GeoNames (CC BY 4.0)',
   noCity: {
     title: 'No city by that name',
     message: 'Check the spelling, or try a larger Canadian city nearby.',

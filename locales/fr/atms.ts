@@ -40,6 +40,7 @@ export const atms: Translation<typeof english> = {
     turnOn: 'Activer',
     nearMe: 'Près de moi',
   },
+  cityDataCredit: 'Villes tirées de GeoNames (CC BY 4.0)',
   noCity: {
     title: 'Aucune ville de ce nom',
     message: 'Vérifiez l’orthographe ou essayez une plus grande ville canadienne des environs.',

@@ -21,10 +21,7 @@ const MAX_RELATED_ROW_COUNT = 20;
 /** Sorts after every other character, so it ends a prefix range. */
 const LAST_CODE_POINT = '\u{10FFFF}';
 
-/**
- * Every combination of `criteria` has the same order and only equality filters besides `createdAt`,
- * so Firestore serves it by merging one index per filtered field.
- */
+/** Each combination of filtered fields needs its composite index in firestore.indexes.json. */
 export function buildHistoryConstraints(
   memberId: string,
   { types, category, status, dateRange }: TransactionCriteria,
