@@ -30,11 +30,11 @@ export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
       <View>
         <PaydayPreview period={summary.currentPeriod} amountCents={amountCents} />
         <RowGroup variant="plain" style={styles.rows}>
-          <DetailRow label={t('pay.fee')} value={formatMoney(0)} valueTone="positive" />
           <DetailRow
             label={t('pay.deductedOnPayday')}
             value={formatDate(summary.currentPeriod.payday, 'weekdayMonthDay')}
           />
+          <DetailRow label={t('pay.fee')} value={formatMoney(0)} valueTone="positive" />
         </RowGroup>
       </View>
     </>
