@@ -129,6 +129,7 @@ test('an offline launch measures the saved ATMs from the new position', async ()
 test('pressing an ATM opens directions in the maps app', async () => {
   Linking.openURL.mockResolvedValueOnce(true);
   await openAtms({ permission: 'granted' });
+  await findAtmLabels();
 
   await pressControl(ARENA_LABEL, 'link');
 
