@@ -1,31 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { signWebhook } from '@/dev/server/postWebhook';
 import { webhooks } from '@/functions/src/areas';
 import { receiveWebhook } from '@/functions/src/webhooks/receiveWebhook';
-import { createActiveCard } from '@/tests/fixtures/cards';
-import { submitETransfer } from '@/tests/fixtures/transfers';
-import { creditWallet } from '@/tests/fixtures/wallets';
 import { listMishandledInputs } from './badInput';
 import { callableTable } from './callables/callableTable';
 import { createScenario, getCallOutcome } from './callables/scenario';
-
-const prepareEventByWebhook = {
-  async handleCardIssuerEvent({ server, owner }) {
-    owner.card ??= await createActiveCard(server, owner);
-    return {
-      type: 'capture',
-      issuerCardRef: owner.card.issuerCardRef,
-      authorizationId: randomUUID(),
-      amountCents: 2_000,
-      merchant: { id: 'cafe', name: 'Café Boréal', mcc: '5814' },
-    };
-  },
-  async handleETransferEvent({ server, owner }) {
-    await creditWallet(server, owner, 2_000);
-    const { transferId } = await submitETransfer(server, owner, { amountCents: 2_000 });
-    return { transferId, status: 'failed', reason: 'recipient_declined' };
-  },
-};
+import { prepareEventByWebhook } from './webhookEvents';
 
 async function getWebhookOutcome({ server }, name, event) {
   const request = signWebhook(name, JSON.stringify(event) ?? '');

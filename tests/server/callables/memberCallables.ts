@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { requestPasswordReset } from '@/functions/src/auth/requestPasswordReset';
 import { createActiveCard, createInactiveCard } from '@/tests/fixtures/cards';
+import { getToday } from '@/tests/fixtures/employers';
 import {
   createTestInvitation,
   publicCaller,
@@ -60,7 +61,10 @@ export const memberCallables = {
   setPassword: { outcomes: anyMember, prepareRequest: () => ({ password: 'a new password' }) },
   updateProfile: { outcomes: anyMember, prepareRequest: () => ({ displayName: 'Maya Côté' }) },
   closeAccount: { outcomes: anyMember, prepareRequest: () => ({}) },
-  getStatement: { outcomes: anyMember, prepareRequest: () => ({ month: '2027-01' }) },
+  getStatement: {
+    outcomes: anyMember,
+    prepareRequest: ({ server }) => ({ month: getToday(server).slice(0, 7) }),
+  },
   findMember: { outcomes: anyMember, prepareRequest: ({ owner }) => ({ contact: owner.contact }) },
   cancelUncommittedRequest: { outcomes: anyMember, prepareRequest: () => addIdempotencyKey({}) },
   sendSupportEmail: {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createInactiveCard } from '@/tests/fixtures/cards';
 import { disputePurchase } from '@/tests/fixtures/disputes';
+import { getToday } from '@/tests/fixtures/employers';
 import { generateEmail } from '@/tests/fixtures/members';
 import { buildOfferRow } from '@/tests/fixtures/offers';
 import { preparePurchase } from '@/tests/fixtures/purchases';
@@ -10,8 +11,11 @@ const adminOfOwner = { otherEmployerAdmin: 'member_not_found', employerAdmin: 'o
 const support = { support: 'ok' };
 const operator = { operator: 'ok' };
 
-const payPeriodStart = '2026-12-28';
 const page = { pageSize: 10, cursor: { timeMs: 1_800_000_000_000, id: 'last-item' } };
+
+function buildPeriodRequest({ employer }) {
+  return { payPeriodStart: employer.openPeriodStart };
+}
 
 function buildWorkerRow({ contact }, fields) {
   return { externalId: randomUUID(), contact, ...fields };
@@ -25,8 +29,8 @@ async function createDispute({ server, owner }) {
 
 export const staffCallables = {
   getEmployer: { outcomes: anyAdmin, prepareRequest: () => ({}) },
-  getPayrollReport: { outcomes: anyAdmin, prepareRequest: () => ({ payPeriodStart }) },
-  settlePayPeriod: { outcomes: anyAdmin, prepareRequest: () => ({ payPeriodStart }) },
+  getPayrollReport: { outcomes: anyAdmin, prepareRequest: buildPeriodRequest },
+  settlePayPeriod: { outcomes: anyAdmin, prepareRequest: buildPeriodRequest },
   updateEmployerSettings: {
     outcomes: anyAdmin,
     prepareRequest: () => ({ earlyAccessPct: 25, autoPayEnabled: true, requiresNetPay: true }),
@@ -39,10 +43,10 @@ export const staffCallables = {
   },
   recordShifts: {
     outcomes: adminOfOwner,
-    prepareRequest: ({ owner }) => ({
+    prepareRequest: ({ server, owner }) => ({
       shifts: [
         buildWorkerRow(owner, {
-          date: '2027-01-08',
+          date: getToday(server),
           hours: 8,
           grossCents: 900,
           status: 'approved',
@@ -60,8 +64,8 @@ export const staffCallables = {
   },
   submitNetPay: {
     outcomes: adminOfOwner,
-    prepareRequest: ({ owner }) => ({
-      payPeriodStart,
+    prepareRequest: ({ employer, owner }) => ({
+      payPeriodStart: employer.openPeriodStart,
       payments: [{ contact: owner.contact, netPayCents: 15_000 }],
     }),
   },
@@ -122,11 +126,11 @@ export const staffCallables = {
   },
   createEmployer: {
     outcomes: operator,
-    prepareRequest: () => ({
+    prepareRequest: ({ employer }) => ({
       name: 'Harbour & Pine',
       timeZone: 'America/Toronto',
       payFrequency: 'weekly',
-      openPeriodStart: payPeriodStart,
+      openPeriodStart: employer.openPeriodStart,
       paydayOffsetDays: 5,
       earlyAccessPct: 50,
     }),
@@ -137,7 +141,7 @@ export const staffCallables = {
       const address = { address: '1 rue Principale', city: 'Montréal', province: 'QC' };
       const position = { lat: 45.5, lng: -73.6 };
       return {
-        atms: [{ externalId: 'A1', name: 'Marché', ...address, ...position, active: true }],
+        atms: [{ externalId: randomUUID(), name: 'Marché', ...address, ...position, active: true }],
       };
     },
   },

@@ -39,7 +39,8 @@ export const cardOperations = {
       const purchase = pickPurchase(step, parameters);
       const { isCardLocked } = step.member;
       const { balanceCents } = getExpectedWallet(step.member);
-      const amountCents = resolveAmount(parameters.amount, purchase.approvedCents + balanceCents);
+      const coveredCents = purchase.capturedCents || purchase.approvedCents;
+      const amountCents = resolveAmount(parameters.amount, coveredCents + balanceCents);
       const approved = model.applyAuthorization(purchase, amountCents, {
         balanceCents,
         isCardLocked,
