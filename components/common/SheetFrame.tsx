@@ -83,6 +83,7 @@ export function SheetFrame({
     <View
       role="dialog"
       aria-modal={isOpen}
+      aria-hidden={!isOpen}
       aria-label={ariaLabel}
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

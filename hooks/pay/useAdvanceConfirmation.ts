@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ResponseOf } from '@/domain/api';
 import type { Advance } from '@/domain/pay/advance';
 import type { PaySummary } from '@/domain/pay/paySummary';
 import { useWallet } from '@/hooks/account/useAccount';
+import { useReplaceScreen } from '@/hooks/common/useReplaceScreen';
 import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
 import { getAdvanceSource } from '@/services/firebase/pay';
 
@@ -46,6 +46,7 @@ function buildAdvance(
 /** Takes an advance from its quote to its receipt. */
 export function useAdvanceConfirmation(): AdvanceConfirmation {
   const queryClient = useQueryClient();
+  const replaceScreen = useReplaceScreen();
   const shortfallCents = useWallet().data?.shortfallCents ?? 0;
   const [quote, setQuote] = useState<AdvanceQuote | null>(null);
   const createAdvance = useIdempotentCall('createAdvance', { onSuccess: openReceipt });
@@ -59,7 +60,7 @@ export function useAdvanceConfirmation(): AdvanceConfirmation {
     const advance = buildAdvance(quote, response);
     // The receipt renders from this entry until its listener delivers the stored document.
     queryClient.setQueryData(getAdvanceSource(advance.memberId, advance.id).queryKey, [advance]);
-    router.replace(`/advances/${advance.id}?isNew=true`);
+    replaceScreen(`/advances/${advance.id}?isNew=true`);
   }
 
   function confirmQuote(): void {

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { ResponseOf } from '@/domain/api';
 import type { TransferDraft } from '@/domain/transfers/draft';
 import { buildReceipt } from '@/domain/transfers/receipt';
 import { useSession } from '@/hooks/auth/useSession';
+import { useReplaceScreen } from '@/hooks/common/useReplaceScreen';
 import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
 import { getTransferSource } from '@/services/firebase/transfers';
 
@@ -26,20 +26,13 @@ export function useTransferReview(): TransferReview {
   const { memberId } = useSession();
   const [draft, setDraft] = useState<TransferDraft | null>(null);
   const [isReviewing, setIsReviewing] = useState(false);
-  const [committedId, setCommittedId] = useState<string | null>(null);
-
-  // `replace` acts on the top screen, so it waits while a link or an alert has covered this one.
-  useFocusEffect(
-    useCallback(() => {
-      if (committedId) router.replace(`/transfers/${committedId}`);
-    }, [committedId]),
-  );
+  const replaceScreen = useReplaceScreen();
 
   function saveReceipt(response: ResponseOf<'memberTransfer' | 'eTransfer'>): void {
     // The receipt renders from this entry without waiting for its listener.
     const { queryKey } = getTransferSource(memberId, response.transferId);
     if (draft) queryClient.setQueryData(queryKey, [buildReceipt(draft, response, new Date())]);
-    setCommittedId(response.transferId);
+    replaceScreen(`/transfers/${response.transferId}`);
   }
 
   const memberTransfer = useIdempotentCall('memberTransfer', { onSuccess: saveReceipt });
