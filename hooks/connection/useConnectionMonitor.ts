@@ -21,6 +21,10 @@ export function useConnectionMonitor(): void {
       if (hasNetwork && (!hadNetwork || hasSwitched)) void reconnectFirestore(firestore);
       previousType = type;
       useConnectionStore.setState({ hasNetwork });
+      // A member stays offline until the server answers again, not only until the network returns.
+      if (!hasNetwork && useSessionStore.getState().session) {
+        useConnectionStore.setState({ isServerReachable: false });
+      }
     });
   }, [firestore]);
 
