@@ -45,22 +45,21 @@ async function sumLedger(database: Database, transaction: Transaction): Promise<
     }
   }
 
-  await visitDocuments(database.getCollection(wallets), (wallet) => {
-    totals.walletById.set(wallet.id, wallet);
-  });
-  await visitDocuments(database.getCollection(journalEntries), (entry) => {
-    addCents(totals.journalCentsByAccount, entry.creditAccount, entry.amountCents);
-    addCents(totals.journalCentsByAccount, entry.debitAccount, -entry.amountCents);
-  });
-  await visitDocuments(database.getCollection(transactions), (row) => {
-    addCents(totals.historyCentsByWalletId, row.walletId, getBalanceEffectCents(row));
-  });
-  await visitDocuments(
-    database.getCollection(members).where('status', '==', 'closed'),
-    (member) => {
+  await Promise.all([
+    visitDocuments(database.getCollection(wallets), (wallet) => {
+      totals.walletById.set(wallet.id, wallet);
+    }),
+    visitDocuments(database.getCollection(journalEntries), (entry) => {
+      addCents(totals.journalCentsByAccount, entry.creditAccount, entry.amountCents);
+      addCents(totals.journalCentsByAccount, entry.debitAccount, -entry.amountCents);
+    }),
+    visitDocuments(database.getCollection(transactions), (row) => {
+      addCents(totals.historyCentsByWalletId, row.walletId, getBalanceEffectCents(row));
+    }),
+    visitDocuments(database.getCollection(members).where('status', '==', 'closed'), (member) => {
       totals.closedMemberIds.add(member.id);
-    },
-  );
+    }),
+  ]);
   return totals;
 }
 
