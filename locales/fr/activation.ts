@@ -3,7 +3,7 @@ import type { Translation } from '@/locales/translation';
 
 export const activation: Translation<typeof english> = {
   title: 'Activer la carte',
-  typeInstead: 'Saisir plutôt le code',
+  typeInstead: 'Entrer plutôt le code',
   skip: 'Je n’ai pas encore ma carte',
   intro: {
     title: 'Vous avez votre carte?',
@@ -19,22 +19,22 @@ export const activation: Translation<typeof english> = {
     activating: 'Activation de votre carte…',
     unrecognizedCode: 'Ce n’est pas un code QR Sunup. Cherchez celui au dos de votre carte.',
     scanAgain: 'Balayer de nouveau',
-    cameraFailed: 'L’appareil photo n’a pas démarré. Saisissez plutôt le code.',
+    cameraFailed: 'L’appareil photo n’a pas démarré. Entrez plutôt le code.',
   },
   form: {
-    title: 'Saisissez votre code',
-    message: 'Ce sont les 16 caractères à côté du code QR, au dos de votre carte.',
+    title: 'Entrez votre code',
+    message: 'Ce sont les 16\u00A0caractères à côté du code QR, au dos de votre carte.',
     label: 'Code d’activation',
-    invalid: 'Entrez les 16 lettres et chiffres.',
+    invalid: 'Entrez les 16\u00A0lettres et chiffres.',
     submit: 'Activer',
     scanInstead: 'Balayer plutôt le code QR',
-    cameraOff: 'L’accès à l’appareil photo est désactivé. Saisir le code fonctionne aussi bien.',
+    cameraOff: 'L’accès à l’appareil photo est désactivé. Vous pouvez entrer le code.',
     turnOnCamera: 'Autoriser',
   },
   lockout: {
     title: 'L’activation est suspendue',
     message:
-      'Pour protéger votre carte, nous faisons une pause après cinq codes incorrects. Vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
+      'Par sécurité, il faut attendre après cinq codes incorrects. Vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
     retryIn: 'Réessayez dans',
     retryAt: 'Vous pourrez réessayer à {{time}}',
   },

@@ -8,7 +8,7 @@ export const atms: Translation<typeof english> = {
   nearestFirst: 'Les plus proches d’abord',
   locating: 'Recherche de votre position…',
   searching: 'Recherche de guichets sans frais…',
-  distance: { metres: '{{value, number}} m', kilometres: '{{value, number}} km' },
+  distance: { metres: '{{value, number}}\u00A0m', kilometres: '{{value, number}}\u00A0km' },
   directions: 'Itinéraire vers {{name}}, {{address}}, à {{distance}}',
   directionsFailed: 'Impossible d’ouvrir une appli de navigation sur ce téléphone.',
   savedResults: 'Liste enregistrée. Il y a peut-être des guichets plus proches.',
@@ -35,7 +35,7 @@ export const atms: Translation<typeof english> = {
   },
   origin: {
     city: 'Distances à partir du centre-ville.',
-    cityWithLocationOff: 'Localisation désactivée : distances à partir du centre-ville.',
+    cityWithLocationOff: 'Localisation désactivée\u00A0: distances à partir du centre-ville.',
     lastPosition: 'Distances à partir du lieu de votre dernière recherche.',
     turnOn: 'Activer',
     nearMe: 'Près de moi',
@@ -47,6 +47,7 @@ export const atms: Translation<typeof english> = {
   },
   empty: {
     title: 'Aucun guichet sans frais par ici',
-    message: 'Il n’y en a aucun à moins de {{distanceKm, number}} km. Essayez une autre ville.',
+    message:
+      'Il n’y en a aucun à moins de {{distanceKm, number}}\u00A0km. Essayez une autre ville.',
   },
 };

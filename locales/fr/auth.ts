@@ -3,10 +3,10 @@ import type { Translation } from '@/locales/translation';
 
 export const auth: Translation<typeof english> = {
   signIn: {
-    title: 'Bon retour',
+    title: 'Rebonjour',
     description: 'Connectez-vous à votre compte.',
     contactLabel: 'Numéro de cellulaire ou courriel',
-    contactInvalid: 'Entrez un numéro de cellulaire à 10 chiffres ou une adresse courriel.',
+    contactInvalid: 'Entrez un numéro de cellulaire à 10\u00A0chiffres ou un courriel.',
     passwordLabel: 'Mot de passe',
     passwordMissing: 'Entrez votre mot de passe.',
     tooManyAttempts:
@@ -33,8 +33,8 @@ export const auth: Translation<typeof english> = {
     },
   },
   code: {
-    label: 'Code à 6 chiffres',
-    incomplete: 'Entrez les 6 chiffres.',
+    label: 'Code à 6\u00A0chiffres',
+    incomplete: 'Entrez les 6\u00A0chiffres.',
     nothingToPaste: 'Copiez d’abord votre code, puis touchez Coller.',
     resendIn: 'Nouvel envoi possible dans {{time}}',
     resend: 'Envoyer un nouveau code',
@@ -43,18 +43,19 @@ export const auth: Translation<typeof english> = {
   },
   newPassword: {
     label: 'Nouveau mot de passe',
-    hint: 'Au moins {{minLength}} caractères, comme une courte phrase.',
-    tooShort: 'Utilisez au moins {{minLength}} caractères.',
-    tooLong: 'Utilisez au plus {{maxLength}} caractères.',
-    save: 'Changer le mot de passe',
+    hint: 'Au moins {{minLength}}\u00A0caractères, comme une courte phrase.',
+    tooShort: 'Utilisez au moins {{minLength}}\u00A0caractères.',
+    tooLong: 'Utilisez au plus {{maxLength}}\u00A0caractères.',
+    save: 'Changer de mot de passe',
     saved: 'Mot de passe changé',
   },
   passwordReset: {
     title: 'Réinitialisez votre mot de passe',
-    description: 'Nous enverrons un code à 6 chiffres au numéro ou au courriel de votre compte.',
+    description:
+      'Nous enverrons un code à 6\u00A0chiffres au numéro ou au courriel de votre compte.',
     codeTitle: 'Votre nouveau mot de passe',
     codeDescription:
-      'Si un compte est lié à <strong>{{contact}}</strong>, nous y avons envoyé un code à 6 chiffres.',
+      'Si un compte est lié à <strong>{{contact}}</strong>, nous y avons envoyé un code à 6\u00A0chiffres.',
     noAccessQuestion: 'Vous n’y avez plus accès?',
   },
   callSupport: 'Appelez-nous',

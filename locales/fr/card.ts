@@ -14,12 +14,12 @@ export const card: Translation<typeof english> = {
   lock: { title: 'Verrouiller la carte', subtitle: 'Déverrouillez-la en tout temps' },
   findAtm: { title: 'Trouver un guichet', subtitle: 'Sans frais dans notre réseau' },
   zeroLiability:
-    'Responsabilité zéro : vous ne payez pas les achats que vous n’avez pas autorisés.',
+    'Responsabilité zéro\u00A0: vous ne payez pas les achats que vous n’avez pas autorisés.',
   chatWithUs: 'Clavarder avec nous',
   missing: {
     title: 'Vous n’avez pas encore de carte',
     message:
-      'Écrivez-nous et nous vous aiderons. Vous pouvez quand même obtenir votre paie et envoyer de l’argent.',
+      'Écrivez-nous et nous vous aiderons. Vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
   },
   reportLost: {
     title: 'Carte perdue ou volée',
@@ -49,7 +49,7 @@ export const card: Translation<typeof english> = {
     ordered: 'Commandée',
   },
   checkPurchases: {
-    title: 'Vérifier vos achats',
+    title: 'Vérifier mes achats',
     subtitle: 'Signalez ceux que vous n’avez pas faits',
   },
   notReceived: 'Carte non reçue?',
@@ -61,7 +61,7 @@ export const card: Translation<typeof english> = {
     cancelled: 'La carte n’a pas été ajoutée. Vous pourrez le faire en tout temps.',
     failed: 'Impossible d’ajouter votre carte. Réessayez.',
     manualTitle: 'Ajoutez-la depuis votre appli de portefeuille',
-    manualMessage: 'Gardez votre carte en main. Comptez environ une minute.',
+    manualMessage: 'Ayez votre carte en main. Comptez environ une minute.',
     manualSteps: {
       open: 'Ouvrez l’appli Portefeuille de votre téléphone.',
       add: 'Touchez le bouton d’ajout et choisissez une carte de débit ou de crédit.',

@@ -5,7 +5,7 @@ export const disputes: Translation<typeof english> = {
   title: 'Signaler un problème',
   reasons: {
     unauthorized: 'Je n’ai pas fait cette opération',
-    duplicate: 'On m’a facturé deux fois',
+    duplicate: 'J’ai payé en double',
     wrong_amount: 'Le montant est inexact',
     not_received: 'Je n’ai pas reçu mon achat',
     refund_missing: 'J’attends un remboursement',
@@ -41,7 +41,8 @@ export const disputes: Translation<typeof english> = {
     declined: 'Nous n’avons pas pu accepter votre signalement',
     openMessage: 'Nous vous aviserons de notre décision.',
     credited: 'Nous avons versé {{amount}} dans votre portefeuille.',
-    alreadyRefunded: 'Le commerçant vous avait déjà remboursé : il ne restait rien à créditer.',
+    alreadyRefunded:
+      'Le commerçant avait déjà tout remboursé\u00A0: il ne restait rien à créditer.',
     reportedOn: 'Votre signalement du {{date}}',
   },
 };

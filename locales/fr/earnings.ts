@@ -2,7 +2,7 @@ import type { earnings as english } from '@/locales/en/earnings';
 import type { Translation } from '@/locales/translation';
 
 export const earnings: Translation<typeof english> = {
-  hours: '{{hours}} h',
+  hours: '{{hours}}\u00A0h',
   approvedWages: 'Salaire approuvé · {{hours}}',
   status: {
     current: 'Paie le {{date}}',
@@ -18,8 +18,8 @@ export const earnings: Translation<typeof english> = {
   },
   chart: {
     label: 'Salaire par jour. {{days}}',
-    approved: '{{date}} : {{amount}}.',
-    unapproved: '{{date}} : {{amount}} en attente d’approbation.',
+    approved: '{{date}}\u00A0: {{amount}}.',
+    unapproved: '{{date}}\u00A0: {{amount}} en attente d’approbation.',
     empty: 'Aucun quart.',
   },
   shift: {

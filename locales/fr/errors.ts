@@ -17,21 +17,21 @@ export const errors: Translation<typeof english> = {
 
     invitation_invalid:
       'Nous ne reconnaissons pas ce code. Vérifiez-le ou demandez-en un nouveau à votre employeur.',
-    invitation_expired: 'Cette invitation est expirée. Demandez-en une nouvelle à votre employeur.',
+    invitation_expired: 'Cette invitation a expiré. Demandez-en une nouvelle à votre employeur.',
     agreement_inactive:
       'Votre employeur n’offre pas Sunup en ce moment. Informez-vous auprès de votre gestionnaire.',
     contact_mismatch:
       'Utilisez le numéro de cellulaire ou le courriel auquel l’invitation a été envoyée.',
     contact_in_use: 'Un compte existe déjà pour ce numéro ou ce courriel. Connectez-vous.',
     verification_code_invalid: 'Ce code est incorrect.',
-    verification_code_expired: 'Ce code est expiré. Demandez-en un nouveau.',
+    verification_code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
     too_many_attempts: 'Il y a eu trop d’essais pour ce code. Demandez-en un nouveau.',
     credentials_invalid: 'Le numéro, le courriel ou le mot de passe est incorrect.',
     recent_sign_in_required: 'Par sécurité, entrez de nouveau votre mot de passe.',
     member_not_found: 'Aucun membre Sunup n’a ce numéro ou ce courriel.',
     member_inactive:
       'La paie anticipée a pris fin avec votre emploi. Vous pouvez toujours dépenser et envoyer votre solde.',
-    account_not_empty: 'Il reste de l’argent dans votre compte, ou de l’argent est en route.',
+    account_not_empty: 'Votre compte a encore un solde ou un montant à recevoir.',
 
     activation_code_invalid: 'Ce code ne correspond pas à votre carte.',
     activation_locked: 'L’activation est suspendue après cinq codes incorrects.',
@@ -66,7 +66,7 @@ export const errors: Translation<typeof english> = {
     dispute_not_found: unexpected,
     dispute_final: unexpected,
   },
-  attemptsRemaining_one: 'Il reste {{count}} essai.',
-  attemptsRemaining_other: 'Il reste {{count}} essais.',
+  attemptsRemaining_one: 'Il reste {{count}}\u00A0essai.',
+  attemptsRemaining_other: 'Il reste {{count}}\u00A0essais.',
   retryAt: 'Réessayez après {{time}}.',
 };

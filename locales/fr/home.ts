@@ -12,14 +12,14 @@ export const home: Translation<typeof english> = {
     hideHint: 'Masque votre solde',
     showHint: 'Affiche votre solde',
   },
-  offlineMessage: 'Reconnectez-vous pour obtenir votre paie ou envoyer de l’argent.',
+  offlineMessage: 'Il faut Internet pour obtenir votre paie ou envoyer de l’argent.',
   available: 'Disponible maintenant',
   getPay: 'Obtenir',
   payday: {
     date: 'Paie le {{date}}',
     today: 'aujourd’hui',
     tomorrow: 'demain',
-    inDays: 'dans {{dayCount}} jours',
+    inDays: 'dans {{dayCount}}\u00A0jours',
     overdue: 'en retard',
   },
   incomingPay: {
@@ -48,6 +48,6 @@ export const home: Translation<typeof english> = {
   latest: {
     title: 'Récemment',
     emptyTitle: 'Rien pour l’instant',
-    emptyMessage: 'Vos pourboires, vos paies et vos achats s’afficheront ici au fur et à mesure.',
+    emptyMessage: 'Vos pourboires, votre paie et vos achats s’afficheront ici au fur et à mesure.',
   },
 };

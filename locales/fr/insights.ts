@@ -5,9 +5,9 @@ export const insights: Translation<typeof english> = {
   title: 'Analyse',
   units: { week: 'Par semaine', month: 'Par mois' },
   spent: { week: 'Cette semaine', month: 'Ce mois-ci', past: 'Dépenses' },
-  chartLabel: 'Dépenses par catégorie : {{slices}}',
-  percent: '{{percent}} %',
-  underOnePercent: '< 1 %',
+  chartLabel: 'Dépenses par catégorie\u00A0: {{slices}}',
+  percent: '{{percent}}\u00A0%',
+  underOnePercent: '<\u00A01\u00A0%',
   emptyTitle: 'Aucune dépense pour cette période',
   emptyMessage: 'Payez avec votre carte Sunup et nous classerons chaque achat par catégorie.',
   comparison: {
@@ -16,7 +16,7 @@ export const insights: Translation<typeof english> = {
     same: 'Autant que {{reference}}',
     current: { week: 'la semaine passée à pareil jour', month: 'le mois passé à pareille date' },
     past: { week: 'la semaine d’avant', month: 'le mois d’avant' },
-    priorTotal: '{{range}} : {{amount}} de dépenses',
+    priorTotal: '{{range}}\u00A0: {{amount}} de dépenses',
   },
   transfers: {
     title: 'Virements envoyés',
@@ -40,7 +40,7 @@ export const insights: Translation<typeof english> = {
     progressLabel: 'Part utilisée du budget {{category}}',
     statuses: {
       within: 'Il reste {{difference}} sur {{limit}}',
-      nearlyReached: 'Plus que {{difference}} sur {{limit}}',
+      nearlyReached: 'Il ne reste que {{difference}} sur {{limit}}',
       reached: 'Budget de {{limit}} atteint',
       exceeded: 'Budget de {{limit}} dépassé de {{difference}}',
     },

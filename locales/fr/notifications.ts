@@ -59,7 +59,7 @@ export const notifications: Translation<typeof english> = {
         refund: 'Vous avez reçu un remboursement de {{amount}}',
       },
       body: 'Montant versé par {{name}}, prêt à dépenser.',
-      autoPayBody: 'Ce montant est dans votre portefeuille et sera déduit le jour de la paie.',
+      autoPayBody: 'Ce montant est dans votre portefeuille et sera déduit le jour de paie.',
     },
     purchase: { title: '{{amount}} chez {{name}}', body: 'Montant porté à votre carte Sunup.' },
     decline: {

@@ -22,8 +22,8 @@ export const pay: Translation<typeof english> = {
   },
   breakdown: {
     earned: 'Gagné, {{range}}',
-    employerLimit: 'Limite de l’employeur ({{percentage}} %)',
-    limit: 'Votre limite ({{percentage}} %)',
+    employerLimit: 'Limite de l’employeur ({{percentage}}\u00A0%)',
+    limit: 'Votre limite ({{percentage}}\u00A0%)',
     personalLimit: 'Votre limite personnelle',
     carriedIn: 'Report de la dernière paie',
     taken: 'Déjà obtenu',
@@ -64,7 +64,7 @@ export const pay: Translation<typeof english> = {
     no_approved_shifts: {
       title: 'Aucun quart approuvé pour cette période',
       message:
-        'Dès qu’un quart est approuvé par {{employerName}}, vous pouvez en obtenir {{percentage}} % à l’avance.',
+        'Dès qu’un quart est approuvé par {{employerName}}, vous pouvez en obtenir {{percentage}}\u00A0% à l’avance.',
     },
     below_minimum: {
       title: 'Le minimum n’est pas encore atteint',
@@ -82,7 +82,8 @@ export const pay: Translation<typeof english> = {
   explanation: {
     title: 'La paie anticipée, en bref',
     earnedTitle: 'C’est de l’argent déjà gagné',
-    earnedMessage: 'Chaque quart approuvé vous donne accès à {{percentage}} % du salaire gagné.',
+    earnedMessage:
+      'Chaque quart approuvé vous donne accès à {{percentage}}\u00A0% du salaire gagné.',
     freeTitle: 'C’est instantané et gratuit',
     freeMessage: 'L’argent va directement dans votre portefeuille, sans frais ni intérêts.',
     paydayTitle: 'C’est déduit de votre paie',
@@ -121,7 +122,7 @@ export const pay: Translation<typeof english> = {
     reference: 'Référence',
     share: 'Partager le reçu',
     shareText:
-      'Reçu de paie anticipée Sunup\nMontant : {{amount}}\nDate : {{date}}\nFrais : {{fee}}\nDéduit de la paie du {{payday}}\nRéférence : {{reference}}',
+      'Reçu de paie anticipée Sunup\nMontant\u00A0: {{amount}}\nDate\u00A0: {{date}}\nFrais\u00A0: {{fee}}\nDéduit de la paie du {{payday}}\nRéférence\u00A0: {{reference}}',
     notFoundTitle: 'Ce reçu est introuvable',
     notFoundMessage: 'Toutes vos paies anticipées se trouvent dans Revenus.',
   },

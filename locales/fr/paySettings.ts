@@ -9,7 +9,7 @@ export const paySettings: Translation<typeof english> = {
     notOfferedTitle: '{{employerName}} n’offre pas cette option pour le moment',
     notOfferedMessage: 'Parlez-en à votre gestionnaire si elle vous intéresse.',
     suspendedMessage: 'Elle reprendra dès qu’elle sera offerte, sauf si vous la désactivez.',
-    depositTitle: '{{percentage}} % de chaque quart, sans attendre',
+    depositTitle: '{{percentage}}\u00A0% de chaque quart, sans attendre',
     depositMessage:
       'Dès qu’un quart est approuvé, tout le montant disponible va dans votre portefeuille, s’il atteint {{minimum}}. C’est sans frais.',
     paydayTitle: 'Il en reste moins le jour de paie',
@@ -40,7 +40,7 @@ export const paySettings: Translation<typeof english> = {
     taken: 'Obtenu cette période',
     availableWithLimit: 'Disponible avec cette limite',
     save: 'Enregistrer la limite',
-    remove: 'Retirer la limite',
+    remove: 'Enlever la limite',
     saved: 'Votre limite est de {{amount}} par période',
     removed: 'Vous n’avez pas de limite personnelle',
   },

@@ -15,7 +15,7 @@ export const security: Translation<typeof english> = {
     notTurnedOn: 'Votre identité n’a pas été confirmée. Vous pouvez réessayer dans Réglages.',
   },
   lock: {
-    title: 'Bon retour, {{name}}',
+    title: 'Rebonjour, {{name}}',
     description: 'L’appli s’est verrouillée en votre absence.',
     unlockWith: 'Ouvrir avec {{method}}',
     unlock: 'Déverrouiller Sunup',

@@ -41,7 +41,7 @@ export const settings: Translation<typeof english> = {
     title: 'Profil',
     name: 'Nom complet',
     nameHint: 'Les autres membres voient {{publicName}}',
-    nameInvalid: 'Entrez votre nom, en {{maxLength}} caractères ou moins.',
+    nameInvalid: 'Entrez votre nom, en {{maxLength}}\u00A0caractères ou moins.',
     employer: 'Employeur',
     formerEmployer: 'Ancien employeur',
     memberSince: 'Membre depuis le',
@@ -62,7 +62,7 @@ export const settings: Translation<typeof english> = {
     description:
       'La fermeture est gratuite. Votre portefeuille doit être vide, sans rien en attente.',
     cardTitle: 'Votre carte sera désactivée',
-    cardMessage: 'Transférez vos abonnements sur une autre carte',
+    cardMessage: 'Portez vos abonnements à une autre carte',
     payTitle: 'Votre paie n’arrivera plus ici',
     payMessage: 'Dites à votre employeur où la verser',
     historyTitle: 'Conservez vos relevés',
@@ -87,12 +87,12 @@ export const settings: Translation<typeof english> = {
       pending_transactions: {
         title: 'Une opération est en attente',
         message: 'Attendez qu’elle se termine, ou annulez un virement qui n’a pas été accepté.',
-        action: 'Voir les opérations',
+        action: 'Voir mes opérations',
       },
       unsettled_pay: {
-        title: 'Une paie reste à régler',
+        title: 'Une paie est à venir',
         message: 'Attendez votre dernier jour de paie, retirez cet argent, puis revenez ici.',
-        action: 'Voir les revenus',
+        action: 'Voir mes revenus',
       },
       open_dispute: {
         title: 'Nous examinons un achat que vous avez signalé',
@@ -102,7 +102,7 @@ export const settings: Translation<typeof english> = {
       pending_cashback: {
         title: 'Une remise est en route',
         message: 'Attendez qu’elle arrive, dépensez-la ou envoyez-la, puis revenez ici.',
-        action: 'Voir les remises',
+        action: 'Voir mes remises',
       },
     },
   },

@@ -6,14 +6,14 @@ export const signUp: Translation<typeof english> = {
     title: 'Quart terminé?\nPaie en poche.',
     description: 'Paie et pourboires à chaque quart.\nSans frais ni intérêts.',
     codeLabel: 'Code d’invitation de l’employeur',
-    codeInvalid: 'Entrez les 10 caractères reçus par texto ou par courriel.',
+    codeInvalid: 'Entrez les 10\u00A0caractères reçus par texto ou par courriel.',
     codeUsed: 'Cette invitation a déjà servi. Si c’était vous, connectez-vous.',
     memberQuestion: 'Déjà membre?',
   },
   signedIn: {
     title: 'Une session est déjà ouverte',
     message:
-      'Ce téléphone est connecté avec {{contact}}. Si l’invitation est pour une autre personne, déconnectez-vous d’abord.',
+      'Ce téléphone utilise le compte {{contact}}. Si l’invitation est pour une autre personne, déconnectez-vous d’abord.',
     signOut: 'Changer de compte',
     stay: 'Garder ma session',
   },
@@ -23,7 +23,7 @@ export const signUp: Translation<typeof english> = {
       title: 'Confirmez votre numéro',
       description: 'Entrez celui qui se termine par <strong>{{hint}}</strong>.',
       label: 'Numéro de cellulaire',
-      invalid: 'Entrez votre numéro de cellulaire à 10 chiffres.',
+      invalid: 'Entrez votre numéro de cellulaire à 10\u00A0chiffres.',
     },
     email: {
       title: 'Confirmez votre courriel',

@@ -17,7 +17,7 @@ export const statements: Translation<typeof english> = {
   income: 'Revenu d’emploi',
   incomeTotal: 'Revenu total',
   incomeKinds: {
-    wages: 'Paie régulière',
+    wages: 'Paie habituelle',
     advance: 'Paie anticipée',
     tip: 'Pourboires',
     bonus: 'Primes',
@@ -41,7 +41,7 @@ export const statements: Translation<typeof english> = {
     description: 'Description',
     balance: 'Solde',
     incomeNote:
-      'Le revenu d’emploi correspond aux sommes versées par l’employeur dans ce compte pendant la période. La paie anticipée est du salaire déjà gagné et touché d’avance. La paie régulière ne la comprend pas; rien n’est donc compté deux fois.',
+      'Le revenu d’emploi correspond aux sommes versées par l’employeur dans ce compte pendant la période. La paie anticipée est du salaire déjà gagné et obtenu à l’avance. La paie habituelle ne la comprend pas; rien n’est donc compté deux fois.',
     amountNote:
       'Les montants sont en dollars canadiens et les soldes tiennent compte des achats en attente. Les dates suivent le fuseau horaire de l’employeur.',
     contactNote: 'Des questions sur ce relevé? Écrivez à {{email}} ou composez le {{phone}}.',

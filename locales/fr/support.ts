@@ -25,7 +25,7 @@ export const support: Translation<typeof english> = {
     failed: 'Non envoyé',
     discard: 'Supprimer',
     offline: 'Votre brouillon reste ici en attendant.',
-    tooLong: 'Message trop long\u00A0: {{length}} caractères sur {{maxLength}}.',
+    tooLong: 'Message trop long\u00A0: {{length}}\u00A0caractères sur {{maxLength}}.',
     unsupportedText: 'Un caractère ne peut pas être envoyé. Retapez le texte que vous avez collé.',
     alertOffer: 'Restez au courant',
   },
@@ -35,7 +35,7 @@ export const support: Translation<typeof english> = {
     replyToInvalid: 'Entrez l’adresse courriel où vous voulez recevoir notre réponse.',
     replyToAccount: 'Nous vous répondrons à {{email}}.',
     subjectLabel: 'Objet',
-    subjectInvalid: 'Entrez un objet d’au plus {{maxLength}} caractères.',
+    subjectInvalid: 'Entrez un objet d’au plus {{maxLength}}\u00A0caractères.',
     bodyLabel: 'Message',
     bodyPlaceholder: 'Dites-nous ce qui s’est passé. N’écrivez jamais votre mot de passe.',
     bodyInvalid: 'Dites-nous comment nous pouvons vous aider.',
@@ -55,40 +55,40 @@ export const support: Translation<typeof english> = {
       action: 'Trouver un guichet sans frais',
     },
     earlyPay: {
-      question: 'Quelle part de ma paie puis-je obtenir d’avance?',
+      question: 'Quelle part de ma paie puis-je obtenir à l’avance?',
       answer:
-        'Votre employeur fixe une part, jusqu’à la moitié, du salaire de vos quarts approuvés dans la période de paie. Vous pouvez prendre {{minimum}} ou plus à la fois, sans dépasser cette part. Un quart compte dès qu’il est approuvé.',
-      action: 'Fixer votre propre limite',
+        'Votre employeur fixe une part, jusqu’à la moitié, du salaire de vos quarts approuvés dans la période de paie. Vous pouvez obtenir {{minimum}} ou plus à la fois, sans dépasser cette part. Un quart compte dès qu’il est approuvé.',
+      action: 'Fixer ma propre limite',
     },
     payday: {
-      question: 'Que se passe-t-il le jour de la paie?',
+      question: 'Que se passe-t-il le jour de paie?',
       answer:
-        'Votre paie est déposée dans votre portefeuille, moins ce que vous avez pris d’avance. Si vous avez pris plus que cette paie, le reste est déduit de la suivante. Rien n’est jamais retiré de votre portefeuille ce jour-là.',
-      action: 'Voir vos revenus',
+        'Votre paie est déposée dans votre portefeuille, moins ce que vous avez obtenu à l’avance. Si vous avez obtenu plus que cette paie, l’écart est déduit de la suivante. Rien n’est jamais retiré de votre portefeuille ce jour-là.',
+      action: 'Voir mes revenus',
     },
     holds: {
       question: 'Pourquoi un achat est-il en attente ou plus élevé que prévu?',
       answer:
-        'Les stations-service, les hôtels et certains commerces retiennent d’abord un montant estimé. Le montant final remplace ensuite cette retenue, et l’excédent vous revient. S’il n’arrive jamais, la retenue prend fin après {{holdDays}} jours, ou {{longHoldDays}} pour un hôtel ou une location d’auto.',
-      action: 'Voir vos opérations',
+        'Les stations-service, les hôtels et certains commerces retiennent d’abord un montant estimé. Le montant final remplace ensuite cette retenue, et l’excédent vous revient. S’il n’arrive jamais, la retenue prend fin après {{holdDays}}\u00A0jours, ou {{longHoldDays}} pour un hôtel ou une location d’auto.',
+      action: 'Voir mes opérations',
     },
     limits: {
       question: 'Combien puis-je envoyer?',
       answer:
-        'Par virement Interac, jusqu’à {{dailyLimit}} par jour et {{monthlyLimit}} par mois. Un virement qui n’est pas déposé dans les {{expiryDays}} jours vous revient. À un autre membre, vous pouvez envoyer tout votre solde.',
+        'Par virement Interac, jusqu’à {{dailyLimit}} par jour et {{monthlyLimit}} par mois. Un virement qui n’est pas déposé dans les {{expiryDays}}\u00A0jours vous revient. À un autre membre, vous pouvez envoyer tout votre solde.',
       action: 'Envoyer de l’argent',
     },
     lostCard: {
       question: 'Que faire si ma carte est perdue ou volée?',
       answer:
         'Verrouillez-la tout de suite. Si vous la retrouvez, déverrouillez-la; sinon, déclarez-la perdue et nous vous en enverrons une autre. Vous ne payez pas les achats que vous n’avez pas faits\u00A0: dès qu’un achat n’est plus en attente, ouvrez-le et choisissez «\u00A0Signaler un problème\u00A0».',
-      action: 'Voir votre carte',
+      action: 'Voir ma carte',
     },
     proofOfIncome: {
       question: 'Comment obtenir une preuve de revenu?',
       answer:
         'Chaque relevé mensuel indique la paie et les pourboires reçus. Vous pouvez le transmettre en PDF à un propriétaire ou à un prêteur.',
-      action: 'Voir vos relevés',
+      action: 'Voir mes relevés',
     },
   },
   crash: {

@@ -19,7 +19,7 @@ export const transactionExplanations: Translation<typeof english> = {
   card_lost: {
     title: 'Cette carte a été déclarée perdue',
     message:
-      'Rien n’a été prélevé et cette carte ne peut plus servir. Payez avec votre nouvelle carte une fois activée.',
+      'Rien n’a été prélevé et cette carte ne peut plus servir. Payez avec votre nouvelle carte dès son activation.',
   },
   card_replaced: {
     title: 'C’était votre ancienne carte',
@@ -38,7 +38,7 @@ export const transactionExplanations: Translation<typeof english> = {
   hold_expired: {
     title: 'La retenue a expiré',
     message:
-      'Le commerçant ne l’a pas confirmée à temps : le montant de {{amount}} est retourné dans votre portefeuille. Il pourrait encore vous le facturer.',
+      'Le commerçant ne l’a pas confirmée à temps\u00A0: le montant de {{amount}} est retourné dans votre portefeuille. Il pourrait encore vous être facturé.',
   },
   captured_more: {
     title: 'Plus que la retenue de {{authorized}}',
@@ -60,19 +60,19 @@ export const transactionExplanations: Translation<typeof english> = {
       'Le total dépassait votre solde. Vos prochaines entrées d’argent remboursent la différence, sans frais ni intérêts.',
   },
   cashback_after_posting: {
-    title: 'Donne droit à {{ratePct, number}} % de remise',
+    title: 'Donne droit à {{ratePct, number}}\u00A0% de remise',
     message: 'Calculée une fois l’achat confirmé',
   },
   cashback_due: {
     title: 'Remise de {{cashback}} à venir',
-    message: 'Offre partenaire de {{ratePct, number}} % · arrive le {{cashbackDate}}',
+    message: 'Offre partenaire de {{ratePct, number}}\u00A0% · arrive le {{cashbackDate}}',
   },
   cashback_credited: {
     title: 'Remise de {{cashback}} reçue',
-    message: 'Offre partenaire de {{ratePct, number}} % · versée au portefeuille',
+    message: 'Offre partenaire de {{ratePct, number}}\u00A0% · versée au portefeuille',
   },
   cashback: {
-    title: '{{ratePct, number}} % de remise sur votre achat',
+    title: '{{ratePct, number}}\u00A0% de remise sur votre achat',
     message: 'Elle est dans votre portefeuille, à dépenser comme bon vous semble.',
   },
   cashback_return: {
@@ -80,7 +80,7 @@ export const transactionExplanations: Translation<typeof english> = {
     message: 'La remise obtenue sur le montant remboursé a été reprise. Ce ne sont pas des frais.',
   },
   refund: {
-    title: 'Le commerçant vous a remboursé',
+    title: 'Remboursement du commerçant',
     message:
       'Le montant de {{amount}} est retourné dans votre portefeuille. L’analyse le soustrait de vos dépenses.',
   },
@@ -89,14 +89,14 @@ export const transactionExplanations: Translation<typeof english> = {
     message: 'Nous avons versé {{amount}} dans votre portefeuille pour l’opération signalée.',
   },
   dispute_offset: {
-    title: 'Le commerçant vous a aussi remboursé',
+    title: 'Le commerçant a remboursé l’achat',
     message:
-      'Nous vous avions déjà versé un crédit : son remboursement le remplace. Vous récupérez donc votre argent une seule fois.',
+      'Nous vous avions déjà versé un crédit\u00A0: ce remboursement le remplace. Vous récupérez donc votre argent une seule fois.',
   },
   shortfall_cover: {
     title: 'Nous avons couvert la différence',
     message:
-      'Un prélèvement dépassait votre solde de {{amount}}. Vos prochaines entrées d’argent remboursent ce montant, sans frais ni intérêts.',
+      'Un prélèvement dépassait de {{amount}} votre solde. Vos prochaines entrées d’argent remboursent ce montant, sans frais ni intérêts.',
   },
   shortfall_repayment: {
     title: 'Remboursement du montant couvert',
@@ -109,7 +109,7 @@ export const transactionExplanations: Translation<typeof english> = {
   },
   wages: {
     title: 'Votre dépôt de paie',
-    message: 'Votre salaire de la période, moins la paie anticipée déjà reçue.',
+    message: 'Votre salaire de la période, moins la paie anticipée déjà obtenue.',
   },
   advance: {
     title: 'Déduite de votre paie du {{payday}}',
@@ -119,7 +119,7 @@ export const transactionExplanations: Translation<typeof english> = {
   etransfer_pending: {
     title: 'En attente du dépôt',
     message:
-      'L’argent a quitté votre portefeuille. Il y revient si vous annulez ou si personne ne le dépose dans les 30 jours.',
+      'L’argent a quitté votre portefeuille. Il y revient si vous annulez ou si personne ne le dépose dans les 30\u00A0jours.',
   },
   etransfer_completed: {
     title: 'Virement déposé',

@@ -6,7 +6,7 @@ export const transfers: Translation<typeof english> = {
   tabs: { member: 'Membre Sunup', etransfer: 'Virement' },
   walletBalance: '{{amount}} dans votre portefeuille',
   fromWallet: 'À partir de votre portefeuille',
-  contactInvalid: 'Entrez un numéro de cellulaire à 10 chiffres ou un courriel.',
+  contactInvalid: 'Entrez un numéro de cellulaire à 10\u00A0chiffres ou un courriel.',
   recent: {
     title: 'Récents',
     sendTo: 'Envoyer à {{name}}',
@@ -19,7 +19,7 @@ export const transfers: Translation<typeof english> = {
     hint: 'Vous verrez son nom avant d’envoyer.',
     submit: 'Trouver le membre',
     notMemberTitle: 'Pas membre de Sunup?',
-    notMemberMessage: 'Le Virement Interac est aussi sans frais.',
+    notMemberMessage: 'Le virement Interac est aussi sans frais.',
     useETransfer: 'Faire un virement',
     changeRecipient: 'Changer de destinataire',
   },
@@ -34,7 +34,7 @@ export const transfers: Translation<typeof english> = {
     edit: 'Modifier le message\u00A0: {{note}}',
     label: 'Message',
     hint: 'La personne le verra en recevant l’argent.',
-    invalid: 'Utilisez du texte simple, jusqu’à {{maxLength}} caractères.',
+    invalid: 'Utilisez du texte simple, jusqu’à {{maxLength}}\u00A0caractères.',
   },
   form: {
     nameLabel: 'Nom du destinataire',
@@ -43,12 +43,12 @@ export const transfers: Translation<typeof english> = {
     amountLabel: 'Montant',
     amountInvalid: 'Entrez un montant, comme 25 ou 25,50.',
     questionLabel: 'Question de sécurité',
-    questionInvalid: 'Écrivez une question de {{minLength}} à {{maxLength}} caractères.',
+    questionInvalid: 'Écrivez une question de {{minLength}} à {{maxLength}}\u00A0caractères.',
     answerLabel: 'Réponse',
     answerHint: 'Un mot connu de vous deux seulement.',
     answerInvalid: {
-      length: 'Utilisez de {{minLength}} à {{maxLength}} lettres ou chiffres.',
-      characters: 'Utilisez seulement des lettres et des chiffres, sans espaces.',
+      length: 'Utilisez de {{minLength}} à {{maxLength}}\u00A0lettres ou chiffres.',
+      characters: 'Utilisez seulement des lettres et des chiffres, sans espace.',
       inQuestion: 'Choisissez une réponse qui n’est pas dans la question.',
     },
     lowerAmount: 'Réduisez le montant pour continuer.',
@@ -88,7 +88,7 @@ export const transfers: Translation<typeof english> = {
     share: 'Partager le reçu',
     notFoundTitle: 'Cet envoi est introuvable',
     notFoundMessage: 'Tous vos envois se trouvent dans vos opérations.',
-    seeTransactions: 'Voir les opérations',
+    seeTransactions: 'Voir mes opérations',
   },
   shared: {
     title: { member: 'Envoi Sunup', etransfer: 'Virement Interac fait avec Sunup' },
@@ -101,8 +101,8 @@ export const transfers: Translation<typeof english> = {
   timeline: {
     steps: {
       submitted: 'Demande reçue',
-      sending: 'Envoi par Virement Interac',
-      sent: 'Envoyé par Virement Interac',
+      sending: 'Envoi par virement Interac',
+      sent: 'Envoyé par virement Interac',
       waiting: 'En attente du dépôt',
       cancelling: 'Annulation en cours',
       expiring: 'Expiration en cours',
@@ -121,7 +121,7 @@ export const transfers: Translation<typeof english> = {
       recipient_unreachable:
         'Impossible de joindre {{contact}}. Vérifiez ces coordonnées avant de réessayer.',
       answer_attempts_exceeded: 'Trop de mauvaises réponses à la question de sécurité',
-      expired: 'Il n’a pas été déposé dans les {{dayCount}} jours',
+      expired: 'Il n’a pas été déposé dans les {{dayCount}}\u00A0jours',
       provider_rejected: 'Le service de virement n’a pas pu le traiter',
     },
   },
