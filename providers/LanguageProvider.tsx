@@ -7,11 +7,11 @@ import { usePreferencesStore } from '@/stores/preferencesStore';
 
 /** Applies the chosen language, or else the first of the phone's languages that Sunup has. */
 export function LanguageProvider({ children }: { children: ReactNode }): ReactElement {
-  const chosenLanguage = usePreferencesStore((state) => state.language);
+  const selectedLanguage = usePreferencesStore((state) => state.language);
   const phoneLanguage = useLocales()
     .map(({ languageCode }) => languageSchema.safeParse(languageCode).data)
     .find(Boolean);
-  const language = chosenLanguage ?? phoneLanguage ?? 'en';
+  const language = selectedLanguage ?? phoneLanguage ?? 'en';
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

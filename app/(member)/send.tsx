@@ -37,7 +37,7 @@ export default function SendRoute(): ReactElement {
     <Screen header={header} footer={<SendStepButton flow={flow} />} contentStyle={styles.content}>
       {!review.isSubmitted && <UnresolvedRequestBanner />}
       {kind === 'member' && !lookup.recipient && (
-        <RecipientLookupForm lookup={lookup} onChooseETransfer={flow.switchToETransfer} />
+        <RecipientLookupForm lookup={lookup} onSelectETransfer={flow.switchToETransfer} />
       )}
       {kind === 'member' && lookup.recipient && (
         <>

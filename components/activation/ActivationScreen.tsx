@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Screen, ScreenHeader } from '@/components/common';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import { spacing } from '@/constants/layout';
-
-const MIN_TALL_WINDOW_HEIGHT = 700;
+import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 
 interface ActivationScreenProps {
   heading?: { title: string; message: string };
@@ -22,7 +21,7 @@ export function ActivationScreen({
   children,
 }: ActivationScreenProps): ReactElement {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsTallWindow();
 
   return (
     <Screen

@@ -4,6 +4,7 @@ import { useActivationCodeForm } from '@/hooks/activation/useActivationCodeForm'
 import type { CardActivation } from '@/hooks/activation/useCardActivation';
 import { useGateways } from '@/hooks/common/useGateways';
 import { usePermission } from '@/hooks/common/usePermission';
+import { isPermissionDenied } from '@/services/device/permissions';
 import { ActivationScreen } from './ActivationScreen';
 import { ActivationSkeleton } from './ActivationSkeleton';
 import { CodeEntryStep } from './CodeEntryStep';
@@ -16,7 +17,7 @@ export function ActivationSteps({ activation }: { activation: CardActivation }):
   const codeForm = useActivationCodeForm(activation);
   const { isDirty } = codeForm.form.formState;
   const [isTypingSelected, setIsTypingSelected] = useState(false);
-  const isCameraDenied = camera.state === 'denied' || camera.state === 'blocked';
+  const isCameraDenied = isPermissionDenied(camera.state);
 
   function selectTyping(): void {
     activation.reset();

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, FormTextField, navigateBack, TextLink } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import type { ActivationRequest } from '@/hooks/activation/useCardActivation';
-import type { ActionForm } from '@/hooks/auth/useActionForm';
 import { usePasteText } from '@/hooks/common/usePasteText';
+import type { ActionForm } from '@/hooks/requests/useActionForm';
 import { ActivationScreen } from './ActivationScreen';
 import { formatActivationCode } from './formatActivationCode';
 

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardFace } from '@/components/card/CardFace';
 import { CardStatusBadge } from '@/components/card/CardStatusBadge';
 import { ManualWalletSheet } from '@/components/card/ManualWalletSheet';
-import { AppText, Button, Screen } from '@/components/common';
+import { AppText, Button, navigateHome, Screen } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import { spacing } from '@/constants/layout';
 import type { Card } from '@/domain/card/card';
@@ -13,20 +12,16 @@ import { useMember } from '@/hooks/account/useAccount';
 import { useMobileWallet } from '@/hooks/card/useMobileWallet';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 
-function openHome(): void {
-  router.dismissTo('/');
-}
-
 /** Confirms the activation, offers the mobile wallet, and leads to Home. */
 export function SuccessStep({ card }: { card: Card }): ReactElement {
   const { t } = useTranslation();
   const cardholderName = useMember().data?.displayName ?? '';
-  const mobileWallet = useMobileWallet(card.id, openHome);
+  const mobileWallet = useMobileWallet(card.id, navigateHome);
   useAnnouncement(t('activation.success.title'));
 
   function finishManualSteps(): void {
     mobileWallet.closeManualSteps();
-    openHome();
+    navigateHome();
   }
 
   return (
@@ -40,7 +35,7 @@ export function SuccessStep({ card }: { card: Card }): ReactElement {
             action={mobileWallet}
             onPress={mobileWallet.addCard}
           />
-          <Button variant="text" label={t('common.notNow')} onPress={openHome} />
+          <Button variant="text" label={t('common.notNow')} onPress={navigateHome} />
         </>
       }
     >

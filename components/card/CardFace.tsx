@@ -16,7 +16,7 @@ import type { CardStatus } from '@/domain/card/card';
 import { useTheme } from '@/hooks/common/useTheme';
 import { CARD_ASPECT_RATIO } from './cardLayout';
 
-// An active card keeps the lock, which fades out with the grey layer.
+// `active` maps to `Lock` so that the icon does not change while the grey layer fades out.
 const overlayIconByStatus: Record<CardStatus, LucideIcon> = {
   inactive: QrCode,
   active: Lock,

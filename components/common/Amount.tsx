@@ -43,7 +43,7 @@ export function Amount({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { language } = useFormatters();
-  const window = useWindowDimensions();
+  const windowDimensions = useWindowDimensions();
   const [parentWidth, setParentWidth] = useState(Infinity);
 
   const { whole, fraction } = parts ?? getAmountParts(cents, language, { showPlusSign: isSigned });
@@ -51,8 +51,8 @@ export function Amount({
     whole,
     fraction,
     baseFontSize: amountFontSizes[size],
-    fontScale: window.fontScale,
-    maxWidth: Math.min(parentWidth, window.width - 2 * spacing.gutter),
+    fontScale: windowDimensions.fontScale,
+    maxWidth: Math.min(parentWidth, windowDimensions.width - 2 * spacing.gutter),
   });
   const frameStyle = [styles.frame, align === 'center' && styles.centered, { minHeight: height }];
 
@@ -64,7 +64,7 @@ export function Amount({
     );
   }
 
-  // The frame asks for `preferredWidth`, so a narrower layout reveals the parent's limit.
+  // The frame's width is `preferredWidth`, so a smaller `layoutWidth` is the parent's maximum.
   function updateParentWidth(layoutWidth: number): void {
     if (layoutWidth > 0) setParentWidth(layoutWidth < preferredWidth - 1 ? layoutWidth : Infinity);
   }

@@ -23,7 +23,7 @@ interface ConfirmationSheetProps {
   isDestructive?: boolean;
   /** Shows a spinner and keeps the sheet open. */
   isPending?: boolean;
-  /** Disables the confirm button and says why. */
+  /** Disables the confirm button and says why, unless `isPending` is true. */
   disabledReason?: string | null;
   error?: string | null;
   /** Details drawn between the message and the buttons. */
@@ -55,7 +55,7 @@ export function ConfirmationSheet({
         onPress={onConfirm}
         variant={isDestructive ? 'destructive' : 'primary'}
         isPending={isPending}
-        isDisabled={Boolean(disabledReason)}
+        isDisabled={Boolean(disabledReason) && !isPending}
         disabledReason={disabledReason}
       />
       <Button

@@ -24,7 +24,7 @@ export function SheetBody({ title, children, footer, bottomInset }: SheetBodyPro
   const [footerHeight, setFooterHeight] = useState(0);
 
   // The keyboard shortens the scroll view, and a sheet's field is its last child.
-  function revealField(): void {
+  function scrollToField(): void {
     if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd({ animated: false });
   }
 
@@ -34,7 +34,7 @@ export function SheetBody({ title, children, footer, bottomInset }: SheetBodyPro
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={revealField}
+        onLayout={scrollToField}
       >
         <View style={[styles.content, { paddingBottom: footer ? footerHeight : bottomInset }]}>
           {title ? (

@@ -145,5 +145,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginVertical: 10,
     width: 40,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 }));

@@ -44,8 +44,12 @@ export function SunIllustration({
 }: SunIllustrationProps): ReactElement {
   const { scheme } = useTheme();
   const gradientId = useId();
-  const window = useWindowDimensions();
-  const maxWidth = clamp(window.height - RESERVED_SCREEN_HEIGHT, widthBySize.small, window.width);
+  const windowDimensions = useWindowDimensions();
+  const maxWidth = clamp(
+    windowDimensions.height - RESERVED_SCREEN_HEIGHT,
+    widthBySize.small,
+    windowDimensions.width,
+  );
   const width = Math.min(typeof size === 'number' ? size : widthBySize[size], maxWidth);
   const skyProps = { width, height: width / 2, viewBox: '-150 -150 300 150' };
 

@@ -26,9 +26,9 @@ export function DailyWagesChart({ days, today }: DailyWagesChartProps): ReactEle
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatters();
   const styles = useStyles();
-  const growth = useSharedValue(0);
-  const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
-  useEffect(() => growth.set(withTiming(1, timings.slow)), [growth]);
+  const barScale = useSharedValue(0);
+  const barScaleStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: barScale.get() }] }));
+  useEffect(() => barScale.set(withTiming(1, timings.slow)), [barScale]);
 
   const maxCents = Math.max(...days.map((day) => day.approvedCents + day.unapprovedCents));
   const getBarHeight = (cents: number): number =>
@@ -57,7 +57,7 @@ export function DailyWagesChart({ days, today }: DailyWagesChartProps): ReactEle
       })}
       style={styles.chart}
     >
-      <Animated.View style={[styles.row, styles.bars, growthStyle]}>
+      <Animated.View style={[styles.row, styles.bars, barScaleStyle]}>
         {days.map(({ date, approvedCents, unapprovedCents }) => (
           <View key={date} style={styles.column}>
             {unapprovedCents > 0 && (

@@ -13,7 +13,7 @@ interface PeriodDetailsProps {
   summary: PaySummary;
 }
 
-/** The entries and the payday of a period. A period that has ended leads with its payday. */
+/** The entries and the payday of a period. A period that has ended shows its payday first. */
 export function PeriodDetails({ earnings, summary }: PeriodDetailsProps): ReactElement {
   const { t } = useTranslation();
   const entries = listEarningsEntries(earnings);

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CategoryIcon,
+  ChipGroup,
   FormTextField,
   InlineMessage,
   ListRow,
   Sheet,
 } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
-import { ChipGroup } from '@/components/transactions/ChipGroup';
 import { durationsMs } from '@/constants/motion';
 import { MAX_AMOUNT_CENTS } from '@/domain/money';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -27,7 +27,7 @@ interface BudgetFormProps {
 
 function BudgetForm({ target, isOpen, onClose }: BudgetFormProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
   const { form, save, remove, submitForm } = useBudgetForm(target, onClose);
   const { field, fieldState } = useController({ control: form.control, name: 'category' });
   const { period, categories, budget } = target;
@@ -78,7 +78,7 @@ function BudgetForm({ target, isOpen, onClose }: BudgetFormProps): ReactElement 
         hint={t('insights.budget.hint')}
         invalidMessage={t('insights.budget.limitInvalid', {
           minimum: formatMoney(1),
-          maximum: formatMoney(MAX_AMOUNT_CENTS, { omitZeroCents: true }),
+          maximum: formatShortMoney(MAX_AMOUNT_CENTS),
         })}
         autoFocus={isCategoryFixed}
         inputMode="decimal"

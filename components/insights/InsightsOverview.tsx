@@ -38,7 +38,7 @@ export function InsightsOverview({ period, insights }: InsightsOverviewProps): R
   return (
     <>
       <SpendingChart
-        // Each period sweeps in again.
+        // A new `key` restarts the chart's animation for each period.
         key={`${unit}:${startDate}`}
         categories={categories}
         totalLabel={t(`insights.spent.${isCurrentPeriod ? unit : 'past'}`)}

@@ -24,8 +24,8 @@ export function PeriodControls({ selection }: { selection: PeriodSelection }): R
         title={getPeriodLabel(selection.period)}
         hasPrevious={selection.hasPrevious}
         hasNext={selection.hasNext}
-        onPrevious={selection.showPrevious}
-        onNext={selection.showNext}
+        onPrevious={selection.selectPrevious}
+        onNext={selection.selectNext}
       />
     </View>
   );

@@ -43,7 +43,7 @@ export function SpendingChart({
       ? t('insights.chartLabel', { slices: sliceDescriptions.join(', ') })
       : t('insights.emptyTitle');
 
-  // The stroke is thinner than a thumb, so the whole outer band of the chart takes the tap.
+  // The stroke is narrower than a touch target, so the chart's whole outer band accepts the tap.
   const tap = Gesture.Tap()
     .withTestId('chart-tap')
     .maxDistance(spacing.md)

@@ -6,6 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '@/components/common';
 import { useGateways } from '@/hooks/common/useGateways';
 import { usePermission } from '@/hooks/common/usePermission';
+import { isPermissionDenied } from '@/services/device/permissions';
 
 interface AlertPermissionBannerProps {
   /** What the member gains on this screen by allowing alerts. */
@@ -43,7 +44,7 @@ export function AlertPermissionBanner({
       />
     );
   }
-  const isDenied = state === 'denied' || state === 'blocked';
+  const isDenied = isPermissionDenied(state);
   const isDenialShown = isDenied && (hasRequested || isEarlierDenialShown);
   if (!isDenialShown) return null;
 

@@ -7,9 +7,9 @@ import type { MemberNotification } from '@/domain/notifications/notification';
 import { getNotificationPath } from '@/domain/notifications/notificationPath';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { createThemedStyles } from '@/hooks/common/useTheme';
-import { openNotificationPath } from '@/hooks/notifications/openNotificationPath';
 import { useMarkRead } from '@/hooks/notifications/useInbox';
 import { useNotificationText } from '@/hooks/notifications/useNotificationText';
+import { navigateToPath } from '@/services/navigateToPath';
 import { NotificationIcon } from './NotificationIcon';
 
 export function InboxRow({ notification }: { notification: MemberNotification }): ReactElement {
@@ -26,7 +26,7 @@ export function InboxRow({ notification }: { notification: MemberNotification })
 
   function openNotification(): void {
     if (isUnread) markRead([id]);
-    openNotificationPath(getNotificationPath(event));
+    navigateToPath(getNotificationPath(event));
   }
 
   return (

@@ -19,7 +19,7 @@ export function NotificationKindSwitch({
   const toast = useToast();
   const update = useUpdatePreferences({ onError: (errorMessage) => toast.error(errorMessage) });
 
-  function saveChoice(isOn: boolean): void {
+  function savePreference(isOn: boolean): void {
     const otherKinds = mutedKinds.filter((mutedKind) => mutedKind !== kind);
     update.submit({ mutedNotificationKinds: isOn ? otherKinds : [...otherKinds, kind] });
   }
@@ -30,7 +30,7 @@ export function NotificationKindSwitch({
       title={t(`notifications.settings.kinds.${kind}.title`)}
       subtitle={t(`notifications.settings.kinds.${kind}.hint`)}
       isOn={!mutedKinds.includes(kind)}
-      onChange={saveChoice}
+      onChange={savePreference}
       isPending={update.isPending}
       isDisabled={update.disabledReason !== null}
     />

@@ -19,13 +19,13 @@ const MAX_LARGE_TEXT_LENGTH = 5;
 export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatMoney } = useFormatters();
+  const { formatShortMoney } = useFormatters();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   const { amountCents, error, isIncomplete, typedText } = amount;
   const isEditing = isFocused || typedText !== '';
-  const formattedAmount = formatMoney(amountCents ?? 0, { omitZeroCents: true });
+  const formattedAmount = formatShortMoney(amountCents ?? 0);
   const size = (typedText || formattedAmount).length > MAX_LARGE_TEXT_LENGTH ? 'medium' : 'large';
   const tone = error && !isIncomplete ? 'negative' : 'default';
 

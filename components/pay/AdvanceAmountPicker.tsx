@@ -23,13 +23,12 @@ export function AdvanceAmountPicker({
   availableCents,
 }: AdvanceAmountPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
   const { amountCents, error, isIncomplete, selectAmount } = amount;
   const limits = {
     minimum: formatMoney(MIN_ADVANCE_CENTS),
     available: formatMoney(availableCents),
   };
-  const formatShortAmount = (cents: number): string => formatMoney(cents, { omitZeroCents: true });
 
   return (
     <View style={styles.picker}>
@@ -53,14 +52,14 @@ export function AdvanceAmountPicker({
         min={MIN_ADVANCE_CENTS}
         max={availableCents}
         step={SLIDER_STEP_CENTS}
-        formatValue={formatShortAmount}
+        formatValue={formatShortMoney}
       />
       <View style={styles.presets}>
         {ADVANCE_PRESETS_CENTS.map((presetCents) => (
           <Chip
             key={presetCents}
             variant="preset"
-            label={formatShortAmount(presetCents)}
+            label={formatShortMoney(presetCents)}
             isDisabled={presetCents > availableCents}
             onPress={() => selectAmount(presetCents)}
           />

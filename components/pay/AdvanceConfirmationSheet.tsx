@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, InlineMessage, Sheet } from '@/components/common';
+import { Button, InlineMessage, navigateHome, Sheet } from '@/components/common';
+import { SubmitButton } from '@/components/requests/SubmitButton';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import type { ErrorCode } from '@/domain/errors';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -16,10 +16,6 @@ const STALE_QUOTE_ERROR_CODES: ErrorCode[] = [
   'member_inactive',
 ];
 
-function returnToHome(): void {
-  router.dismissTo('/');
-}
-
 export function AdvanceConfirmationSheet({
   confirmation,
 }: {
@@ -28,13 +24,12 @@ export function AdvanceConfirmationSheet({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { quote, createAdvance, closeQuote, confirmQuote } = confirmation;
-  const { isPending, isConfirming, isSuccess, refusal, errorMessage, disabledReason } =
-    createAdvance;
+  const { isPending, isConfirming, isSuccess, refusal, errorMessage } = createAdvance;
 
   function renderAction(amountCents: number): ReactElement {
     if (isConfirming) {
       return (
-        <Button label={t('pay.confirmation.leave')} variant="secondary" onPress={returnToHome} />
+        <Button label={t('pay.confirmation.leave')} variant="secondary" onPress={navigateHome} />
       );
     }
     if (refusal && STALE_QUOTE_ERROR_CODES.includes(refusal.errorCode)) {
@@ -43,12 +38,10 @@ export function AdvanceConfirmationSheet({
       );
     }
     return (
-      <Button
+      <SubmitButton
         label={t('pay.confirmation.submit', { amount: formatMoney(amountCents) })}
+        action={createAdvance}
         onPress={confirmQuote}
-        isPending={isPending}
-        isDisabled={disabledReason !== null}
-        disabledReason={disabledReason}
       />
     );
   }
@@ -57,7 +50,7 @@ export function AdvanceConfirmationSheet({
     <Sheet
       isOpen={quote !== null && !isSuccess}
       isDismissable={!isPending || isConfirming}
-      onClose={isConfirming ? returnToHome : closeQuote}
+      onClose={isConfirming ? navigateHome : closeQuote}
       aria-label={t('pay.confirmation.title')}
       footer={
         quote && (

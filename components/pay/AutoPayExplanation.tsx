@@ -12,11 +12,10 @@ const EXAMPLE_WAGES_CENTS = 16_000;
 
 export function AutoPayExplanation({ summary }: { summary: PaySummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatShortMoney } = useFormatters();
   const { earlyAccessPct } = summary.employer;
   const { personalLimitCents } = summary.member.preferences;
   const earlyCents = calculateLimitCents(EXAMPLE_WAGES_CENTS, earlyAccessPct);
-  const formatShortAmount = (cents: number): string => formatMoney(cents, { omitZeroCents: true });
 
   return (
     <>
@@ -24,16 +23,16 @@ export function AutoPayExplanation({ summary }: { summary: PaySummary }): ReactE
         icon={Zap}
         title={t('paySettings.autoPay.depositTitle', { percentage: earlyAccessPct })}
         message={t('paySettings.autoPay.depositMessage', {
-          minimum: formatShortAmount(MIN_ADVANCE_CENTS),
+          minimum: formatShortMoney(MIN_ADVANCE_CENTS),
         })}
       />
       <ExplanationRow
         icon={CalendarMinus}
         title={t('paySettings.autoPay.paydayTitle')}
         message={t('paySettings.autoPay.paydayMessage', {
-          wages: formatShortAmount(EXAMPLE_WAGES_CENTS),
-          early: formatShortAmount(earlyCents),
-          remainder: formatShortAmount(EXAMPLE_WAGES_CENTS - earlyCents),
+          wages: formatShortMoney(EXAMPLE_WAGES_CENTS),
+          early: formatShortMoney(earlyCents),
+          remainder: formatShortMoney(EXAMPLE_WAGES_CENTS - earlyCents),
         })}
       />
       <ExplanationRow
@@ -43,7 +42,7 @@ export function AutoPayExplanation({ summary }: { summary: PaySummary }): ReactE
           personalLimitCents === null
             ? t('paySettings.autoPay.controlMessage')
             : t('paySettings.autoPay.controlWithLimitMessage', {
-                limit: formatShortAmount(personalLimitCents),
+                limit: formatShortMoney(personalLimitCents),
               })
         }
       />

@@ -25,7 +25,7 @@ const LIMIT_PRESETS_CENTS = [10_000, 20_000, 30_000, 50_000];
 
 export function PersonalLimitEditor({ summary }: { summary: PaySummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
   const { member, employer, currentPeriod, hasEarlyAccess } = summary;
   // The listener reports a write before the server accepts it, which would change the buttons.
   const [initialLimitCents] = useState(member.preferences.personalLimitCents);
@@ -69,7 +69,7 @@ export function PersonalLimitEditor({ summary }: { summary: PaySummary }): React
         placeholder={t('paySettings.personalLimit.placeholder')}
         hint={t('paySettings.personalLimit.hint')}
         invalidMessage={t('paySettings.personalLimit.invalid', {
-          maximum: formatMoney(MAX_AMOUNT_CENTS, { omitZeroCents: true }),
+          maximum: formatShortMoney(MAX_AMOUNT_CENTS),
         })}
         error={errorMessage}
         autoComplete="off"
@@ -83,7 +83,7 @@ export function PersonalLimitEditor({ summary }: { summary: PaySummary }): React
           <Chip
             key={presetCents}
             variant="preset"
-            label={formatMoney(presetCents, { omitZeroCents: true })}
+            label={formatShortMoney(presetCents)}
             isSelected={presetCents === typedLimitCents}
             onPress={() => selectPreset(presetCents)}
           />

@@ -2,7 +2,6 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common';
-import { getLocalDate } from '@/domain/calendar';
 import type { Advance } from '@/domain/pay/advance';
 import { formatReference } from '@/domain/transactions/reference';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -11,14 +10,11 @@ import { useShareText } from '@/hooks/common/useShareText';
 /** Shares the receipt as text. The balance is private, so the text leaves it out. */
 export function ShareReceiptButton({ advance }: { advance: Advance }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, formatTime } = useFormatters();
+  const { formatMoney, formatDate, formatAbsoluteDateTime } = useFormatters();
   const shareText = useShareText();
   const receiptText = t('pay.receipt.shareText', {
     amount: formatMoney(advance.amountCents),
-    date: t('dates.dayAndTime', {
-      day: formatDate(getLocalDate(advance.createdAt), 'monthDayYear'),
-      time: formatTime(advance.createdAt),
-    }),
+    date: formatAbsoluteDateTime(advance.createdAt),
     fee: formatMoney(0),
     payday: formatDate(advance.payday, 'monthDayYear'),
     reference: formatReference(advance.id),

@@ -22,7 +22,7 @@ export function PasswordPromptForm({
   const { form, action, submitForm } = usePasswordPromptForm(onConfirmed);
   const passwordError = usePasswordErrorMessage(action);
 
-  // The keyboard waits for the sheet to rise, so that the two animations do not compete.
+  // Focus is delayed so that the sheet and keyboard animations do not overlap.
   useEffect(() => {
     const timeout = setTimeout(() => form.setFocus('password'), durationsMs.slow);
     return () => clearTimeout(timeout);

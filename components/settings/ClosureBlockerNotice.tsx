@@ -1,25 +1,25 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/common';
 import type { AccountNotEmptyReason } from '@/domain/auth/api';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import type { ClosureBlocker } from '@/hooks/settings/useAccountClosure';
+import { navigateToPath } from '@/services/navigateToPath';
 
-const destinations: Record<AccountNotEmptyReason, { href: Href; isTab: boolean }> = {
-  balance: { href: '/send', isTab: false },
-  shortfall: { href: '/help?tab=chat', isTab: false },
-  pending_transactions: { href: '/transactions', isTab: true },
-  unsettled_pay: { href: '/earnings', isTab: true },
-  open_dispute: { href: '/help?tab=chat', isTab: false },
-  pending_cashback: { href: '/rewards', isTab: true },
+const pathByReason: Record<AccountNotEmptyReason, Extract<Href, string>> = {
+  balance: '/send',
+  shortfall: '/help?tab=chat',
+  pending_transactions: '/transactions',
+  unsettled_pay: '/earnings',
+  open_dispute: '/help?tab=chat',
+  pending_cashback: '/rewards',
 };
 
 /** Says why the account cannot close yet, and leads to the screen that resolves it. */
 export function ClosureBlockerNotice({ reason, amountCents }: ClosureBlocker): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { href, isTab } = destinations[reason];
 
   return (
     <>
@@ -33,7 +33,7 @@ export function ClosureBlockerNotice({ reason, amountCents }: ClosureBlocker): R
       <Button
         label={t(`settings.closeAccount.blockers.${reason}.action`)}
         variant="secondary"
-        onPress={() => (isTab ? router.dismissTo(href) : router.push(href))}
+        onPress={() => navigateToPath(pathByReason[reason])}
       />
     </>
   );

@@ -12,8 +12,8 @@ import type { Employer } from '@/domain/employers/employer';
 import type { Member } from '@/domain/members/member';
 import { getPublicName } from '@/domain/members/names';
 import { MAX_NAME_LENGTH } from '@/domain/text';
-import { useActionForm } from '@/hooks/auth/useActionForm';
 import { useToast } from '@/hooks/common/useToast';
+import { useActionForm } from '@/hooks/requests/useActionForm';
 import { useCall } from '@/hooks/requests/useCall';
 import { MembershipDetails } from './MembershipDetails';
 

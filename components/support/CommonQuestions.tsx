@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/common';
@@ -7,25 +6,26 @@ import { HOLD_DAYS, LODGING_AND_CAR_RENTAL_HOLD_DAYS } from '@/domain/transactio
 import { DAILY_LIMIT_CENTS, MONTHLY_LIMIT_CENTS } from '@/domain/transfers/limits';
 import { E_TRANSFER_EXPIRY_DAYS } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { navigateToPath } from '@/services/navigateToPath';
 import { QuestionRow } from './QuestionRow';
 
 const topics = [
-  { name: 'fees', openScreen: () => router.navigate('/atms') },
-  { name: 'earlyPay', openScreen: () => router.navigate('/settings/personal-limit') },
-  { name: 'payday', openScreen: () => router.dismissTo('/earnings') },
-  { name: 'holds', openScreen: () => router.dismissTo('/transactions') },
-  { name: 'limits', openScreen: () => router.navigate('/send') },
-  { name: 'lostCard', openScreen: () => router.navigate('/card') },
-  { name: 'proofOfIncome', openScreen: () => router.navigate('/statements') },
+  { name: 'fees', path: '/atms' },
+  { name: 'earlyPay', path: '/settings/personal-limit' },
+  { name: 'payday', path: '/earnings' },
+  { name: 'holds', path: '/transactions' },
+  { name: 'limits', path: '/send' },
+  { name: 'lostCard', path: '/card' },
+  { name: 'proofOfIncome', path: '/statements' },
 ] as const;
 
 export function CommonQuestions(): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatShortMoney } = useFormatters();
   const answerValues = {
-    minimum: formatMoney(MIN_ADVANCE_CENTS, { omitZeroCents: true }),
-    dailyLimit: formatMoney(DAILY_LIMIT_CENTS, { omitZeroCents: true }),
-    monthlyLimit: formatMoney(MONTHLY_LIMIT_CENTS, { omitZeroCents: true }),
+    minimum: formatShortMoney(MIN_ADVANCE_CENTS),
+    dailyLimit: formatShortMoney(DAILY_LIMIT_CENTS),
+    monthlyLimit: formatShortMoney(MONTHLY_LIMIT_CENTS),
     expiryDays: E_TRANSFER_EXPIRY_DAYS,
     holdDays: HOLD_DAYS,
     longHoldDays: LODGING_AND_CAR_RENTAL_HOLD_DAYS,
@@ -33,13 +33,13 @@ export function CommonQuestions(): ReactElement {
 
   return (
     <RowGroup>
-      {topics.map(({ name, openScreen }) => (
+      {topics.map(({ name, path }) => (
         <QuestionRow
           key={name}
           question={t(`support.questions.${name}.question`)}
           answer={t(`support.questions.${name}.answer`, answerValues)}
           linkLabel={t(`support.questions.${name}.action`)}
-          onLinkPress={openScreen}
+          onLinkPress={() => navigateToPath(path)}
         />
       ))}
     </RowGroup>

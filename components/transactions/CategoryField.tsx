@@ -23,7 +23,7 @@ const ICON_SIZE = 34;
 export function CategoryField({ row }: { row: WalletTransaction }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [chosenCategory, setChosenCategory] = useState<SpendingCategory | null>(null);
+  const [selectedCategory, setSelectedCategory] = useState<SpendingCategory | null>(null);
   const save = useSaveCategory(row, () => setIsSheetOpen(false));
   const categoryName = t(`transactions.categories.${row.category}`);
 
@@ -32,13 +32,13 @@ export function CategoryField({ row }: { row: WalletTransaction }): ReactElement
     setIsSheetOpen(true);
   }
 
-  function chooseCategory(category: SpendingCategory): void {
-    setChosenCategory(category);
+  function selectCategory(category: SpendingCategory): void {
+    setSelectedCategory(category);
     save.submit(category);
   }
 
   function renderIcon(category: SpendingCategory): ReactElement {
-    return save.isPending && category === chosenCategory ? (
+    return save.isPending && category === selectedCategory ? (
       <View style={getCircleStyle(ICON_SIZE)}>
         <Spinner />
       </View>
@@ -74,7 +74,7 @@ export function CategoryField({ row }: { row: WalletTransaction }): ReactElement
               title={t(`transactions.categories.${category}`)}
               isSelected={category === row.category}
               isDisabled={save.isPending || save.disabledReason !== null}
-              onPress={() => chooseCategory(category)}
+              onPress={() => selectCategory(category)}
             />
           ))}
         </RowGroup>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Sheet } from '@/components/common';
+import { Button, ChipGroup, Sheet } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { spendingCategorySchema } from '@/domain/categories';
 import { DATE_PRESETS, resolveDateRange, type DatePreset } from '@/domain/transactions/dateRange';
 import { TYPE_GROUPS, type TransactionFilters } from '@/domain/transactions/filters';
 import { useFormatters } from '@/hooks/common/useFormatters';
-import { ChipGroup } from './ChipGroup';
 import { DateRangeFields } from './DateRangeFields';
 
 const DATE_OPTIONS = [...DATE_PRESETS, 'custom'] as const;

@@ -50,7 +50,7 @@ export function HistoryResults({ history }: { history: FilteredHistory }): React
   }
   return (
     <HistoryList
-      // Another selection starts at the top.
+      // A new `key` resets the scroll offset when `filters` or `isSearching` changes.
       key={JSON.stringify([filters, isSearching])}
       rows={result.data.items}
       isGroupedByDay={!isSearching}

@@ -8,7 +8,7 @@ import { canRequestCancellation } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useIdempotentCall } from '@/hooks/requests/useIdempotentCall';
 
-/** Cancels an unclaimed e-Transfer after a confirmation. A refusal outlasts the button. */
+/** Cancels an unclaimed e-Transfer after a confirmation. An error stays after the button is removed. */
 export function CancelETransferButton({ transfer }: { transfer: ETransferReceipt }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();

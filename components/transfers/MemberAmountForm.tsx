@@ -2,23 +2,22 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount, AppText, Badge, Chip, IconButton } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { getEntryParts } from '@/domain/transfers/amountEntry';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 import type { MemberTransferForm } from '@/hooks/transfers/useMemberTransferForm';
 import { Keypad } from './Keypad';
 import { NoteSheet } from './NoteSheet';
 
-/** On a shorter screen the note moves beside the amount, so that the whole keypad stays visible. */
-const MIN_STACKED_HEIGHT = 700;
-
 export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactElement {
   const { t } = useTranslation();
   const { language, formatMoney } = useFormatters();
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  // In a short window the note moves beside the amount, so that the whole keypad stays visible.
+  const isStacked = useIsTallWindow();
   const { amountEntry, amountCents, amountFeedback, note } = form;
   const noteLabel = note ? t('transfers.note.edit', { note }) : t('transfers.note.add');
   const noteProps = { icon: MessageSquareText, onPress: () => form.setIsNoteOpen(true) };

@@ -23,12 +23,12 @@ import { recipientContactProps } from './recipientContactProps';
 interface RecipientLookupFormProps {
   lookup: RecipientLookup;
   /** Receives the typed contact of someone who is not a member. */
-  onChooseETransfer: (contact: string) => void;
+  onSelectETransfer: (contact: string) => void;
 }
 
 export function RecipientLookupForm({
   lookup: { form, search, recentRecipients, submitForm, selectRecipient },
-  onChooseETransfer,
+  onSelectETransfer,
 }: RecipientLookupFormProps): ReactElement {
   const { t } = useTranslation();
 
@@ -52,7 +52,7 @@ export function RecipientLookupForm({
           message={t('transfers.lookup.notMemberMessage')}
           action={{
             label: t('transfers.lookup.useETransfer'),
-            onPress: () => onChooseETransfer(form.getValues('contact')),
+            onPress: () => onSelectETransfer(form.getValues('contact')),
           }}
         />
       )}

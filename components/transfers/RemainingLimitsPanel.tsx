@@ -18,7 +18,7 @@ export function RemainingLimitsPanel({
   limits: QueryResult<RemainingLimits>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
 
   if (limits.status === 'loading') {
     return (
@@ -32,8 +32,8 @@ export function RemainingLimitsPanel({
 
   if (limits.status !== 'ready') {
     const message = t('transfers.limits.unavailable', {
-      daily: formatMoney(DAILY_LIMIT_CENTS, { omitZeroCents: true }),
-      monthly: formatMoney(MONTHLY_LIMIT_CENTS, { omitZeroCents: true }),
+      daily: formatShortMoney(DAILY_LIMIT_CENTS),
+      monthly: formatShortMoney(MONTHLY_LIMIT_CENTS),
     });
     return <InlineMessage tone="muted" message={message} />;
   }

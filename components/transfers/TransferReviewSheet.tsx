@@ -1,17 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InlineMessage, Sheet } from '@/components/common';
+import { InlineMessage, navigateHome, Sheet } from '@/components/common';
 import { PasswordConfirmationSheet } from '@/components/security/PasswordConfirmationSheet';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { usePasswordConfirmation } from '@/hooks/security/usePasswordConfirmation';
 import type { TransferReview } from '@/hooks/transfers/useTransferReview';
 import { TransferDraftSummary } from './TransferDraftSummary';
 import { TransferReviewActions } from './TransferReviewActions';
-
-function navigateHome(): void {
-  router.dismissTo('/');
-}
 
 /** The last step before money leaves the wallet, with the password prompt if one is due. */
 export function TransferReviewSheet({ review }: { review: TransferReview }): ReactElement | null {

@@ -3,6 +3,7 @@ import type { Position } from '@/domain/atms/position';
 import { useGateways } from '@/hooks/common/useGateways';
 import { usePermission } from '@/hooks/common/usePermission';
 import { getPositionWithTimeout } from '@/services/device/location';
+import { isPermissionDenied } from '@/services/device/permissions';
 
 /** `unavailable`: permission is granted, but location services are off or gave no position in time. */
 export type PositionStatus = 'undetermined' | 'denied' | 'locating' | 'unavailable' | 'located';
@@ -30,7 +31,7 @@ export function useDevicePosition(): DevicePosition {
 
   function getStatus(): PositionStatus {
     if (permission.state === 'undetermined') return 'undetermined';
-    if (permission.state === 'denied' || permission.state === 'blocked') return 'denied';
+    if (isPermissionDenied(permission.state)) return 'denied';
     if (query.isPending || query.isFetching) return 'locating';
     return query.isError ? 'unavailable' : 'located';
   }

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { InputOf } from '@/domain/api';
 import { authContracts } from '@/domain/auth/api';
 import { useToast } from '@/hooks/common/useToast';
+import { useActionForm, type ActionForm } from '@/hooks/requests/useActionForm';
 import { useServerAction, type ServerAction } from '@/hooks/requests/useServerAction';
 import { requestOneTimeCode } from '@/services/firebase/codeRequests';
 import { completePasswordReset } from '@/services/firebase/passwords';
 import type { CodeDelivery } from '@/stores/signUpStore';
-import { useActionForm, type ActionForm } from './useActionForm';
 
 type ContactValues = InputOf<'requestPasswordReset'>;
 type ResetValues = InputOf<'resetPassword'>;

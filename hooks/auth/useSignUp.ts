@@ -7,6 +7,7 @@ import { authContracts } from '@/domain/auth/api';
 import { normalizeEnteredCode } from '@/domain/auth/enteredCode';
 import { formatInvitationCode, invitationCodeSchema } from '@/domain/auth/invitationCode';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useActionForm, type ActionForm } from '@/hooks/requests/useActionForm';
 import { useCall } from '@/hooks/requests/useCall';
 import { useServerAction, type ServerAction } from '@/hooks/requests/useServerAction';
 import { callFunction } from '@/services/firebase/callables';
@@ -14,7 +15,6 @@ import { requestOneTimeCode } from '@/services/firebase/codeRequests';
 import { savePassword } from '@/services/firebase/passwords';
 import { signInNewMember } from '@/services/firebase/session';
 import { useSignUpStore, type SignUpStep } from '@/stores/signUpStore';
-import { useActionForm, type ActionForm } from './useActionForm';
 import { useSession } from './useSession';
 
 const invitationFormSchema = z.object({ invitationCode: invitationCodeSchema });

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useIsBehindLockScreen } from '@/hooks/security/useIsBehindLockScreen';
 
-/** Has the screen reader speak `message` when it appears or changes, or else once the app unlocks. */
+/** Announces each new `message` to screen readers. Behind the lock screen, it waits for the unlock. */
 export function useAnnouncement(message: string | null | undefined): void {
   const isBehindLockScreen = useIsBehindLockScreen();
 

@@ -17,6 +17,8 @@ export interface Formatters {
   /** The phone's current calendar day. */
   today: CalendarDate;
   formatMoney: (cents: number, options?: AmountFormatOptions) => string;
+  /** Omits zero cents: "$20", but "$20.50". */
+  formatShortMoney: (cents: number) => string;
   /** `style` defaults to `monthDay`: "Jan 15". */
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
   formatDateRange: (startDate: CalendarDate, endDate: CalendarDate) => string;
@@ -25,6 +27,8 @@ export interface Formatters {
   formatTime: (instant: Date) => string;
   /** "Today at 9:41 p.m." or "Thu, Jan 7 at 12:14 p.m." */
   formatDateTime: (instant: Date) => string;
+  /** "Jan 7, 2027 at 12:14 p.m.", for text that leaves the app. */
+  formatAbsoluteDateTime: (instant: Date) => string;
 }
 
 function createFormatters(language: Language, today: CalendarDate, t: TFunction): Formatters {
@@ -45,11 +49,17 @@ function createFormatters(language: Language, today: CalendarDate, t: TFunction)
     formatDate,
     formatRelativeDate,
     formatMoney: (cents, options) => formatCents(cents, language, options),
+    formatShortMoney: (cents) => formatCents(cents, language, { omitZeroCents: true }),
     formatDateRange: (startDate, endDate) => formatCalendarRange(startDate, endDate, language),
     formatTime: (instant) => formatLocalTime(instant, language),
     formatDateTime: (instant) =>
       t('dates.dayAndTime', {
         day: formatRelativeDate(getLocalDate(instant), 'weekdayMonthDay'),
+        time: formatLocalTime(instant, language),
+      }),
+    formatAbsoluteDateTime: (instant) =>
+      t('dates.dayAndTime', {
+        day: formatDate(getLocalDate(instant), 'monthDayYear'),
         time: formatLocalTime(instant, language),
       }),
   };

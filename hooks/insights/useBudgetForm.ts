@@ -36,8 +36,8 @@ export function useBudgetForm(
   const { t } = useTranslation();
   const toast = useToast();
   const { memberId } = useSession();
-  const { language, formatMoney } = useFormatters();
-  const limitText = budget ? formatMoney(budget.limitCents, { omitZeroCents: true }) : '';
+  const { language, formatShortMoney } = useFormatters();
+  const limitText = budget ? formatShortMoney(budget.limitCents) : '';
 
   const form = useForm<BudgetFormInput, unknown, BudgetFormOutput>({
     resolver: standardSchemaResolver(createBudgetFormSchema(language)),
@@ -47,17 +47,17 @@ export function useBudgetForm(
     },
   });
 
-  function finishWith(message: string): void {
+  function reportSuccess(message: string): void {
     toast.success(message);
     onDone();
   }
 
   const save = useServerAction(
     (firebase, fields: BudgetFormOutput) => saveBudget(firebase, { ...fields, memberId, period }),
-    { onSuccess: () => finishWith(t('insights.budget.saved')) },
+    { onSuccess: () => reportSuccess(t('insights.budget.saved')) },
   );
   const remove = useServerAction(deleteBudget, {
-    onSuccess: () => finishWith(t('insights.budget.removed')),
+    onSuccess: () => reportSuccess(t('insights.budget.removed')),
   });
 
   return { form, save, remove, submitForm: form.handleSubmit(save.submit) };

@@ -25,7 +25,7 @@ export function useBudgetProgress(
 ): BudgetProgress | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
   if (!budget) return null;
 
   const { category, limitCents } = budget;
@@ -38,7 +38,7 @@ export function useBudgetProgress(
     tone,
     message: t(`insights.budget.statuses.${status}`, {
       difference: formatMoney(Math.abs(limitCents - usedCents)),
-      limit: formatMoney(limitCents, { omitZeroCents: true }),
+      limit: formatShortMoney(limitCents),
     }),
     barProps: {
       progress: usedCents / limitCents,

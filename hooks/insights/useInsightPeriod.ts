@@ -8,8 +8,8 @@ export interface PeriodSelection {
   period: InsightPeriod;
   hasPrevious: boolean;
   hasNext: boolean;
-  showPrevious: () => void;
-  showNext: () => void;
+  selectPrevious: () => void;
+  selectNext: () => void;
   /** Shows the current period of `unit`. */
   selectUnit: (unit: PeriodUnit) => void;
 }
@@ -26,8 +26,8 @@ export function useInsightPeriod(): PeriodSelection {
     period,
     hasPrevious: member !== undefined && getLocalDate(member.createdAt) < period.startDate,
     hasNext: period.endDate < today,
-    showPrevious: () => setSelectedDate(addCalendarDays(period.startDate, -1)),
-    showNext: () => setSelectedDate(addCalendarDays(period.endDate, 1)),
+    selectPrevious: () => setSelectedDate(addCalendarDays(period.startDate, -1)),
+    selectNext: () => setSelectedDate(addCalendarDays(period.endDate, 1)),
     selectUnit(nextUnit) {
       setUnit(nextUnit);
       setSelectedDate(null);

@@ -8,8 +8,8 @@ import { useMember } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/auth/useSession';
 import { useGateways } from '@/hooks/common/useGateways';
 import type { AlertTarget } from '@/services/device/notificationPresenter';
+import { navigateToPath } from '@/services/navigateToPath';
 import { useSessionStore } from '@/stores/sessionStore';
-import { openNotificationPath } from './openNotificationPath';
 import { useMarkRead } from './useInbox';
 import { useNotificationText } from './useNotificationText';
 
@@ -41,7 +41,7 @@ export function useNotificationAlerts(isLocked: boolean): void {
   const openTarget = useEffectEvent((target: AlertTarget) => {
     if (target.memberId !== memberId) return;
     markRead([target.notificationId]);
-    openNotificationPath(target.path);
+    navigateToPath(target.path);
   });
 
   useEffect(() => push.onMessage((notification) => showAlert(notification)), [push]);

@@ -1,8 +1,7 @@
-import { getDateInTimeZone, getLocalDate } from '@/domain/calendar';
 import { summarizePay, type PaySummary } from '@/domain/pay/paySummary';
 import { useEmployer, useMember } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/auth/useSession';
-import { useNow } from '@/hooks/common/useNow';
+import { useTodayInTimeZone } from '@/hooks/common/useTodayInTimeZone';
 import { combineResults, mapResult, type QueryResult } from '@/hooks/queries/queryResult';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { getUnsettledPeriodsSource } from '@/services/firebase/pay';
@@ -14,7 +13,6 @@ export function usePaySummary(): QueryResult<PaySummary> {
     employer: useEmployer(),
     unsettledPeriods: useLiveQuery(getUnsettledPeriodsSource(useSession().memberId)),
   });
-  const timeZone = records.data?.employer.timeZone;
-  const today = useNow((now) => (timeZone ? getDateInTimeZone(now, timeZone) : getLocalDate(now)));
+  const today = useTodayInTimeZone(records.data?.employer.timeZone);
   return mapResult(records, (data) => summarizePay(data, today));
 }

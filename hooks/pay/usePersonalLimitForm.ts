@@ -22,15 +22,14 @@ export function usePersonalLimitForm(
   onSaved: () => void,
 ): PersonalLimitForm {
   const { t } = useTranslation();
-  const { language, formatMoney } = useFormatters();
+  const { language, formatShortMoney } = useFormatters();
   const toast = useToast();
-  const formatLimit = (cents: number): string => formatMoney(cents, { omitZeroCents: true });
   const noLimitSchema = z.literal('').transform(() => null);
   const limitSchema = noLimitSchema.or(createTypedAmountSchema(language, nonNegativeAmountSchema));
 
   const form = useForm({
     resolver: standardSchemaResolver(z.object({ limit: limitSchema })),
-    defaultValues: { limit: savedLimitCents === null ? '' : formatLimit(savedLimitCents) },
+    defaultValues: { limit: savedLimitCents === null ? '' : formatShortMoney(savedLimitCents) },
   });
   const typedText = useWatch({ control: form.control, name: 'limit' });
   const updatePreferences = useUpdatePreferences({
@@ -38,7 +37,7 @@ export function usePersonalLimitForm(
       toast.success(
         personalLimitCents === null
           ? t('paySettings.personalLimit.removed')
-          : t('paySettings.personalLimit.saved', { amount: formatLimit(personalLimitCents) }),
+          : t('paySettings.personalLimit.saved', { amount: formatShortMoney(personalLimitCents) }),
       );
       onSaved();
     },
@@ -49,7 +48,7 @@ export function usePersonalLimitForm(
     typedLimitCents: limitSchema.safeParse(typedText).data ?? null,
     updatePreferences,
     selectPreset: (cents) =>
-      form.setValue('limit', formatLimit(cents), { shouldDirty: true, shouldValidate: true }),
+      form.setValue('limit', formatShortMoney(cents), { shouldDirty: true, shouldValidate: true }),
     saveLimit: form.handleSubmit(({ limit }) =>
       updatePreferences.submit({ personalLimitCents: limit }),
     ),

@@ -35,7 +35,7 @@ export function combineResults<Data extends object>(results: {
   return {
     status: 'ready',
     data: Object.fromEntries(entries.map(([name, result]) => [name, result.data])) as Data,
-    // Saved results can date from different days, and the oldest must not pass for recent.
+    // Saved results can date from different days, so `updatedAt` is the earliest of them.
     updatedAt: new Date(Math.min(...entries.map(([, result]) => Number(result.updatedAt)))),
     retry,
   };

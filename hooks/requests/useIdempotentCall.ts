@@ -29,8 +29,8 @@ export interface IdempotentCall<Name extends IdempotentCallableName> extends Ser
 }
 
 /**
- * The money path. It saves a new idempotency key, sends the request until its outcome is certain, and
- * leaves that outcome to `RequestOutcomeSheet` unless the member is looking at the screen by then. After
+ * Saves a new idempotency key, sends the request to `name` until its outcome is certain, and
+ * leaves that outcome to `RequestOutcomeSheet` unless the calling screen is visible at that time. After
  * a success it ignores `submit` until `reset`, so a tap during the exit transition sends nothing.
  */
 export function useIdempotentCall<Name extends IdempotentCallableName>(

@@ -3,7 +3,7 @@ import { useGateways } from '@/hooks/common/useGateways';
 import { resolveOutcome } from '@/services/firebase/idempotentCalls';
 import { setPendingRequestStatus, usePendingRequestStore } from '@/stores/pendingRequestStore';
 
-/** Finds out what became of the requests that were unresolved when the app last closed. */
+/** Resolves the outcome of the requests that were unresolved when the app last closed. */
 export function useInterruptedRequestRecovery(): void {
   const { firebase } = useGateways();
 
@@ -15,7 +15,7 @@ export function useInterruptedRequestRecovery(): void {
         const { status } = await resolveOutcome(firebase, idempotencyKey);
         await setPendingRequestStatus(idempotencyKey, status);
       });
-    // A recovery rejects at sign-out, when there is no one left to tell.
+    // A recovery rejects at sign-out, which also clears its request.
     void Promise.allSettled(recoveries);
   }, [firebase]);
 }

@@ -1,8 +1,8 @@
 import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
-import { useActionForm, type ActionForm } from '@/hooks/auth/useActionForm';
 import { useSession } from '@/hooks/auth/useSession';
 import { existingPasswordSchema } from '@/hooks/auth/useSignInForm';
+import { useActionForm, type ActionForm } from '@/hooks/requests/useActionForm';
 import { useServerAction } from '@/hooks/requests/useServerAction';
 import { signInWithPassword } from '@/services/firebase/session';
 

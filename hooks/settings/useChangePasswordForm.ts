@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import { passwordSchema } from '@/domain/auth/password';
-import { useActionForm, type ActionForm } from '@/hooks/auth/useActionForm';
 import { useSession } from '@/hooks/auth/useSession';
 import { existingPasswordSchema } from '@/hooks/auth/useSignInForm';
 import { useToast } from '@/hooks/common/useToast';
+import { useActionForm, type ActionForm } from '@/hooks/requests/useActionForm';
 import { useServerAction } from '@/hooks/requests/useServerAction';
 import { savePassword } from '@/services/firebase/passwords';
 import { signInWithPassword } from '@/services/firebase/session';

@@ -4,7 +4,7 @@ import type { Statement } from '@/domain/statements/statement';
 import { useEmployer, useMember } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/auth/useSession';
 import { useGateways } from '@/hooks/common/useGateways';
-import { useNow } from '@/hooks/common/useNow';
+import { useTodayInTimeZone } from '@/hooks/common/useTodayInTimeZone';
 import { combineResults, mapResult, type QueryResult } from '@/hooks/queries/queryResult';
 import { useFetchedQuery } from '@/hooks/queries/useFetchedQuery';
 import { callFunction } from '@/services/firebase/callables';
@@ -12,11 +12,10 @@ import { callFunction } from '@/services/firebase/callables';
 /** Returns the months since the member joined, in the employer's time zone, newest first. */
 export function useStatementMonths(): QueryResult<string[]> {
   const account = combineResults({ member: useMember(), employer: useEmployer() });
-  const timeZone = account.data?.employer.timeZone ?? 'UTC';
-  const today = useNow((now) => getDateInTimeZone(now, timeZone));
+  const today = useTodayInTimeZone(account.data?.employer.timeZone);
 
-  return mapResult(account, ({ member }) =>
-    listStatementMonths(getDateInTimeZone(member.createdAt, timeZone), today),
+  return mapResult(account, ({ member, employer }) =>
+    listStatementMonths(getDateInTimeZone(member.createdAt, employer.timeZone), today),
   );
 }
 

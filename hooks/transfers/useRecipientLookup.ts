@@ -1,12 +1,12 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { contactSchema } from '@/domain/contact';
 import type { MemberRecipient } from '@/domain/transfers/draft';
 import type { RecentRecipient } from '@/domain/transfers/recentRecipients';
 import { useSession } from '@/hooks/auth/useSession';
 import type { QueryResult } from '@/hooks/queries/queryResult';
+import { useActionForm } from '@/hooks/requests/useActionForm';
 import { useServerAction, type ServerAction } from '@/hooks/requests/useServerAction';
 import { findRecipient } from '@/services/firebase/transfers';
 import { useRecentRecipients } from './useTransferData';
@@ -28,15 +28,12 @@ export interface RecipientLookup {
 export function useRecipientLookup(): RecipientLookup {
   const { memberId } = useSession();
   const [recipient, setRecipient] = useState<MemberRecipient | null>(null);
-  const form = useForm({
-    resolver: standardSchemaResolver(lookupSchema),
-    defaultValues: { contact: '' },
-  });
   const search = useServerAction(
     (firebase, { contact }: LookupValues) => findRecipient(firebase, memberId, contact),
     // A slow response must not replace a recent recipient who was selected in the meantime.
     { onSuccess: (found) => setRecipient((selected) => selected ?? found) },
   );
+  const { form, submitForm } = useActionForm(lookupSchema, { contact: '' }, search);
 
   // A refusal describes the contact that was submitted, so an edit clears it.
   useEffect(
@@ -49,7 +46,7 @@ export function useRecipientLookup(): RecipientLookup {
     search,
     recentRecipients: useRecentRecipients('member'),
     recipient,
-    submitForm: form.handleSubmit(search.submit),
+    submitForm,
     selectRecipient: ({ id, name, contact }) =>
       setRecipient({ recipientMemberId: id, recipientName: name, contact }),
     clearRecipient: () => setRecipient(null),

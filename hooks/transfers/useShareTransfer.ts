@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getLocalDate } from '@/domain/calendar';
 import { formatReference } from '@/domain/transactions/reference';
 import type { TransferReceipt } from '@/domain/transfers/receipt';
 import { getETransferStage } from '@/domain/transfers/timeline';
@@ -9,7 +8,7 @@ import { useShareText } from '@/hooks/common/useShareText';
 /** Returns a function that shares a receipt as text, without the balance or the security question. */
 export function useShareTransfer(): (receipt: TransferReceipt) => void {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, formatTime } = useFormatters();
+  const { formatMoney, formatAbsoluteDateTime } = useFormatters();
   const shareText = useShareText();
 
   return function shareTransfer(receipt) {
@@ -21,10 +20,7 @@ export function useShareTransfer(): (receipt: TransferReceipt) => void {
     const lines = [
       t(`transfers.shared.title.${kind}`),
       t('transfers.shared.summary', { amount: formatMoney(amountCents), name: recipientName }),
-      t('dates.dayAndTime', {
-        day: formatDate(getLocalDate(createdAt), 'monthDayYear'),
-        time: formatTime(createdAt),
-      }),
+      formatAbsoluteDateTime(createdAt),
       kind === 'member' && receipt.note && t('transfers.shared.note', { note: receipt.note }),
       t('transfers.shared.status', { status }),
       t('transfers.shared.reference', { reference: formatReference(id) }),

@@ -1,11 +1,10 @@
-import { getDateInTimeZone } from '@/domain/calendar';
 import { calculateRemainingLimits, type RemainingLimits } from '@/domain/transfers/limits';
 import type { TransferReceipt } from '@/domain/transfers/receipt';
 import { listRecentRecipients, type RecentRecipient } from '@/domain/transfers/recentRecipients';
 import type { Transfer } from '@/domain/transfers/transfer';
 import { useEmployer } from '@/hooks/account/useAccount';
 import { useSession } from '@/hooks/auth/useSession';
-import { useNow } from '@/hooks/common/useNow';
+import { useTodayInTimeZone } from '@/hooks/common/useTodayInTimeZone';
 import { combineResults, mapResult, type QueryResult } from '@/hooks/queries/queryResult';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import {
@@ -29,7 +28,7 @@ export function useRecentRecipients(kind: Transfer['kind']): QueryResult<RecentR
 export function useRemainingLimits(): QueryResult<RemainingLimits> {
   const employer = useEmployer();
   const usages = useLiveQuery(getETransferUsageSource(useSession().memberId));
-  const today = useNow((now) => getDateInTimeZone(now, employer.data?.timeZone ?? 'UTC'));
+  const today = useTodayInTimeZone(employer.data?.timeZone);
 
   return mapResult(combineResults({ employer, usages }), ({ usages: [usage] }) =>
     calculateRemainingLimits(usage ?? null, today),

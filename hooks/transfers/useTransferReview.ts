@@ -28,15 +28,15 @@ export function useTransferReview(): TransferReview {
   const [isReviewing, setIsReviewing] = useState(false);
   const replaceScreen = useReplaceScreen();
 
-  function saveReceipt(response: ResponseOf<'memberTransfer' | 'eTransfer'>): void {
+  function openReceipt(response: ResponseOf<'memberTransfer' | 'eTransfer'>): void {
     // The receipt renders from this entry without waiting for its listener.
     const { queryKey } = getTransferSource(memberId, response.transferId);
     if (draft) queryClient.setQueryData(queryKey, [buildReceipt(draft, response, new Date())]);
     replaceScreen(`/transfers/${response.transferId}`);
   }
 
-  const memberTransfer = useIdempotentCall('memberTransfer', { onSuccess: saveReceipt });
-  const eTransfer = useIdempotentCall('eTransfer', { onSuccess: saveReceipt });
+  const memberTransfer = useIdempotentCall('memberTransfer', { onSuccess: openReceipt });
+  const eTransfer = useIdempotentCall('eTransfer', { onSuccess: openReceipt });
   const call = draft?.kind === 'etransfer' ? eTransfer : memberTransfer;
   // A transfer with an unknown outcome blocks both kinds, or it could be repeated in the other tab.
   const disabledReason = memberTransfer.disabledReason ?? eTransfer.disabledReason;

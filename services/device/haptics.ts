@@ -2,7 +2,6 @@ import * as Haptics from 'expo-haptics';
 
 const hapticEffects = {
   selection: () => Haptics.selectionAsync(),
-  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };

@@ -17,3 +17,7 @@ export function toPermissionState({
   if (status === 'undetermined') return 'undetermined';
   return canAskAgain ? 'denied' : 'blocked';
 }
+
+export function isPermissionDenied(state: PermissionState | null): boolean {
+  return state === 'denied' || state === 'blocked';
+}

@@ -4,7 +4,7 @@ import type { CodeDelivery } from '@/stores/signUpStore';
 import { callFunction } from './callables';
 import type { FirebaseClient } from './client';
 
-/** Has a one-time code sent. A code that was sent seconds ago is still valid, so it counts as sent. */
+/** Requests a one-time code. A code that was sent seconds ago is still valid, so it counts as sent. */
 export async function requestOneTimeCode<Name extends 'requestSignUpCode' | 'requestPasswordReset'>(
   firebase: FirebaseClient,
   name: Name,

@@ -14,21 +14,21 @@ function waitMilliseconds(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-function isPending(idempotencyKey: string): boolean {
+function hasPendingRequest(idempotencyKey: string): boolean {
   return usePendingRequestStore
     .getState()
     .requests.some((request) => request.idempotencyKey === idempotencyKey);
 }
 
 /**
- * Asks the server what became of a pending request, until it answers or the member signs out. After
+ * Polls the server for the outcome of a pending request, until it answers or the member signs out. After
  * the answer `cancelled`, a delayed copy of the request can no longer commit.
  */
 export async function resolveOutcome(
   firebase: FirebaseClient,
   idempotencyKey: string,
 ): Promise<ResponseOf<'cancelUncommittedRequest'>> {
-  while (isPending(idempotencyKey)) {
+  while (hasPendingRequest(idempotencyKey)) {
     try {
       return await callFunction(firebase, 'cancelUncommittedRequest', { idempotencyKey });
     } catch {
@@ -78,7 +78,7 @@ export async function sendIdempotentRequest<Name extends IdempotentCallableName>
   );
 
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
-    if (Date.now() > deadlineMs || !isPending(idempotencyKey)) break;
+    if (Date.now() > deadlineMs || !hasPendingRequest(idempotencyKey)) break;
     try {
       return await sendAttempt(firebase, name, input);
     } catch (error) {

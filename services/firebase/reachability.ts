@@ -55,7 +55,7 @@ export function watchServerReachability(
   };
 }
 
-/** Opens a new connection now. Left alone, Firestore waits for a dead one to time out, then backs off. */
+/** Opens a new connection now. By default, Firestore waits for a stalled one to time out, then backs off. */
 export async function reconnectFirestore(firestore: Firestore): Promise<void> {
   await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }

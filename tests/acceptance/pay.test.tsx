@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, typeInField } from '@/tests/app/support/interactions';
+import { findRow, pressControl, typeInField } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
-import { findRow } from '@/tests/app/pay/payInteractions';
 import { runPayday } from '@/tests/fixtures/pay';
 import { createWorkerWithWages } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';

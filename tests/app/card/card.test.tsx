@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl, typeInField } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
 import { getCard, reportCardLost } from '@/tests/fixtures/cards';
@@ -23,7 +23,7 @@ test('a card that was just locked can be unlocked', async () => {
   expect(await getCard(sharedServer, member.card)).toMatchObject({ status: 'active' });
 });
 
-test('offline, the lock switch is disabled and says why', async () => {
+test('the disabled lock switch says that the phone is offline', async () => {
   const { app } = await openCard();
 
   app.goOffline();
@@ -80,7 +80,7 @@ test('a lost card leads to the purchases to check', async () => {
 
   await pressControl('Check your purchases');
 
-  expect(app.view.getPathname()).toBe('/transactions');
+  await waitFor(() => expect(app.view.getPathname()).toBe('/transactions'));
 });
 
 test.each([

@@ -67,7 +67,7 @@ test('an empty report asks for its reason and details', async () => {
   expect(await screen.findByText('Add a few words about what happened.')).toBeOnTheScreen();
 });
 
-test('going back keeps typed details unless the member discards them', async () => {
+test('"Keep editing" keeps the typed details', async () => {
   await renderApp(await createMemberWithPurchase());
   await fillReport();
 

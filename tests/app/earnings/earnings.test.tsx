@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { findRow } from '@/tests/app/pay/payInteractions';
-import { pressControl } from '@/tests/app/support/interactions';
+import { findRow, pressControl } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
 import { createTestWorker, recordShift, sendDeposit } from '@/tests/fixtures/pay';
 import {
@@ -11,7 +10,7 @@ import {
 } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 
-test('a new member has an empty period and no other to step to', async () => {
+test('a new member has only the current period', async () => {
   await renderApp({ member: await createTestWorker(sharedServer), url: '/earnings' });
 
   await screen.findByText('No shifts yet this period');

@@ -34,7 +34,7 @@ async function listSentBodies(member) {
   return messages.map(({ body }) => body);
 }
 
-test('a message is stored and shown as sent', async () => {
+test('a sent message is stored without its surrounding spaces', async () => {
   const { member } = await openChat();
 
   await typeInField('Write a message', ' Where is my tip? ');

@@ -62,7 +62,7 @@ test('says what an overdue payday is waiting for', async () => {
   );
 });
 
-test('disables Get pay offline and says why', async () => {
+test('explains why Get pay is disabled offline', async () => {
   const app = await renderApp({ member: await createWorkerWithWages() });
   await screen.findByText('$100.00');
 

@@ -27,7 +27,7 @@ function expectAlertTitles(presenter, expectedTitles) {
   );
 }
 
-test('alerts for a new tip and not for a notification from before the launch', async () => {
+test('alerts only for a notification that arrives after the launch', async () => {
   const { member, presenter } = await launchWithUnreadNotification();
 
   await sendDeposit(sharedServer, member);
@@ -69,7 +69,7 @@ test('does not alert for a notification that arrives an hour late', async () => 
   await expectAlertTitles(presenter, ['You got $35.00 in tips']);
 });
 
-test('a switched-off kind stays silent', async () => {
+test('does not alert for a muted kind', async () => {
   const { member, presenter } = await launchWithUnreadNotification();
   await pressControl('Notifications, some unread');
   await pressControl('Notification settings');

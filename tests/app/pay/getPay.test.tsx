@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 import { Share } from 'react-native';
-import { pressControl, typeInField } from '@/tests/app/support/interactions';
+import { findRow, pressControl, typeInField } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
 import {
   createTestWorker,
@@ -18,7 +18,7 @@ import {
 } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
-import { confirmAdvance, findRow, openConfirmation } from './payInteractions';
+import { confirmAdvance, openConfirmation } from './payInteractions';
 
 describe('the amount', () => {
   test('a slider step replaces the typed amount', async () => {
@@ -100,7 +100,7 @@ describe('the confirmation', () => {
     expect(await getBalanceCents(sharedServer, member)).toBe(20_000);
   });
 
-  test('lets the member leave after a lost response, and reports the outcome later', async () => {
+  test('reports its outcome to a member who left after a lost response', async () => {
     const app = await renderApp({ member: await createWorkerWithWages(), url: '/get-pay' });
     app.network.interceptCalls('createAdvance', 'dropResponse');
     await confirmAdvance('30');

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, typeInField } from '@/tests/app/support/interactions';
+import { findRow, pressControl, typeInField } from '@/tests/app/support/interactions';
 import { renderApp } from '@/tests/app/support/renderApp';
 import { createTestWorker, recordShift, setPreferences } from '@/tests/fixtures/pay';
 import { createWorkerWithWages } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
-import { findRow } from './payInteractions';
 
 describe('pay after every shift', () => {
   test('pays the next shift once the member consents', async () => {

@@ -108,7 +108,7 @@ test('a request reported as not sent cannot commit when it arrives late', async 
   expect(await getBalanceCents(sharedServer, sender)).toBe(5_000);
 });
 
-test('a request that never arrived is reported as not sent, and can be sent again', async () => {
+test('a request that never arrived can be sent again', async () => {
   const { app, sender } = await sendWithInterception('dropRequest');
   await screen.findByText(/^That didn’t go through, and nothing was changed/);
   app.network.interceptCalls('memberTransfer', 'forward');

@@ -12,6 +12,13 @@ export async function typeInField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Waits for the text `label`, and returns its nearest `accessible` ancestor. */
+export async function findRow(label) {
+  let element = (await screen.findByText(label)).parent;
+  while (!element.props.accessible) element = element.parent;
+  return element;
+}
+
 export async function submitSignInForm({ contact, password }) {
   await typeInField('Mobile number or email', contact);
   await typeInField('Password', password);

@@ -11,7 +11,7 @@ import { GatewaysContext } from '@/hooks/common/useGateways';
 import { createAuthStorage } from '@/services/firebase/authStorage';
 import { endSession, signInWithPassword } from '@/services/firebase/session';
 import { setNetworkConnected } from './deviceEvents';
-import { checkControls, listScreenProblems } from './screenChecks';
+import { checkControls, listScreenViolations } from './screenChecks';
 import { startTestNetwork } from './testNetwork';
 
 const config = {
@@ -102,5 +102,5 @@ afterEach(async () => {
   currentApp.network.stopProxies();
   await AsyncStorage.clear();
   currentApp = undefined;
-  expect(listScreenProblems()).toEqual([]);
+  expect(listScreenViolations()).toEqual([]);
 });

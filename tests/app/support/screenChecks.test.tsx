@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { Pressable, Text, TextInput } from 'react-native';
-import { checkControls, listScreenProblems } from './screenChecks';
+import { checkControls, listScreenViolations } from './screenChecks';
 
 test.each([
   ['a button without a name', () => <Pressable role="button" onPress={jest.fn()} />],
@@ -18,11 +18,11 @@ test.each([
 
   checkControls();
 
-  expect(listScreenProblems()).toHaveLength(1);
+  expect(listScreenViolations()).toHaveLength(1);
 });
 
 test('reports a console warning', () => {
   console.warn('Deprecated prop');
 
-  expect(listScreenProblems()).toEqual(['console.warn: Deprecated prop']);
+  expect(listScreenViolations()).toEqual(['console.warn: Deprecated prop']);
 });

@@ -1,7 +1,7 @@
 import { format } from 'node:util';
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 
-const problems = new Set();
+const violations = new Set();
 
 function isControl({ type, props }) {
   return (
@@ -29,20 +29,20 @@ export function checkControls() {
   screen.UNSAFE_root.findAll(isControl)
     .filter((element) => !hasRoleAndName(element) && !isHiddenFromAccessibility(element))
     .forEach((element) =>
-      problems.add(`A ${element.type} control has no role or no name: "${getText(element)}"`),
+      violations.add(`A ${element.type} control has no role or no name: "${getText(element)}"`),
     );
 }
 
 beforeEach(() => {
-  problems.clear();
+  violations.clear();
   for (const level of ['warn', 'error']) {
     jest
       .spyOn(console, level)
-      .mockImplementation((...values) => problems.add(`console.${level}: ${format(...values)}`));
+      .mockImplementation((...values) => violations.add(`console.${level}: ${format(...values)}`));
   }
 });
 
 /** Returns the warnings, errors and unlabelled controls of the current test. */
-export function listScreenProblems() {
-  return [...problems];
+export function listScreenViolations() {
+  return [...violations];
 }

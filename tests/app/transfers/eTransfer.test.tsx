@@ -101,7 +101,7 @@ describe('the status', () => {
       .update({ cancelRequestedAt: new Date() });
   }
 
-  test('follows a deposit live, and then offers no cancellation', async () => {
+  test('offers no cancellation once the recipient has deposited', async () => {
     const { transferId } = await renderSentETransfer();
 
     await sendETransferEvent(sharedServer, { transferId, status: 'completed' });
@@ -110,7 +110,7 @@ describe('the status', () => {
     expect(screen.queryByText('Cancel e-Transfer')).not.toBeOnTheScreen();
   });
 
-  test('cancels an unclaimed e-Transfer and returns the money', async () => {
+  test('refunds an unclaimed e-Transfer that the member cancels', async () => {
     const { member } = await renderSentETransfer();
 
     await pressControl('Cancel e-Transfer');
@@ -143,14 +143,17 @@ describe('the status', () => {
   test.each([
     ['failed', 'recipient_declined', 'The recipient declined it'],
     ['cancelled', 'expired', 'It wasn’t deposited within 30 days'],
-  ])('says why, and that the money is back, after %s with %s', async (status, reason, expected) => {
-    const { transferId } = await renderSentETransfer();
+  ])(
+    'explains the refund after the status %s with the reason %s',
+    async (status, reason, expected) => {
+      const { transferId } = await renderSentETransfer();
 
-    await sendETransferEvent(sharedServer, { transferId, status, reason });
+      await sendETransferEvent(sharedServer, { transferId, status, reason });
 
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
-    expect(screen.getByText('is back in your wallet')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expected)).toBeOnTheScreen();
+      expect(screen.getByText('is back in your wallet')).toBeOnTheScreen();
+    },
+  );
 
   test('disables the cancellation while offline', async () => {
     const { app } = await renderSentETransfer();

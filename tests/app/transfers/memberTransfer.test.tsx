@@ -85,7 +85,7 @@ test('leaving with a typed amount asks first', async () => {
   expect(await screen.findByText('Wallet balance')).toBeOnTheScreen();
 });
 
-test('a balance that dropped during the review is refused with the new figure', async () => {
+test('a balance that dropped during the review is refused with the new amount', async () => {
   const { sender, recipient } = await renderMemberTransferReview();
   await screen.findByText('Review your transfer');
   await sendToMember(sharedServer, sender, recipient, { amountCents: 4_500 });
@@ -117,7 +117,7 @@ test('closing the receipt leads to Home, not to the review', async () => {
   expect(await screen.findByLabelText('Wallet balance, $30.00')).toBeOnTheScreen();
 });
 
-test('a shared receipt has the transfer and leaves out the balance', async () => {
+test('a shared receipt has only the details of the transfer', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const { sender, recipient } = await createSenderAndRecipient(sharedServer);
   const { transferId } = await sendToMember(sharedServer, sender, recipient, { note: 'Taxi' });

@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod/v3';
-import type { ServerAction } from '@/hooks/requests/useServerAction';
+import type { ServerAction } from './useServerAction';
 
 export interface ActionForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, SectionHeader } from '@/components/common';
 import { spacing } from '@/constants/layout';
+import { Chip } from './Chip';
+import { SectionHeader } from './SectionHeader';
 
 interface ChipGroupProps<Value extends string> {
   title: string;

@@ -1,0 +1,6 @@
+import { router } from 'expo-router';
+
+/** Closes every screen above the tabs and selects Home. */
+export function navigateHome(): void {
+  router.dismissTo('/');
+}
