@@ -12,9 +12,7 @@ interface FollowUp {
 }
 
 function getFollowUp(row: WalletTransaction): FollowUp | null {
-  if (row.declineReason === 'insufficient_funds') {
-    return { name: 'seeBalance', path: '/' };
-  }
+  if (row.declineReason === 'insufficient_funds') return { name: 'seeBalance', path: '/' };
   if (row.declineReason) return { name: 'seeCard', path: '/card' };
   if (row.type === 'advance') return { name: 'seeReceipt', path: `/advances/${row.id}` };
   if (row.type === 'etransfer_out') return { name: 'seeETransfer', path: `/transfers/${row.id}` };

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -41,7 +41,9 @@ export function useNotificationAlerts(isLocked: boolean): void {
   const openTarget = useEffectEvent((target: AlertTarget) => {
     if (target.memberId !== memberId) return;
     markRead([target.notificationId]);
-    navigateToPath(target.path);
+    // On a tab there is no screen to dismiss.
+    if (router.canDismiss()) navigateToPath(target.path);
+    else router.navigate(target.path as Href);
   });
 
   useEffect(() => push.onMessage((notification) => showAlert(notification)), [push]);
