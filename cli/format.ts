@@ -48,7 +48,7 @@ export function formatBoolean(value: boolean): string {
 }
 
 /** Prefixes every line, so that a member's text cannot imitate the program's output. */
-export function formatQuotation(text: string): string {
+export function formatBlockQuote(text: string): string {
   return text
     .split(/\r?\n/)
     .map((line) => `  > ${line}`)

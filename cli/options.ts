@@ -25,7 +25,7 @@ export const parseIdArgument = createArgumentParser(
   createCell(String, uuidSchema, 'Enter the whole ID, which has 36 characters.'),
 );
 
-/** A command that never asks hides it, so that a script can pass it to every import. */
+/** Returns `--yes`. An import that never prompts adds it hidden, so a script can always pass it. */
 export function createYesOption(): Option {
   return new Option('-y, --yes', 'do not ask for confirmation');
 }

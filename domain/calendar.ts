@@ -39,3 +39,12 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(toLocalMidnight(endDate), toLocalMidnight(startDate));
 }
+
+/** Returns the month of `date` as YYYY-MM. */
+export function getYearMonth(date: CalendarDate): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function isSameMonth(firstDate: CalendarDate, secondDate: CalendarDate): boolean {
+  return getYearMonth(firstDate) === getYearMonth(secondDate);
+}

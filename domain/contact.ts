@@ -34,6 +34,11 @@ export const contactSchema = z.string().transform((text, context) => {
   return contact;
 });
 
+/** Like `contactSchema`, but refuses a phone number. */
+export const emailContactSchema = contactSchema.pipe(
+  z.string().refine(isEmailContact, 'Expected an email address'),
+);
+
 /** Returns the Firebase Auth email of a normalized contact. */
 export function getAuthEmail(contact: string): string {
   return isEmailContact(contact) ? contact : `${contact.replace('+', '')}@${PHONE_AUTH_DOMAIN}`;

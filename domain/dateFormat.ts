@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { enCA } from 'date-fns/locale/en-CA';
 import { frCA } from 'date-fns/locale/fr-CA';
-import { toLocalMidnight, type CalendarDate } from './calendar';
+import { isSameMonth, toLocalMidnight, type CalendarDate } from './calendar';
 import type { Language } from './language';
 
 // date-fns rather than Intl, whose patterns and spacing differ between iOS and Android versions.
@@ -42,10 +42,10 @@ export function formatCalendarRange(
   endDate: CalendarDate,
   language: Language,
 ): string {
-  const isSameMonth = endDate.startsWith(startDate.slice(0, 'YYYY-MM'.length));
+  const isSingleMonth = isSameMonth(startDate, endDate);
   const monthDayPattern = patternsByStyle.monthDay[language];
-  const startPattern = isSameMonth && language === 'fr' ? 'd' : monthDayPattern;
-  const endPattern = isSameMonth && language === 'en' ? 'd' : monthDayPattern;
+  const startPattern = isSingleMonth && language === 'fr' ? 'd' : monthDayPattern;
+  const endPattern = isSingleMonth && language === 'en' ? 'd' : monthDayPattern;
   const startText = formatWithPattern(startDate, startPattern, language);
   return `${startText} – ${formatWithPattern(endDate, endPattern, language)}`;
 }

@@ -49,7 +49,7 @@ interface AmountParts {
   fraction: string;
 }
 
-const MINUS_SIGN = '\u2212';
+export const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
 
 const dollarFormatByLanguage: Record<Language, Intl.NumberFormat> = {

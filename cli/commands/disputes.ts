@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import type { StaffClient } from '@/cli/client';
 import { CommandError } from '@/cli/CommandError';
 import { createAmountCell } from '@/cli/csv/cells';
-import { formatCount, formatDollars, formatQuotation, formatTime } from '@/cli/format';
+import { formatCount, formatDollars, formatBlockQuote, formatTime } from '@/cli/format';
 import {
   createArgumentParser,
   createYesOption,
@@ -53,7 +53,7 @@ function printDispute(dispute: DisputeSummary): void {
     `  Purchase: ${formatDollars(dispute.amountCents)} at ${dispute.merchant}, ${formatDollars(dispute.unrefundedCents)} not refunded`,
   );
   printLine(`  Reason: ${labelByReason[dispute.reason]}`);
-  printLine(`${formatQuotation(dispute.details)}\n`);
+  printLine(`${formatBlockQuote(dispute.details)}\n`);
 }
 
 async function listDisputes(client: StaffClient): Promise<void> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Argument, type Command } from 'commander';
 import type { StaffClient } from '@/cli/client';
 import { createTextCell } from '@/cli/csv/cells';
-import { formatCount, formatQuotation, formatTime, quoteText } from '@/cli/format';
+import { formatCount, formatBlockQuote, formatTime, quoteText } from '@/cli/format';
 import {
   createArgumentParser,
   createYesOption,
@@ -48,7 +48,7 @@ async function readThread(client: StaffClient, memberId: string): Promise<void> 
   );
   for (const { sentAt, fromAgent, body } of pages.toReversed().flatMap((page) => page.messages)) {
     printLine(`\n${formatTime(sentAt)} ${fromAgent ? 'Support' : 'Member'}`);
-    printLine(formatQuotation(body));
+    printLine(formatBlockQuote(body));
   }
 }
 

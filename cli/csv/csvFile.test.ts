@@ -19,7 +19,7 @@ test('removes a byte order mark', async () => {
   expect(await readBytes(Buffer.from('\uFEFFName'))).toBe('Name');
 });
 
-test('names the first line that is not UTF-8, and the remedy', async () => {
+test('names the first line that is not UTF-8, and how to convert it', async () => {
   await expect(readBytes(Buffer.from('Name\r\nMaya\r\nCôté', 'latin1'))).rejects.toThrow(
     'Line 3: The text is not UTF-8. In Excel, choose Save As, then "CSV UTF-8".',
   );

@@ -26,7 +26,7 @@ test.each(['2027-02-30', '27-03-04', '13/01/27', '4 Mar', '46450', '2027-03-04T0
   },
 );
 
-test('names both readings of an ambiguous date', () => {
+test('names both interpretations of an ambiguous date', () => {
   const { error } = createDateCell().safeParse('03/04/2027');
 
   expect(error.issues[0].message).toContain('It could be Apr 3 or Mar 4.');

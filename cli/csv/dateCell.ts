@@ -25,8 +25,8 @@ function listPatterns(text: string, dateOrder: DateOrder | undefined): string[] 
   return ['yyyy M d', ...yearLastPatterns];
 }
 
-/** Returns every date that `text` can mean, in English or French. A two-digit year means none. */
-function listReadings(text: string, dateOrder: DateOrder | undefined): CalendarDate[] {
+/** Returns every date that `text` can mean, in English or French. A two-digit year matches nothing. */
+function listCandidateDates(text: string, dateOrder: DateOrder | undefined): CalendarDate[] {
   if (calendarDateSchema.safeParse(text).success) return [text];
 
   const words = text
@@ -42,21 +42,21 @@ function listReadings(text: string, dateOrder: DateOrder | undefined): CalendarD
   return [...new Set(dates)];
 }
 
-function getRemedy(readings: CalendarDate[]): string {
-  if (readings.length === 0) return 'Enter a date as year-month-day, such as 2027-03-04.';
-  const days = readings.map((date) => formatCalendarDate(date, 'monthDay', 'en'));
+function getErrorMessage(candidates: CalendarDate[]): string {
+  if (candidates.length === 0) return 'Enter a date as year-month-day, such as 2027-03-04.';
+  const days = candidates.map((date) => formatCalendarDate(date, 'monthDay', 'en'));
   return `It could be ${formatAlternatives(days)}. Write it as year-month-day, or add --date-order dmy (day first) or --date-order mdy (month first).`;
 }
 
-/** Accepts a date that has exactly one reading. `dateOrder` gives "03/04/2027" one. */
+/** Accepts only an unambiguous date. `dateOrder` disambiguates one such as "03/04/2027". */
 export function createDateCell(dateOrder?: DateOrder): CellSchema<CalendarDate> {
   // A file has many rows and few dates.
-  const readingsByText = new Map<string, CalendarDate[]>();
+  const candidatesByText = new Map<string, CalendarDate[]>();
   return z.string().transform((text, context) => {
-    const readings = readingsByText.get(text) ?? listReadings(text, dateOrder);
-    readingsByText.set(text, readings);
-    if (readings[0] && readings.length === 1) return readings[0];
-    context.addIssue({ code: 'custom', message: getRemedy(readings) });
+    const candidates = candidatesByText.get(text) ?? listCandidateDates(text, dateOrder);
+    candidatesByText.set(text, candidates);
+    if (candidates[0] && candidates.length === 1) return candidates[0];
+    context.addIssue({ code: 'custom', message: getErrorMessage(candidates) });
     return z.NEVER;
   });
 }

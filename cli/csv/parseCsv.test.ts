@@ -46,7 +46,7 @@ test('keeps the valid rows beside an invalid one', () => {
   expect(parseValues(text)).toEqual([{ contact: 's@example.com', amountCents: 500 }]);
 });
 
-test('names the column, the value and the remedy of each invalid cell', () => {
+test('names the column, the value and the expected format of each invalid cell', () => {
   const { failures } = parseCsv('Contact,Gross pay\n,#REF!', columns);
 
   expect(failures[0].message).toBe(

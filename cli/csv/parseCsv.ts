@@ -20,7 +20,7 @@ interface Header {
 
 interface ParsedRecord {
   fields: Record<string, unknown>;
-  problems: string[];
+  errorMessages: string[];
 }
 
 function formatHeaders(headerCells: string[], indexes: number[]): string {
@@ -65,11 +65,11 @@ function isAligned({ cells }: CsvRecord, header: Header): boolean {
 
 function parseRecord(record: CsvRecord, header: Header): ParsedRecord {
   if (!isAligned(record, header)) {
-    const problem = `The header has ${header.cells.length} cells and this row has ${record.cells.length}. Give it one for each column, with quotation marks around a value that contains a comma.`;
-    return { fields: {}, problems: [problem] };
+    const errorMessage = `The header has ${header.cells.length} cells and this row has ${record.cells.length}. Give it one for each column, with quotation marks around a value that contains a comma.`;
+    return { fields: {}, errorMessages: [errorMessage] };
   }
 
-  const parsed: ParsedRecord = { fields: {}, problems: [] };
+  const parsed: ParsedRecord = { fields: {}, errorMessages: [] };
   for (const column of header.columns) {
     const text = readCell(record, column, header);
     const { success, data, error } = column.schema.safeParse(text);
@@ -77,7 +77,7 @@ function parseRecord(record: CsvRecord, header: Header): ParsedRecord {
       parsed.fields[column.field] = data;
     } else {
       const content = text ? quoteText(text) : 'empty';
-      parsed.problems.push(`${column.headers[0]} is ${content}. ${error.issues[0]?.message}`);
+      parsed.errorMessages.push(`${column.headers[0]} is ${content}. ${error.issues[0]?.message}`);
     }
   }
   return parsed;
@@ -115,13 +115,13 @@ export function parseCsv<Row>(csvText: string, columns: Columns<Row>): Table<Row
   const table: Table<Row> = { rows: [], failures: [], notes: describeUnusedColumns(header) };
   for (const record of dataRecords) {
     const { lineNumber } = record;
-    const { fields, problems } = parseRecord(record, header);
-    if (problems.length === 0) {
+    const { fields, errorMessages } = parseRecord(record, header);
+    if (errorMessages.length === 0) {
       table.rows.push({ lineNumber, value: fields as Row });
     } else if (hasTotalLabel(record)) {
       table.notes.push(`Line ${lineNumber}: Skipped a row of totals.`);
     } else {
-      table.failures.push({ lineNumber, message: problems.join(' ') });
+      table.failures.push({ lineNumber, message: errorMessages.join(' ') });
     }
   }
   return table;

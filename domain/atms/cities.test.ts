@@ -13,7 +13,7 @@ test.each([
   ['trois riv', 'Trois-Rivières, QC'],
   ['Windsor, NS', 'Windsor, NS'],
   ['sudbury', 'Greater Sudbury, ON'],
-])('ranks first for "%s" the city %s', (query, expected) => {
+])('the first result for "%s" is %s', (query, expected) => {
   expect(searchLabels(query)[0]).toBe(expected);
 });
 

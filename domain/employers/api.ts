@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import type { CalendarDate } from '@/domain/calendar';
-import { contactSchema, isEmailContact } from '@/domain/contact';
+import { contactSchema, emailContactSchema } from '@/domain/contact';
 import type { CallableContracts, EmptyResponse } from '@/domain/contract';
 import { nameSchema, uuidSchema } from '@/domain/text';
 import { employerSchema, type Employer } from './employer';
@@ -29,9 +29,7 @@ const newEmployerSchema = employerSchema
     { path: ['openPeriodStart'], message: 'A semimonthly period starts on the 1st or the 16th' },
   );
 
-const staffUserSchema = z.object({
-  email: contactSchema.pipe(z.string().refine(isEmailContact, 'Expected an email address')),
-});
+const staffUserSchema = z.object({ email: emailContactSchema });
 
 export const employerContracts = {
   getEmployer: { access: 'employerAdmin', request: z.object({}) },

@@ -7,6 +7,6 @@ test('converts a limit typed in French to cents', () => {
   });
 });
 
-test.each(['', '0', '-5', '12abc', '1000000.01'])('rejects the limit "%s"', (limit) => {
+test.each(['', '0', '-5', '12abc', '1000000.01'])('refuses the limit "%s"', (limit) => {
   expect(createBudgetFormSchema('en').safeParse({ category: 'bills', limit }).success).toBe(false);
 });

@@ -26,10 +26,10 @@ export function getPriorPeriod({ unit, startDate }: InsightPeriod): InsightPerio
   return getInsightPeriod(unit, addCalendarDays(startDate, -1));
 }
 
-/** Returns the prior period, cut to as many days as have begun if `period` is still in progress. */
+/** Returns the prior period, truncated to the same day count if `period` is still in progress. */
 export function getComparisonRange(period: InsightPeriod, today: CalendarDate): DateRange {
   const { startDate, endDate } = getPriorPeriod(period);
   const matchingDate = addCalendarDays(startDate, countDaysBetween(period.startDate, today));
-  const isCut = isInRange(today, period) && matchingDate < endDate;
-  return { startDate, endDate: isCut ? matchingDate : endDate };
+  const isTruncated = isInRange(today, period) && matchingDate < endDate;
+  return { startDate, endDate: isTruncated ? matchingDate : endDate };
 }

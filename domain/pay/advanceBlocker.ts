@@ -25,7 +25,7 @@ export function getAccessRestriction(
   return employer.earlyAccessPct === 0 ? 'early_access_off' : null;
 }
 
-/** Returns why less than the minimum advance is available in `period`, or null if it is not. */
+/** Returns why the minimum advance is unavailable in `period`, or null if it is available. */
 export function getAdvanceBlocker(
   period: PayPeriod,
   earlyAccessPct: number,

@@ -22,7 +22,7 @@ export function getInitialAdvanceCents(availableCents: number): number {
   return Math.min(ADVANCE_PRESETS_CENTS[0], availableCents);
 }
 
-/** Returns the part of `advance` that repaid a card shortfall, which only a zero balance can have. */
+/** Returns the part of `advance` that repaid a card shortfall. A wallet with a shortfall has a balance of 0. */
 export function calculateRepaymentCents(
   advance: Pick<Advance, 'amountCents' | 'balanceAfterCents'>,
 ): number {

@@ -1,13 +1,12 @@
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import {
   addCalendarDays,
   countDaysBetween,
   getDateInTimeZone,
-  getLocalDate,
-  toLocalMidnight,
+  getYearMonth,
   type CalendarDate,
 } from '@/domain/calendar';
 import type { Employer } from '@/domain/employers/employer';
+import { getMonthRange, type DateRange } from '@/domain/transactions/dateRange';
 
 export type PaySchedule = Pick<
   Employer,
@@ -21,15 +20,13 @@ export interface PeriodDates {
   payday: CalendarDate;
 }
 
-type DateRange = Omit<PeriodDates, 'payday'>;
-
 const dayCountByFrequency = { weekly: 7, biweekly: 14 };
 
 function getHalfMonthRange(date: CalendarDate): DateRange {
-  const month = date.slice(0, 'YYYY-MM'.length);
+  const month = getYearMonth(date);
   return date <= `${month}-15`
     ? { startDate: `${month}-01`, endDate: `${month}-15` }
-    : { startDate: `${month}-16`, endDate: getLocalDate(lastDayOfMonth(toLocalMidnight(date))) };
+    : { startDate: `${month}-16`, endDate: getMonthRange(date).endDate };
 }
 
 function getRepeatingRange(

@@ -13,7 +13,7 @@ describe('hasLockTimeoutElapsed', () => {
       true,
     ],
     ['a wall clock set before the start', { wallMs: -1, monotonicMs: 10 }, true],
-  ])('%s', (_title, end, expected) => {
+  ])('after %s (%j), returns %s', (_description, end, expected) => {
     expect(hasLockTimeoutElapsed(start, end)).toBe(expected);
   });
 });
@@ -26,7 +26,7 @@ describe('isPasswordEntryRecent', () => {
     ['five minutes ago', Date.parse('2027-01-08T12:00:00Z'), false],
     ['in the future', Date.parse('2027-01-08T12:05:01Z'), false],
     ['never', null, false],
-  ])('an entry made %s', (_title, enteredAtMs, expected) => {
+  ])('for an entry made %s (%s), returns %s', (_description, enteredAtMs, expected) => {
     expect(isPasswordEntryRecent(enteredAtMs, nowMs)).toBe(expected);
   });
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { contactSchema, isEmailContact } from '@/domain/contact';
+import { emailContactSchema } from '@/domain/contact';
 import { createBodySchema, createLineSchema } from '@/domain/text';
 
 /** firestore.rules has the same bound. */
@@ -9,9 +9,7 @@ export const MAX_EMAIL_BODY_LENGTH = 5000;
 
 export const messageBodySchema = createBodySchema(MAX_MESSAGE_LENGTH);
 
-export const replyToEmailSchema = contactSchema.pipe(
-  z.string().refine(isEmailContact, 'Expected an email address'),
-);
+export const replyToEmailSchema = emailContactSchema;
 
 export const supportEmailFieldsSchema = z.object({
   subject: createLineSchema(MAX_EMAIL_SUBJECT_LENGTH),

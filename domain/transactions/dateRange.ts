@@ -7,7 +7,7 @@ import {
   type CalendarDate,
 } from '@/domain/calendar';
 
-/** Days in the phone's time zone. Both ends are included. */
+/** Consecutive days. Both ends are included. */
 export interface DateRange {
   startDate: CalendarDate;
   endDate: CalendarDate;

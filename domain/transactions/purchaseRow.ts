@@ -7,7 +7,7 @@ type RowState = Pick<
   'status' | 'amountCents' | 'declineReason' | 'releaseReason'
 >;
 
-/** The member edits `category`, and the ledger sets the other two. */
+/** The member edits `category`, and the ledger sets `walletId` and `createdAt`. */
 type PurchaseRow = Omit<WalletTransaction, 'category' | 'walletId' | 'createdAt'>;
 
 function getRowState(authorization: Authorization): RowState | null {

@@ -18,7 +18,7 @@ test('converts typed text to the fields of a request', () => {
   });
 });
 
-test('rejects an answer in the question while another field is still invalid', () => {
+test('refuses an answer in the question while another field is still invalid', () => {
   const values = { ...typedValues, amountCents: '', securityAnswer: 'ecole' };
 
   const { error } = createETransferFormSchema('fr').safeParse(values);
@@ -31,6 +31,6 @@ test.each([
   ['a'.repeat(26), 'length'],
   ['two words', 'characters'],
   ['ecole', 'inQuestion'],
-])('the rejected answer "%s" has the violation %s', (answer, expected) => {
+])('the refused answer "%s" has the violation %s', (answer, expected) => {
   expect(getAnswerViolation(answer)).toBe(expected);
 });

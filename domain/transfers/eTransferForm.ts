@@ -23,7 +23,7 @@ export function createETransferFormSchema(
     .and(z.object({ securityQuestion, securityAnswer }).superRefine(checkAnswerNotInQuestion));
 }
 
-/** Returns the rule that `answer` breaks, given that the form schema has rejected it. */
+/** Returns the rule that `answer` breaks, given that the form schema has refused it. */
 export function getAnswerViolation(answer: string): 'length' | 'characters' | 'inQuestion' {
   const issue = securityAnswer.safeParse(answer).error?.issues[0];
   if (!issue) return 'inQuestion';

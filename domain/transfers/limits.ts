@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { calendarDateSchema, type CalendarDate } from '@/domain/calendar';
+import { calendarDateSchema, isSameMonth, type CalendarDate } from '@/domain/calendar';
 import { defineCollection } from '@/domain/collection';
 import { centsSchema } from '@/domain/money';
 import type { ETransfer } from './transfer';
@@ -29,12 +29,8 @@ export interface RemainingLimits {
   errorCode: 'daily_limit_exceeded' | 'monthly_limit_exceeded';
 }
 
-function isSameMonth(firstDate: CalendarDate, secondDate: CalendarDate): boolean {
-  return firstDate.slice(0, 7) === secondDate.slice(0, 7);
-}
-
 function getCurrentTotals(usage: UsageTotals | null, today: CalendarDate): UsageTotals {
-  // A request from before midnight can commit after one from after it, and must not reset the totals.
+  // A request from before midnight can commit after the next day's first, and must not reset the totals.
   if (usage && usage.date >= today) return usage;
   const monthCents = usage && isSameMonth(usage.date, today) ? usage.monthCents : 0;
   return { date: today, dayCents: 0, monthCents };
