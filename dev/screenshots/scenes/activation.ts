@@ -1,3 +1,4 @@
+import { scanCode } from '@/dev/browser/interactions';
 import { delayCallable } from '@/dev/browser/network';
 import { configureFakeDevice } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
@@ -13,10 +14,6 @@ async function openActivation(page, language) {
   await signIn(page, member);
   await page.goto('/card/activate');
   return { member, card };
-}
-
-function scanCode(page, text) {
-  return page.evaluate(`fakeDevice.qrScanner.scanCode(${JSON.stringify(text)})`);
 }
 
 export const scenes: Scenes = {

@@ -37,10 +37,10 @@ export const scenes: Scenes = {
     await page.getByRole('alert').waitFor();
     await capture('auth-code-refused');
 
-    const release = await delayCallable(page, 'verifySignUpCode');
+    const releaseCall = await delayCallable(page, 'verifySignUpCode');
     await page.keyboard.type(await waitForVerificationCode(sharedServer, contact));
     await capture('auth-code-pending');
-    await release();
+    await releaseCall();
 
     await page.getByLabel(t('auth.newPassword.label')).fill('correct horse battery');
     await capture('auth-password');

@@ -1,3 +1,4 @@
+import { clickButton } from '@/dev/browser/interactions';
 import {
   delayCallable,
   delayFirestore,
@@ -12,22 +13,22 @@ import { runWithInvalidDocument } from '@/tests/fixtures/invalidDocuments';
 import { createTestMember } from '@/tests/fixtures/members';
 import { createCardholder } from '@/tests/fixtures/purchases';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { LONG_NAME } from '../longName';
 import type { Scenes } from '../scene';
 
 export const scenes: Scenes = {
   async lifecycle({ page, t, language, capture }) {
-    const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
     const lockSwitch = page.getByRole('switch', { name: t('card.lock.title') });
     await configureFakeDevice(page, { walletProvisioning: { result: 'unavailable' } });
     await signIn(page, await createCardholder(sharedServer, { language }));
-    await pressButton('card.title');
+    await clickButton(page, t('card.title'));
     await lockSwitch.waitFor();
     await capture('card-active');
 
-    await pressButton('card.mobileWallet.add');
+    await clickButton(page, t('card.mobileWallet.add'));
     await page.getByText(t('card.mobileWallet.manualTitle')).waitFor();
     await capture('card-wallet-steps');
-    await pressButton('common.done');
+    await clickButton(page, t('common.done'));
 
     const stopFailing = await failCallable(page, 'lockCard', { errorCode: 'card_state_invalid' });
     await lockSwitch.click();
@@ -35,17 +36,17 @@ export const scenes: Scenes = {
     await capture('card-lock-refused');
     await stopFailing();
 
-    const releaseLock = await delayCallable(page, 'lockCard');
+    const releaseCall = await delayCallable(page, 'lockCard');
     await lockSwitch.click();
     await capture('card-lock-pending');
-    await releaseLock();
+    await releaseCall();
     await page.getByText(t('card.status.locked')).waitFor();
     await capture('card-locked');
 
-    await pressButton('card.reportLost.title');
+    await clickButton(page, t('card.reportLost.title'));
     await page.getByRole('dialog').waitFor();
     await capture('card-report-lost');
-    await pressButton('card.reportLost.confirm');
+    await clickButton(page, t('card.reportLost.confirm'));
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await page.getByText(t('card.reportLost.success')).waitFor({ state: 'hidden' });
     await page.getByText(t('card.pending.newCard'), { exact: true }).waitFor();
@@ -54,7 +55,7 @@ export const scenes: Scenes = {
 
   async offline({ page, t, language, capture }) {
     await signIn(page, await createCardholder(sharedServer, { language }));
-    await page.getByRole('button', { name: t('card.title'), exact: true }).click();
+    await clickButton(page, t('card.title'));
     await page.getByRole('switch', { name: t('card.lock.title') }).waitFor();
     await disconnectNetwork(page);
     await page.getByText(t('connection.actionDisabled')).last().waitFor();
@@ -62,8 +63,7 @@ export const scenes: Scenes = {
   },
 
   async firstCard({ page, t, language, capture }) {
-    const displayName = 'Marie-Ève Alexandrine de la Chevrotière-Saint-Onge Tremblays';
-    const member = await createTestMember(sharedServer, { language, displayName });
+    const member = await createTestMember(sharedServer, { language, displayName: LONG_NAME });
     await signIn(page, member);
     const cardButton = page.getByRole('button', { name: t('card.title'), exact: true });
     await cardButton.waitFor();

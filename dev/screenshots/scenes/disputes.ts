@@ -1,3 +1,4 @@
+import { clickButton, scanCode } from '@/dev/browser/interactions';
 import { delayCallable, failCallable } from '@/dev/browser/network';
 import { configureFakeDevice } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
@@ -47,7 +48,6 @@ export const scenes: Scenes = {
   },
 
   async stolenCard({ page, t, language, capture }) {
-    const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
     const member = await createCardholder(sharedServer, { language });
     const { arcade } = testMerchants;
     const purchase = await createPostedPurchase(sharedServer, member.card, 5_999, arcade);
@@ -55,32 +55,32 @@ export const scenes: Scenes = {
     await signIn(page, member);
     await page.getByRole('button', { name: arcade.name }).click();
     await capture('stolen-card-purchase');
-    await pressButton('disputes.title');
+    await clickButton(page, t('disputes.title'));
     await page.getByRole('radio', { name: t('disputes.reasons.unauthorized') }).click();
     await page.getByLabel(t('disputes.form.detailsLabel')).fill('My card was stolen on the bus.');
-    await pressButton('disputes.form.submit');
+    await clickButton(page, t('disputes.form.submit'));
 
     await page.getByRole('switch', { name: t('card.lock.title') }).click();
     await page.getByText(t('disputes.cardLocked')).waitFor();
     await capture('stolen-card-locked');
-    await pressButton('card.reportLost.title');
+    await clickButton(page, t('card.reportLost.title'));
     await capture('stolen-card-confirmation');
-    await pressButton('card.reportLost.confirm');
+    await clickButton(page, t('card.reportLost.confirm'));
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await capture('stolen-card-blocked');
 
-    await pressButton('common.done');
-    await pressButton('common.back');
+    await clickButton(page, t('common.done'));
+    await clickButton(page, t('common.back'));
     await approveDispute(sharedServer, purchase);
     await page.getByRole('button', { name: t('transactions.kinds.dispute_credit') }).waitFor();
     await capture('stolen-card-credited');
 
     const { pendingCardId } = await sharedServer.database.getDocument(members, member.id);
     const { activationCode } = await issueCard(sharedServer, member, pendingCardId);
-    await pressButton('home.activateCard.action');
+    await clickButton(page, t('home.activateCard.action'));
     await page.getByText(t('activation.scanner.message')).waitFor();
     await capture('stolen-card-scanner');
-    await page.evaluate(`fakeDevice.qrScanner.scanCode('${activationCode}')`);
+    await scanCode(page, activationCode);
     await page.getByText(t('activation.success.title')).waitFor();
     await capture('stolen-card-replaced');
   },

@@ -33,11 +33,11 @@ export const scenes: Scenes = {
   async empty({ page, t, capture }) {
     await signIn(page, await createTestWorker(sharedServer));
     await page.getByText(t('home.available')).waitFor();
-    const resumeFirestore = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await page.getByRole('tab', { name: t('navigation.earnings') }).click();
     await capture('earnings-loading');
 
-    await resumeFirestore();
+    await releaseFirestore();
     await page.getByText(t('earnings.empty.currentTitle')).waitFor();
     await capture('earnings-empty');
   },

@@ -11,6 +11,7 @@ import {
   getPastTime,
 } from '@/tests/fixtures/payHistory';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { LONG_NAME } from '../longName';
 import type { Scenes } from '../scene';
 
 export const scenes: Scenes = {
@@ -33,11 +34,11 @@ export const scenes: Scenes = {
   async newMember({ page, t, capture }) {
     const member = await createTestMember(sharedServer);
     await createInactiveCard(sharedServer, member);
-    const resumeFirestore = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await signIn(page, member);
     await capture('home-loading');
 
-    await resumeFirestore();
+    await releaseFirestore();
     await page.getByText(t('home.activateCard.title')).waitFor();
     await capture('home-empty');
 
@@ -75,7 +76,7 @@ export const scenes: Scenes = {
 
   async largeValues({ page, t, capture }) {
     const member = await createTestMember(sharedServer, {
-      displayName: 'Marie-Alexandrine-Geneviève-Anastasia de la Tour-Beauchemins',
+      displayName: LONG_NAME,
       balanceCents: 12_345_678,
     });
     await recordShift(sharedServer, member, { grossCents: 24_691_356 });

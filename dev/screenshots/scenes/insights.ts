@@ -55,11 +55,11 @@ export const scenes: Scenes = {
   async extremes({ page, t, language, capture }) {
     const member = await createEstablishedCardholder({ language, balanceCents: 20_000_000 });
     await signIn(page, member);
-    const restoreFirestore = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await page.goto('/insights');
     await page.getByRole('tab', { name: t('insights.units.month') }).click();
     await capture('insights-loading');
-    await restoreFirestore();
+    await releaseFirestore();
     await page.getByText(t('insights.emptyMessage')).waitFor();
     await capture('insights-empty');
 

@@ -6,6 +6,7 @@ import { createTestMember } from '@/tests/fixtures/members';
 import { addTestNotifications } from '@/tests/fixtures/notifications';
 import { sendDeposit } from '@/tests/fixtures/pay';
 import { getSharedServerAt, sharedServer } from '@/tests/fixtures/sharedServer';
+import { LONG_NAME } from '../longName';
 import type { Scenes } from '../scene';
 
 const transactionId = 'sample';
@@ -28,7 +29,7 @@ const eventsNewestFirst = [
     transferId: transactionId,
     amountCents: 7_500,
     outcome: 'expired',
-    recipientName: 'Marie-Alexandrine de la Rochefoucauld-Beauchemin-Villeneuve',
+    recipientName: LONG_NAME,
   },
   {
     kind: 'dispute_outcome',
@@ -45,10 +46,10 @@ export const scenes: Scenes = {
     await signIn(page, member);
     await page.getByText(t('home.getPay')).first().waitFor();
 
-    const resumeFirestore = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await page.getByRole('button', { name: t('notifications.title') }).click();
     await capture('notifications-loading');
-    await resumeFirestore();
+    await releaseFirestore();
     await page.getByText(t('notifications.inbox.emptyTitle')).waitFor();
     await capture('notifications-empty');
 

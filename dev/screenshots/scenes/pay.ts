@@ -1,3 +1,4 @@
+import { clickButtonContaining } from '@/dev/browser/interactions';
 import {
   delayCallable,
   delayFirestore,
@@ -25,15 +26,11 @@ import {
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import type { Scenes } from '../scene';
 
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 export const scenes: Scenes = {
   async advance({ page, t, capture }) {
     const amountField = page.getByLabel(t('pay.amount.fieldLabel'), { exact: true });
     await signIn(page, await createWorkerWithPayHistory());
-    await clickButton(page, t('home.getPay'));
+    await clickButtonContaining(page, t('home.getPay'));
 
     await amountField.fill('500');
     await amountField.blur();
@@ -45,18 +42,18 @@ export const scenes: Scenes = {
     await amountField.blur();
     await capture('pay');
 
-    await clickButton(page, t('pay.explanation.title'));
+    await clickButtonContaining(page, t('pay.explanation.title'));
     await capture('pay-explanation');
 
-    await clickButton(page, t('pay.explanation.dismiss'));
-    await clickButton(page, t('common.continue'));
+    await clickButtonContaining(page, t('pay.explanation.dismiss'));
+    await clickButtonContaining(page, t('common.continue'));
     await capture('pay-confirmation');
 
-    const resumeCall = await delayCallable(page, 'createAdvance');
-    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
+    const releaseCall = await delayCallable(page, 'createAdvance');
+    await clickButtonContaining(page, t('pay.confirmation.submit', { amount: '' }));
     await capture('pay-pending');
 
-    await resumeCall();
+    await releaseCall();
     await page.getByText(t('pay.receipt.inWallet')).waitFor();
     await capture('pay-receipt');
   },
@@ -64,15 +61,15 @@ export const scenes: Scenes = {
   async refusal({ page, t, capture }) {
     await signIn(page, await createWorkerWithWages());
     await failCallable(page, 'createAdvance', { errorCode: 'pay_period_changed' });
-    await clickButton(page, t('home.getPay'));
-    await clickButton(page, t('common.continue'));
+    await clickButtonContaining(page, t('home.getPay'));
+    await clickButtonContaining(page, t('common.continue'));
     await capture('pay-confirmation-first');
 
-    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
+    await clickButtonContaining(page, t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('errors.byCode.pay_period_changed')).waitFor();
     await capture('pay-refused');
 
-    await clickButton(page, t('pay.confirmation.review'));
+    await clickButtonContaining(page, t('pay.confirmation.review'));
     await disconnectNetwork(page);
     await page.getByText(t('connection.actionDisabled')).waitFor();
     await capture('pay-offline');
@@ -83,25 +80,25 @@ export const scenes: Scenes = {
     await submitMemberNetPay(sharedServer, member, 1_500);
     await signIn(page, member);
     await dropCallableResponse(page, 'createAdvance');
-    await clickButton(page, t('home.getPay'));
-    await clickButton(page, t('common.continue'));
+    await clickButtonContaining(page, t('home.getPay'));
+    await clickButtonContaining(page, t('common.continue'));
     await capture('pay-confirmation-above-net-pay');
 
-    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
+    await clickButtonContaining(page, t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('pay.confirmation.leave')).waitFor();
     await capture('pay-unresolved');
 
-    await clickButton(page, t('pay.confirmation.leave'));
+    await clickButtonContaining(page, t('pay.confirmation.leave'));
     await capture('home-unresolved');
   },
 
   async shortfall({ page, t, capture }) {
     await signIn(page, await createWorkerWithShortfall());
-    await clickButton(page, t('home.getPay'));
-    await clickButton(page, t('common.continue'));
+    await clickButtonContaining(page, t('home.getPay'));
+    await clickButtonContaining(page, t('common.continue'));
     await capture('pay-confirmation-shortfall');
 
-    await clickButton(page, t('pay.confirmation.submit', { amount: '' }));
+    await clickButtonContaining(page, t('pay.confirmation.submit', { amount: '' }));
     await page.getByText(t('pay.receipt.newBalance')).waitFor();
     await capture('pay-receipt-shortfall');
   },
@@ -112,14 +109,14 @@ export const scenes: Scenes = {
       await capture(`pay-${blocker.replaceAll('_', '-')}`);
     }
     const member = await createTestWorker(sharedServer);
-    const resumeFirestore = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await signIn(page, member);
     await page.goto('/get-pay');
     await page.getByRole('heading', { name: t('pay.title') }).waitFor();
     await capture('pay-loading');
 
     await recordShift(sharedServer, member, { status: 'recorded' });
-    await resumeFirestore();
+    await releaseFirestore();
     await page
       .getByText(t('pay.breakdown.unapproved', { amount: formatCents(20_000, language) }))
       .waitFor();
@@ -144,11 +141,11 @@ export const scenes: Scenes = {
 
   async carryover({ page, t, capture }) {
     await signIn(page, await createWorkerWithCarryover());
-    await clickButton(page, t('home.getPay'));
+    await clickButtonContaining(page, t('home.getPay'));
     await capture('pay-carried-over');
 
-    await clickButton(page, t('pay.seeEarnings'));
-    await clickButton(page, t('common.previousPeriod'));
+    await clickButtonContaining(page, t('pay.seeEarnings'));
+    await clickButtonContaining(page, t('common.previousPeriod'));
     await page.getByText(t('earnings.activity')).scrollIntoViewIfNeeded();
     await capture('earnings-carryover');
   },

@@ -1,3 +1,4 @@
+import { clickButton } from '@/dev/browser/interactions';
 import { disconnectNetwork } from '@/dev/browser/network';
 import { configureFakeDevice } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
@@ -17,7 +18,7 @@ export const scenes: Scenes = {
     await capture('security-offer');
 
     await page.evaluate('fakeDevice.biometrics.isOwnerRecognized = true');
-    await page.getByRole('button', { name: t('security.biometrics.turnOn'), exact: true }).click();
+    await clickButton(page, t('security.biometrics.turnOn'));
     await page.getByText(t('security.biometrics.turnedOn', { method: 'Face ID' })).waitFor();
     await page.goto('/welcome?code=7KQ4M-2XH9P');
     await page.getByText(t('security.lock.title', { name: 'Maya' })).waitFor();

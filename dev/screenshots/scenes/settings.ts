@@ -1,3 +1,4 @@
+import { clickButton } from '@/dev/browser/interactions';
 import {
   delayCallable,
   delayFirestore,
@@ -8,9 +9,8 @@ import { configureFakeDevice } from '@/dev/browser/previewPage';
 import { signIn } from '@/dev/browser/signIn';
 import { createTestMember, generatePhoneNumber } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
+import { LONG_NAME } from '../longName';
 import type { Scenes } from '../scene';
-
-const LONG_NAME = 'Marie-Alexandrine Beauchemin-Laframboise de la Chevrotière Jr';
 
 export const scenes: Scenes = {
   async tab({ page, t, language, capture }) {
@@ -20,7 +20,7 @@ export const scenes: Scenes = {
     });
     await configureFakeDevice(page, { biometrics: { enrolledKind: 'faceId' } });
     await signIn(page, member);
-    await page.getByRole('button', { name: t('security.biometrics.turnOn'), exact: true }).click();
+    await clickButton(page, t('security.biometrics.turnOn'));
     await page.getByText(t('security.biometrics.turnedOn', { method: 'Face ID' })).click();
     await page.getByRole('tab', { name: t('navigation.settings') }).click();
     await page.getByText(t('settings.pay.noLimit'), { exact: true }).waitFor();
@@ -41,13 +41,13 @@ export const scenes: Scenes = {
     await page.getByRole('button', { name: `${t('settings.profile.title')}, Maya` }).click();
     await page.getByLabel(t('settings.profile.name')).fill('Maya Tremblay-Roy');
     await capture('settings-profile');
-    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    await clickButton(page, t('common.back'));
     await page.getByText(t('requests.discard.message')).waitFor();
     await capture('settings-profile-discard');
     await page.getByRole('button', { name: t('requests.discard.keepEditing') }).click();
     await page.getByRole('button', { name: t('common.save') }).click();
     await page.getByText(t('settings.profile.saved')).click();
-    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    await clickButton(page, t('common.back'));
 
     await page.getByRole('button', { name: t('settings.password.title') }).click();
     await page.getByLabel(t('settings.password.current')).fill('wrong password');
@@ -78,13 +78,13 @@ export const scenes: Scenes = {
     await page.getByRole('alert').waitFor();
     await capture('settings-close-refused');
     await stopFailing();
-    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    await clickButton(page, t('common.back'));
 
-    const release = await delayCallable(page, 'closeAccount');
+    const releaseCall = await delayCallable(page, 'closeAccount');
     await openConfirmation();
     await confirmButton.click();
     await capture('settings-close-pending');
-    await release();
+    await releaseCall();
     await page.getByText(t('auth.signedOut.accountClosed.title')).waitFor();
     await capture('settings-closed');
   },
@@ -92,12 +92,12 @@ export const scenes: Scenes = {
   async states({ page, t, language, capture }) {
     const options = { language, displayName: LONG_NAME, balanceCents: 12_345_678 };
     const member = await createTestMember(sharedServer, options);
-    const release = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await signIn(page, member);
     await page.getByRole('tab', { name: t('navigation.settings') }).click();
     await page.getByText(t('settings.pay.statements')).waitFor();
     await capture('settings-loading');
-    await release();
+    await releaseFirestore();
 
     await page.getByText(t('settings.pay.noLimit'), { exact: true }).waitFor();
     await disconnectNetwork(page);
@@ -105,7 +105,7 @@ export const scenes: Scenes = {
     await page.getByRole('button', { name: `${t('settings.profile.title')}, Marie` }).click();
     await page.getByLabel(t('settings.profile.name')).waitFor();
     await capture('settings-profile-offline');
-    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    await clickButton(page, t('common.back'));
     await page.getByRole('button', { name: t('settings.closeAccount.title') }).click();
     await page.getByText(t('settings.closeAccount.heading')).waitFor();
     await capture('settings-close-balance');

@@ -7,6 +7,7 @@ import { createCardholder, preparePurchase, testMerchants } from '@/tests/fixtur
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { getServerMonthsAgo } from '@/tests/fixtures/statements';
 import { creditWallet } from '@/tests/fixtures/wallets';
+import { LONG_NAME } from '../longName';
 import type { Scenes } from '../scene';
 
 /** Creates a member whose statement for last month fills two pages. */
@@ -56,10 +57,10 @@ export const scenes: Scenes = {
     await currentMonthRow.waitFor();
     await capture('statements');
 
-    const resumeLoading = await delayCallable(page, 'getStatement');
+    const releaseCall = await delayCallable(page, 'getStatement');
     await currentMonthRow.click();
     await capture('statement-loading');
-    await resumeLoading();
+    await releaseCall();
     await shareButton.waitFor();
     await capture('statement-in-progress');
 
@@ -82,7 +83,7 @@ export const scenes: Scenes = {
   async extremes({ page, t, language, capture }) {
     const member = await createTestMember(sharedServer, {
       language,
-      displayName: 'Marie-Alexandrine de la Rochefoucauld-Beauchemin-Villeneuve',
+      displayName: LONG_NAME,
       employer: await createTestEmployer(sharedServer, {
         name: 'Coopérative <b>hôtelière</b> & touristique du Bas-Saint-Laurent',
       }),

@@ -43,10 +43,10 @@ export const scenes: Scenes = {
     await page.getByLabel(t('support.email.subjectLabel')).waitFor();
     await capture('support-email');
 
-    const resumeLoading = await delayFirestore(page);
+    const releaseReads = await delayFirestore(page);
     await page.getByRole('tab', { name: t('support.tabs.chat') }).click();
     await capture('support-chat-loading');
-    await resumeLoading();
+    await releaseReads();
     await page.getByText(t('support.chat.emptyTitle')).waitFor();
     await capture('support-chat-empty');
 
@@ -55,10 +55,10 @@ export const scenes: Scenes = {
     await page.getByText(replies[1]).waitFor();
     await messageField.fill(thanks);
     await capture('support-chat-typing');
-    const resumeSending = await delayFirestore(page);
+    const releaseWrites = await delayFirestore(page);
     await sendButton.click();
     await capture('support-chat-sending');
-    await resumeSending();
+    await releaseWrites();
     await page.getByText(t('support.chat.alertOffer')).waitFor();
     await capture('support-chat-alert-offer');
     await page.getByRole('button', { name: t('notifications.permission.ask') }).click();
@@ -119,19 +119,19 @@ export const scenes: Scenes = {
     await page.getByLabel(t('support.email.replyToLabel')).fill('maya.tremblay@example.com');
     await page.getByLabel(t('support.email.subjectLabel')).fill(subject);
     await page.getByLabel(t('support.email.bodyLabel')).fill(question);
-    const stopRefusing = await failCallable(page, 'sendSupportEmail', {
+    const stopFailing = await failCallable(page, 'sendSupportEmail', {
       errorCode: 'rate_limited',
       retryAt: new Date().toISOString(),
     });
     await sendButton.click();
     await page.getByText(t('errors.byCode.rate_limited')).waitFor();
     await capture('support-email-refused');
-    await stopRefusing();
+    await stopFailing();
 
-    const resumeSending = await delayCallable(page, 'sendSupportEmail');
+    const releaseCall = await delayCallable(page, 'sendSupportEmail');
     await sendButton.click();
     await capture('support-email-pending');
-    await resumeSending();
+    await releaseCall();
     await page.getByText(t('support.email.sentTitle')).waitFor();
     await capture('support-email-sent');
 

@@ -1,3 +1,4 @@
+import { clickButton, clickButtonContaining } from '@/dev/browser/interactions';
 import { delayFirestore, disconnectNetwork } from '@/dev/browser/network';
 import { signIn } from '@/dev/browser/signIn';
 import { transactions } from '@/domain/transactions/transaction';
@@ -61,16 +62,12 @@ async function createUnusualHistory(language) {
   return member;
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 async function captureDetails({ page, t, capture }, rowNameByScreenshot) {
   for (const [screenshotName, rowName] of Object.entries(rowNameByScreenshot)) {
-    await pressButton(page, rowName);
+    await clickButtonContaining(page, rowName);
     await page.getByText(t('transactions.fields.reference')).waitFor();
     await capture(`transaction-${screenshotName}`);
-    await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+    await clickButton(page, t('common.back'));
   }
 }
 
@@ -89,12 +86,12 @@ export const scenes: Scenes = {
       transfer: 'Daniel O.',
     });
 
-    await pressButton(page, t('transactions.filters.title'));
+    await clickButtonContaining(page, t('transactions.filters.title'));
     await capture('transactions-filters');
-    await pressButton(page, t('transactions.categories.dining'));
-    await pressButton(page, t('transactions.filters.datePresets.custom'));
+    await clickButtonContaining(page, t('transactions.categories.dining'));
+    await clickButtonContaining(page, t('transactions.filters.datePresets.custom'));
     await capture('transactions-filters-custom');
-    await pressButton(page, t('transactions.filters.showResults'));
+    await clickButtonContaining(page, t('transactions.filters.showResults'));
     await page.getByRole('button', { name: 'Café Boréal' }).waitFor();
     await capture('transactions-filtered');
 
@@ -105,9 +102,9 @@ export const scenes: Scenes = {
     await page.getByText(t('transactions.list.noMatchTitle')).waitFor();
     await capture('transactions-no-match');
 
-    await pressButton(page, t('transactions.list.showAll'));
-    await pressButton(page, 'City Transit');
-    await pressButton(page, t('transactions.detail.changeCategory', { category: '' }));
+    await clickButtonContaining(page, t('transactions.list.showAll'));
+    await clickButtonContaining(page, 'City Transit');
+    await clickButtonContaining(page, t('transactions.detail.changeCategory', { category: '' }));
     await capture('transaction-category');
     await disconnectNetwork(page);
     await page.goto('/transactions');
@@ -135,10 +132,10 @@ export const scenes: Scenes = {
   async empty({ page, t, language, capture }) {
     const member = await createTestMember(sharedServer, { language });
     await signIn(page, member);
-    const restoreFirestore = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await page.getByRole('tab', { name: t('navigation.transactions') }).click();
     await capture('transactions-loading');
-    await restoreFirestore();
+    await releaseFirestore();
     await page.getByRole('button', { name: t('transactions.list.emptyAction') }).waitFor();
     await capture('transactions-empty');
     await page.goto('/transactions/unknown');

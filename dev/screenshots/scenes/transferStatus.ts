@@ -5,9 +5,8 @@ import { transfers } from '@/domain/transfers/transfer';
 import { createTestMember } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { sendETransferEvent, submitETransfer } from '@/tests/fixtures/transfers';
+import { LONG_NAME } from '../longName';
 import type { Scenes } from '../scene';
-
-const LONG_NAME = 'Marie-Alexandrine Beauchamp-Villeneuve de la Rochefoucauld Jr';
 
 async function signInSender({ page, language }) {
   const member = await createTestMember(sharedServer, { language, balanceCents: 100_000 });
@@ -86,11 +85,11 @@ export const scenes: Scenes = {
     await updateTransfer(transferId, { recipientName: 'Priya Nair' });
     await capture('transfer-error');
 
-    const releaseReads = await delayFirestore(page);
+    const releaseFirestore = await delayFirestore(page);
     await page.goto('/transfers/unknown');
     await page.getByRole('button', { name: t('common.close') }).waitFor();
     await capture('transfer-loading');
-    await releaseReads();
+    await releaseFirestore();
     await waitForText(page, t('transfers.receipt.notFoundTitle'));
     await capture('transfer-not-found');
   },

@@ -9,9 +9,8 @@ import { expirePasswordEntry, signIn } from '@/dev/browser/signIn';
 import { createTestMember, generatePhoneNumber } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { sendToMember, submitETransfer } from '@/tests/fixtures/transfers';
+import { LONG_NAME } from '../longName';
 import type { Scenes } from '../scene';
-
-const LONG_NAME = 'Marie-Alexandrine Beauchamp-Villeneuve de la Rochefoucauld Jr';
 
 async function clickKeys(page, digits) {
   for (const digit of digits) await clickButton(page, digit);
@@ -154,7 +153,7 @@ export const scenes: Scenes = {
     await reconnect();
 
     await dropCallableResponse(page, 'memberTransfer');
-    const releaseOutcome = await delayCallable(page, 'cancelUncommittedRequest');
+    const releaseCall = await delayCallable(page, 'cancelUncommittedRequest');
     await clickButton(page, t('transfers.review.open'));
     await page
       .getByRole('dialog')
@@ -164,7 +163,7 @@ export const scenes: Scenes = {
     await capture('send-confirming');
     await clickButton(page, t('transfers.review.leave'));
     await capture('send-confirming-home');
-    await releaseOutcome();
+    await releaseCall();
     await waitForText(page, t('requests.completedTitle'));
     await capture('send-outcome');
   },
