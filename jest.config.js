@@ -50,7 +50,7 @@ function matchTestsIn(directories) {
 module.exports = {
   // A function's first call starts its process, and a lock conflict in the emulator lasts seconds.
   testTimeout: 90_000,
-  // Tests spend much of their time waiting for the emulators, so two cores carry two workers.
+  // Tests mostly wait for the emulators, so every core runs a worker. Jest's default leaves one idle.
   maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '2GB',
   projects: [

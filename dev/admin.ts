@@ -2,11 +2,11 @@ import { initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { startProgram } from '@/cli/startProgram';
 import { createEmulatorClient } from '@/dev/device/emulatorClient';
-import { DEV_PROJECT_ID, EMULATOR_HOST } from './emulatorSettings';
+import { devFirebaseOptions, EMULATOR_HOST } from './emulatorSettings';
 import { TEST_PASSWORD, testStaffEmails } from './testLogins';
 
 void startProgram((role) => {
-  const app = initializeApp({ apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID });
+  const app = initializeApp(devFirebaseOptions);
   return {
     ...createEmulatorClient(app, inMemoryPersistence, { host: EMULATOR_HOST }),
     email: process.env.SUNUP_EMAIL ?? testStaffEmails[role],

@@ -10,3 +10,11 @@ export const emulatorEnvironment = {
   FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${emulatorPorts.firestore}`,
   METADATA_SERVER_DETECTION: 'none',
 };
+
+/** The options of a client SDK app that connects to the emulators. */
+export const devFirebaseOptions = { apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID };
+
+/** Returns the URL of `projectId` in the administration API of the Firestore emulator. */
+export function getEmulatorProjectUrl(projectId: string): string {
+  return `http://${emulatorEnvironment.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
+}

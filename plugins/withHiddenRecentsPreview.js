@@ -1,6 +1,6 @@
 const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
 
-// FLAG_SECURE also blocks the member's own screenshots, so it is used only where nothing else exists.
+// FLAG_SECURE also blocks the member's own screenshots, so it is used only before Android 13.
 const KOTLIN_SOURCE = `    if (android.os.Build.VERSION.SDK_INT >= android.os.Build.VERSION_CODES.TIRAMISU) {
       setRecentsScreenshotEnabled(false)
     } else {

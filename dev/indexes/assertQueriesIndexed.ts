@@ -1,4 +1,4 @@
-import { emulatorEnvironment } from '@/dev/emulatorSettings';
+import { getEmulatorProjectUrl } from '@/dev/emulatorSettings';
 import indexConfig from '@/firestore.indexes.json';
 import { isIndexCovered, type Index, type IndexField } from './indexCoverage';
 
@@ -9,7 +9,7 @@ interface IndexUsage {
 
 /** Returns the index of each query on two or more fields that the emulator has run in `projectId`. */
 async function listUsedIndexes(projectId: string): Promise<Index[]> {
-  const projectUrl = `http://${emulatorEnvironment.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
+  const projectUrl = getEmulatorProjectUrl(projectId);
   const response = await fetch(
     `${projectUrl}:indexUsage?database=projects/${projectId}/databases/(default)`,
   );

@@ -56,7 +56,7 @@ export async function startEmulators({
       `--config=${lan ? writeLanConfig() : CONFIG_FILE}`,
     ],
     {
-      // Its own process group hides the terminal's Ctrl-C from the CLI, so it gets one signal.
+      // Its own process group keeps the terminal's SIGINT from the CLI, so it gets one signal.
       // After a second one, it exits without stopping Java.
       detached: true,
       stdio: ['ignore', 'pipe', 'inherit'],

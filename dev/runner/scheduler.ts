@@ -7,7 +7,7 @@ const JOB_INTERVAL_MS = 60_000;
 
 /** Runs every scheduled job once a minute, because the Functions emulator fires no schedule. */
 export async function runScheduler(): Promise<never> {
-  // A report from each job every minute would bury the messages of the fake providers.
+  // Info logs are dropped, so that the terminal shows only errors and the fake providers' messages.
   const dependencies = createDevDependencies({ logger: { info: () => {}, error: console.error } });
   while (true) {
     for (const [name, job] of Object.entries(scheduledJobs)) {

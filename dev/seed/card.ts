@@ -32,7 +32,7 @@ const pendingPurchase: PlannedPurchase = {
   amountCents: 4_218,
 };
 
-/** Plans offers, budgets, purchases and cash back. Today's take place by `endTime`, however early that is. */
+/** Plans offers, budgets, purchases and cash back. Today's times are clamped to `endTime`. */
 export function planCardEvents(context: SeedContext): SeedEvent[] {
   const { dependencies, dates, today, startTime, endTime } = context;
 

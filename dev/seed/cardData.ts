@@ -115,9 +115,9 @@ function varyAmount([, merchantKey, amountCents]: PurchaseTuple, repeatIndex: nu
 }
 
 function isAffordable({ daysAgo, amountCents }: PlannedPurchase): boolean {
-  const dayIndex = HISTORY_DAY_COUNT - 1 - daysAgo;
-  if (dayIndex >= FIRST_PAYDAY_INDEX) return true;
-  return dayIndex >= FIRST_FUNDED_DAY_INDEX && amountCents <= MAX_CENTS_BEFORE_FIRST_PAYDAY;
+  const historyIndex = HISTORY_DAY_COUNT - 1 - daysAgo;
+  if (historyIndex >= FIRST_PAYDAY_INDEX) return true;
+  return historyIndex >= FIRST_FUNDED_DAY_INDEX && amountCents <= MAX_CENTS_BEFORE_FIRST_PAYDAY;
 }
 
 /** Returns the purchases that post without incident, up to yesterday. */

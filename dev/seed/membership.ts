@@ -1,21 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { assertRowsSucceeded } from '@/dev/server/assertRowsSucceeded';
-import { createInactiveCard } from '@/dev/server/issueCard';
+import { createActiveCard } from '@/dev/server/issueCard';
 import type { TestWorker } from '@/dev/testLogins';
 import { inviteWorkers } from '@/functions/src/auth/inviteWorkers';
-import { activateCard } from '@/functions/src/card/activateCard';
-import type { Dependencies } from '@/functions/src/dependencies';
-import { getSeedTime, type SeedContext, type SeedEvent, type SeedWorker } from './seedContext';
+import { getSeedTime, type SeedContext, type SeedEvent } from './seedContext';
 
 const invitedWorkers: TestWorker[] = [
   { displayName: 'Amélie Roy', contact: '+15145550142', language: 'en' },
   { displayName: 'Jordan Lee', contact: 'jordan@example.com', language: 'en' },
 ];
-
-async function addActiveCard(dependencies: Dependencies, worker: SeedWorker): Promise<void> {
-  const { activationCode } = await createInactiveCard(dependencies, worker);
-  await activateCard(dependencies, worker.caller, { idempotencyKey: randomUUID(), activationCode });
-}
 
 async function sendInvitations({ dependencies, employerAdmin }: SeedContext): Promise<void> {
   assertRowsSucceeded(
@@ -30,7 +22,7 @@ async function sendInvitations({ dependencies, employerAdmin }: SeedContext): Pr
 export function planMembershipEvents(context: SeedContext): SeedEvent[] {
   const cardEvents = Object.values(context.workers).map((worker) => ({
     time: context.startTime,
-    run: () => addActiveCard(context.dependencies, worker),
+    run: () => createActiveCard(context.dependencies, worker),
   }));
   return [
     ...cardEvents,

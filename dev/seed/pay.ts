@@ -23,7 +23,7 @@ import { getSeedTime, type SeedContext, type SeedEvent } from './seedContext';
 /** What is left of gross wages after tax and other deductions. */
 const NET_PAY_RATIO = 0.8437;
 
-/** Plans shifts, deposits, advances and paydays. Today's take place by `endTime`, however early that is. */
+/** Plans shifts, deposits, advances and paydays. Today's times are clamped to `endTime`. */
 export function planPayEvents(context: SeedContext): SeedEvent[] {
   const events = context.dates.flatMap((date, historyIndex) =>
     planDay(context, {

@@ -27,7 +27,7 @@ export interface SeedAccounts {
 
 export interface SeedContext extends SeedAccounts {
   dependencies: Dependencies;
-  /** Every day of the history in ascending order. The last one is `today`. */
+  /** Every day of the history in ascending order. The last is `today`. A `historyIndex` indexes it. */
   dates: CalendarDate[];
   today: CalendarDate;
   startTime: Date;
@@ -40,7 +40,7 @@ export interface SeedEvent {
   run(): Promise<unknown>;
 }
 
-/** Returns the instant at which clocks in Montréal show `hour`:`minute` on `date`. */
+/** Returns the instant of `hour`:`minute` on `date` in `SEED_TIME_ZONE`. */
 export function getSeedTime(date: CalendarDate, hour: number, minute = 0): Date {
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
   return new Date(new TZDate(year, month - 1, day, hour, minute, SEED_TIME_ZONE).getTime());

@@ -13,7 +13,7 @@ interface PlannedThread {
   messages: PlannedMessage[];
 }
 
-const threadByDayIndex: Record<number, PlannedThread> = {
+const threadByHistoryIndex: Record<number, PlannedThread> = {
   86: {
     workerName: 'maya',
     messages: [
@@ -63,8 +63,8 @@ function sendMessage(
 
 /** Plans an answered thread for Maya and a waiting one for Sophie. */
 export function planSupportEvents(context: SeedContext): SeedEvent[] {
-  return context.dates.flatMap((date, dayIndex) => {
-    const thread = threadByDayIndex[dayIndex];
+  return context.dates.flatMap((date, historyIndex) => {
+    const thread = threadByHistoryIndex[historyIndex];
     if (!thread) return [];
     return thread.messages.map((message, messageIndex) => ({
       time: getSeedTime(date, 21, 30 + messageIndex * 2),

@@ -19,7 +19,7 @@ interface PlannedETransfer extends Omit<RequestOf<'eTransfer'>, 'idempotencyKey'
   outcome?: FinalReport;
 }
 
-const memberTransferByDayIndex: Record<number, PlannedMemberTransfer> = {
+const memberTransferByHistoryIndex: Record<number, PlannedMemberTransfer> = {
   20: {
     senderName: 'maya',
     recipientName: 'daniel',
@@ -47,7 +47,7 @@ const rent: PlannedETransfer = {
 };
 
 // Rent follows a payday rather than the calendar, so the balance covers it whatever today's date is.
-const eTransferByDayIndex: Record<number, PlannedETransfer> = {
+const eTransferByHistoryIndex: Record<number, PlannedETransfer> = {
   32: rent,
   61: rent,
   77: {
@@ -110,9 +110,9 @@ function planETransfer(
 
 /** Plans transfers between colleagues, and Maya's e-Transfers: rent, a declined one and an unclaimed one. */
 export function planTransferEvents(context: SeedContext): SeedEvent[] {
-  return context.dates.flatMap((date, dayIndex) => {
-    const plannedMemberTransfer = memberTransferByDayIndex[dayIndex];
-    const plannedETransfer = eTransferByDayIndex[dayIndex];
+  return context.dates.flatMap((date, historyIndex) => {
+    const plannedMemberTransfer = memberTransferByHistoryIndex[historyIndex];
+    const plannedETransfer = eTransferByHistoryIndex[historyIndex];
     return [
       ...(plannedMemberTransfer ? [planMemberTransfer(context, date, plannedMemberTransfer)] : []),
       ...(plannedETransfer ? planETransfer(context, date, plannedETransfer) : []),

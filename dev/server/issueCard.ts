@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { cards, type Card } from '@/domain/card/card';
 import { members, type Member } from '@/domain/members/member';
+import type { MemberCaller } from '@/functions/src/callables/caller';
+import { activateCard } from '@/functions/src/card/activateCard';
 import { cardOrderTask, createCard } from '@/functions/src/card/orderCard';
 import type { Dependencies } from '@/functions/src/dependencies';
 import type { IssuedCard } from '@/functions/src/gateways/cardIssuer';
@@ -41,4 +44,15 @@ export async function createInactiveCard(
     return pendingCardId;
   });
   return issueCard(dependencies, member, cardId);
+}
+
+/** Gives a member without a card an active one. */
+export async function createActiveCard(
+  dependencies: Dependencies,
+  member: Cardholder & { caller: MemberCaller },
+): Promise<Card & IssuedCard> {
+  const card = await createInactiveCard(dependencies, member);
+  const request = { idempotencyKey: randomUUID(), activationCode: card.activationCode };
+  await activateCard(dependencies, member.caller, request);
+  return { ...card, status: 'active' };
 }

@@ -2,7 +2,7 @@ import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
 import type { Clock } from '@/functions/src/gateways/clock';
 
-/** A clock that moves only when it is told to. */
+/** A clock whose time changes only through `setTime` and `advanceBy`. */
 export interface ManualClock extends Clock {
   setTime(time: Date | string): void;
   advanceBy(duration: Duration): void;

@@ -12,7 +12,7 @@ import { openPreview } from './support/openPreview';
 /** The test starts two CLI processes as well as the browser. */
 jest.setTimeout(240_000);
 
-/** Playwright would otherwise scroll to a control of a sheet that is still rising, and miss it. */
+/** Playwright would otherwise scroll to a control of a sheet that is still opening, and miss it. */
 async function clickWhenInViewport(locator) {
   await pWaitFor(async () => {
     const { y, height } = await locator.boundingBox();

@@ -8,7 +8,7 @@ import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { creditWallet } from '@/tests/fixtures/wallets';
 import { openPreview } from './support/openPreview';
 
-/** Opens Home with a $50 tip and $100 of available pay, cuts the network to the emulators and reloads. */
+/** Opens Home with a $50 tip and $100 of available pay, disconnects from the emulators and reloads. */
 async function reloadHomeOffline() {
   const member = await createTestMember(sharedServer, { balanceCents: 5_000 });
   await recordShift(sharedServer, member);
@@ -16,10 +16,10 @@ async function reloadHomeOffline() {
   await signIn(page, member);
   await waitForSavedHome(page);
 
-  const restoreNetwork = await disconnectNetwork(page);
+  const reconnect = await disconnectNetwork(page);
   await page.reload();
   await page.getByText('You’re offline · Last updated').waitFor();
-  return { page, member, restoreNetwork };
+  return { page, member, reconnect };
 }
 
 function getSendButton(page) {
@@ -37,10 +37,10 @@ test('a reload without a network shows the saved Home with Send disabled', async
 });
 
 test('an app that started offline updates when the network returns', async () => {
-  const { page, member, restoreNetwork } = await reloadHomeOffline();
+  const { page, member, reconnect } = await reloadHomeOffline();
   await creditWallet(sharedServer, member, 3_500);
 
-  await restoreNetwork();
+  await reconnect();
 
   await page.getByLabel('Wallet balance, $85.00').waitFor();
   await page.getByText('You’re offline').waitFor({ state: 'detached' });

@@ -4,7 +4,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import pWaitFor from 'p-wait-for';
 import { createStaffClient } from '@/cli/client';
 import { createEmulatorClient } from '@/dev/device/emulatorClient';
-import { DEV_PROJECT_ID, EMULATOR_HOST } from '@/dev/emulatorSettings';
+import { devFirebaseOptions, EMULATOR_HOST } from '@/dev/emulatorSettings';
 import { startTestNetwork } from '@/tests/app/support/testNetwork';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createAdminAndWorker, createTestStaff } from '@/tests/fixtures/staff';
@@ -14,7 +14,7 @@ let app, network;
 
 beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation();
-  app = initializeApp({ apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID }, randomUUID());
+  app = initializeApp(devFirebaseOptions, randomUUID());
   network = await startTestNetwork();
 });
 

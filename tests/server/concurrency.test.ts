@@ -117,7 +117,7 @@ test('posts simultaneous transfers in both directions', async () => {
   expect(await getBalanceCents(server, recipient)).toBe(2_300);
 });
 
-test('holds the daily limit under simultaneous e-Transfers', async () => {
+test('enforces the daily limit under simultaneous e-Transfers', async () => {
   const server = createTestServer();
   const member = await createTestMember(server, { balanceCents: 1_000_000 });
   const submitTransfer = (idempotencyKey) =>
@@ -140,7 +140,7 @@ test('refunds once after simultaneous failed and cancelled events', async () => 
   expect(await getBalanceCents(server, member)).toBe(100_000);
 });
 
-test('ends a cancellation that races the completion in only one of them', async () => {
+test('either completes or cancels an e-Transfer whose cancellation races its completion', async () => {
   const server = createTestServer();
   const { member, transferId } = await createMemberWithETransfer(server);
   await deliverOutbox(server);

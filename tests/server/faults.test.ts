@@ -84,7 +84,7 @@ test('completes a cash-back run that crashed after one of three purchases', asyn
   const server = createTestServer();
   const member = await createCardholder(server, { balanceCents: 6_000 });
   const { merchant } = await createTestOffer(server, { ratePct: 5, settlementWindowDays: 0 });
-  for (let count = 0; count < 3; count += 1) {
+  for (let index = 0; index < 3; index += 1) {
     await preparePurchase(server, member.card, merchant).capture(2_000);
   }
   await postDueCashback(crashAfterClockReads(server, 2));

@@ -7,7 +7,7 @@ import {
   signInWithCustomToken,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
-import { DEV_PROJECT_ID, emulatorEnvironment } from '@/dev/emulatorSettings';
+import { devFirebaseOptions, emulatorEnvironment } from '@/dev/emulatorSettings';
 import { getAuthEmail } from '@/domain/contact';
 import {
   createTestInvitation,
@@ -35,7 +35,7 @@ let clientAuth;
 beforeEach(() => {
   // The Auth emulator serves the client SDK from the development project only.
   server = { ...createTestServer({ clock: systemClock }), auth: sharedServer.auth };
-  clientAuth = getAuth(initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'test' }, randomUUID()));
+  clientAuth = getAuth(initializeApp(devFirebaseOptions, randomUUID()));
   connectAuthEmulator(clientAuth, `http://${emulatorEnvironment.FIREBASE_AUTH_EMULATOR_HOST}`, {
     disableWarnings: true,
   });

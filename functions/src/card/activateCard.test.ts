@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cardContracts } from '@/domain/card/api';
 import { members } from '@/domain/members/member';
+import { WRONG_ACTIVATION_CODE } from '@/tests/fixtures/activation';
 import {
   createActiveCard,
   createInactiveCard,
@@ -12,8 +13,6 @@ import { createTestMember } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { activateCard } from './activateCard';
 
-const WRONG_CODE = 'ZZZZZZZZZZZZZZZZ';
-
 async function createMemberWithInactiveCard() {
   const server = createTestServer();
   const member = await createTestMember(server);
@@ -23,7 +22,9 @@ async function createMemberWithInactiveCard() {
 async function submitWrongCodes(server, member, attemptCount) {
   const refusals = [];
   for (let index = 0; index < attemptCount; index += 1) {
-    refusals.push(await submitActivationCode(server, member, WRONG_CODE).catch((error) => error));
+    refusals.push(
+      await submitActivationCode(server, member, WRONG_ACTIVATION_CODE).catch((error) => error),
+    );
   }
   return refusals;
 }

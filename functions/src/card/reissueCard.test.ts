@@ -8,6 +8,7 @@ import {
   submitActivationCode,
 } from '@/tests/fixtures/cards';
 import { createTestMember } from '@/tests/fixtures/members';
+import { supportAgent } from '@/tests/fixtures/support';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { closeAccount } from '../auth/closeAccount';
 import { reissueCard } from './reissueCard';
@@ -21,7 +22,7 @@ beforeEach(async () => {
 });
 
 function requestReissue(memberId = member.id) {
-  return reissueCard(server, { userId: 'support-agent' }, { memberId });
+  return reissueCard(server, supportAgent, { memberId });
 }
 
 test('invalidates the card that never arrived', async () => {

@@ -36,7 +36,7 @@ test('fails a transaction whose required document is missing', async () => {
   await expect(result).rejects.toThrow('Required document items/b does not exist');
 });
 
-test('rejects a document that does not match its schema', async () => {
+test('throws for a document that does not match its schema', async () => {
   await database.firestore.doc('items/a').update({ createdAt: 'yesterday' });
 
   await expect(database.getDocument(items, 'a')).rejects.toThrow('Expected a Timestamp');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { declineDispute, disputePurchase } from '@/tests/fixtures/disputes';
 import { createCardholder, preparePurchase } from '@/tests/fixtures/purchases';
+import { supportAgent } from '@/tests/fixtures/support';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { listOpenDisputes } from './listOpenDisputes';
 
@@ -19,7 +20,7 @@ async function createDisputedPurchase(amountCents) {
 }
 
 function listPage(cursor) {
-  return listOpenDisputes(server, { userId: 'agent' }, { cursor });
+  return listOpenDisputes(server, supportAgent, { cursor });
 }
 
 test('lists the oldest dispute first', async () => {

@@ -9,7 +9,16 @@ import { createTestMember } from '@/tests/fixtures/members';
 import { offboardWorker } from '@/tests/fixtures/pay';
 import { createTestServer } from '@/tests/fixtures/testServer';
 
-test('offboards a worker who has signed up, and is safe to repeat', async () => {
+test('offboards a worker who has signed up', async () => {
+  const server = createTestServer();
+  const member = await verifyInvitedWorker(server, await createTestInvitation(server));
+
+  await offboardWorker(server, member);
+
+  expect((await server.database.getDocument(members, member.id)).status).toBe('offboarded');
+});
+
+test('is safe to repeat', async () => {
   const server = createTestServer();
   const member = await verifyInvitedWorker(server, await createTestInvitation(server));
 

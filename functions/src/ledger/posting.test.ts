@@ -2,7 +2,7 @@ import { transactions } from '@/domain/transactions/transaction';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
 import { createTestMember } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
-import { commitPosting, creditWallet } from '@/tests/fixtures/wallets';
+import { commitPurchaseRow, creditWallet } from '@/tests/fixtures/wallets';
 import { journalEntries } from './journal';
 
 async function createWalletWithBalance(balanceCents) {
@@ -10,17 +10,8 @@ async function createWalletWithBalance(balanceCents) {
   const member = await createTestMember(server, { balanceCents });
 
   function postPurchase(fields, options) {
-    return commitPosting(server, member, {
-      row: {
-        id: 'purchase',
-        type: 'card_purchase',
-        category: 'dining',
-        status: 'pending',
-        ...fields,
-      },
-      counterpartyAccount: 'provider:card',
-      ...options,
-    });
+    const row = { id: 'purchase', status: 'pending', ...fields };
+    return commitPurchaseRow(server, member, row, options);
   }
   return { server, member, postPurchase };
 }

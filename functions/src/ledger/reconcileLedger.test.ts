@@ -1,10 +1,9 @@
 import { wallets } from '@/domain/ledger/wallet';
-import { members } from '@/domain/members/member';
 import { transactions } from '@/domain/transactions/transaction';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
-import { createTestMember } from '@/tests/fixtures/members';
+import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
-import { commitPosting, creditWallet, listWalletMismatches } from '@/tests/fixtures/wallets';
+import { commitPurchaseRow, creditWallet, listWalletMismatches } from '@/tests/fixtures/wallets';
 import { journalEntries } from './journal';
 import { logReconciliation } from './logReconciliation';
 import { reconcileLedger } from './reconcileLedger';
@@ -18,11 +17,7 @@ beforeEach(async () => {
 });
 
 function postPurchase(amountCents, status = 'posted') {
-  return commitPosting(server, member, {
-    row: { id: 'purchase', type: 'card_purchase', category: 'dining', status, amountCents },
-    counterpartyAccount: 'provider:card',
-    allowShortfall: true,
-  });
+  return commitPurchaseRow(server, member, { status, amountCents }, { allowShortfall: true });
 }
 
 /** Runs `operation` while the member's only document in `collection` is corrupt, then restores it. */
@@ -106,8 +101,8 @@ test('lists card shortfalls', async () => {
 
 test('lists only the closed accounts that hold money', async () => {
   const emptyMember = await createTestMember(server);
-  await server.database.getRef(members, member.id).update({ status: 'closed' });
-  await server.database.getRef(members, emptyMember.id).update({ status: 'closed' });
+  await setMemberStatus(server, member, 'closed');
+  await setMemberStatus(server, emptyMember, 'closed');
 
   expect((await reconcileLedger(server)).closedAccounts).toEqual([
     { memberId: member.id, balanceCents: 5_000 },

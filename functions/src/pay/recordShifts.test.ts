@@ -1,6 +1,5 @@
-import { members } from '@/domain/members/member';
 import { shifts } from '@/domain/pay/shift';
-import { createTestMember } from '@/tests/fixtures/members';
+import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import { createTestWorker, findPayPeriod, recordShift, runPayday } from '@/tests/fixtures/pay';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { recordShifts } from './recordShifts';
@@ -68,23 +67,25 @@ test('keeps the amount before a correction through a later approval', async () =
   });
 });
 
-test('without allowCorrections, approves a shift but refuses a new amount', async () => {
-  const row = { externalId: 'a', contact: member.contact, date: '2027-01-08', hours: 8 };
+test.each([
+  ['accepts an approval', { status: 'approved' }, { ok: true }],
+  ['refuses a new amount', { grossCents: 9_000 }, { errorCode: 'external_id_conflict' }],
+])('without allowCorrections, %s', async (_description, changes, expected) => {
+  const row = {
+    externalId: 'a',
+    contact: member.contact,
+    date: '2027-01-08',
+    hours: 8,
+    grossCents: 16_000,
+    status: 'recorded',
+  };
 
   const { results } = await recordShifts(server, member.employer.admin, {
     allowCorrections: false,
-    shifts: [
-      { ...row, grossCents: 16_000, status: 'recorded' },
-      { ...row, grossCents: 16_000, status: 'approved' },
-      { ...row, grossCents: 9_000, status: 'approved' },
-    ],
+    shifts: [row, { ...row, ...changes }],
   });
 
-  expect(results).toMatchObject([
-    { ok: true },
-    { ok: true },
-    { errorCode: 'external_id_conflict' },
-  ]);
+  expect(results).toMatchObject([{ ok: true }, expected]);
 });
 
 test('without allowDateChanges, refuses a new date', async () => {
@@ -137,7 +138,7 @@ test("refuses a date that is still in the future in the employer's time zone", a
 });
 
 test('refuses a closed account', async () => {
-  await server.database.getRef(members, member.id).update({ status: 'closed' });
+  await setMemberStatus(server, member, 'closed');
 
   await expect(saveShift()).rejects.toMatchObject({ errorCode: 'member_inactive' });
 });

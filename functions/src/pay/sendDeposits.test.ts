@@ -1,7 +1,6 @@
-import { members } from '@/domain/members/member';
 import { employerDeposits } from '@/domain/pay/employerDeposit';
 import { transactions } from '@/domain/transactions/transaction';
-import { createTestMember } from '@/tests/fixtures/members';
+import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import {
   endAgreement,
   listNotificationEvents,
@@ -95,7 +94,7 @@ test('pays the last tips of an offboarded member', async () => {
 });
 
 test('refuses a closed account', async () => {
-  await server.database.getRef(members, member.id).update({ status: 'closed' });
+  await setMemberStatus(server, member, 'closed');
 
   await expect(sendTip()).rejects.toMatchObject({ errorCode: 'member_inactive' });
 });

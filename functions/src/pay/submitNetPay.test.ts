@@ -1,4 +1,4 @@
-import { members } from '@/domain/members/member';
+import { setMemberStatus } from '@/tests/fixtures/members';
 import {
   createTestWorker,
   findPayPeriod,
@@ -16,10 +16,17 @@ beforeEach(async () => {
   member = await createTestWorker(server);
 });
 
-test('says whether a figure is new, repeated or corrected', async () => {
+test('reports a first figure as created', async () => {
   expect((await submitMemberNetPay(server, member, 17_000)).outcome).toBe('created');
-  expect((await submitMemberNetPay(server, member, 17_000)).outcome).toBe('unchanged');
-  expect((await submitMemberNetPay(server, member, 16_500)).outcome).toBe('corrected');
+});
+
+test.each([
+  [17_000, 'unchanged'],
+  [16_500, 'corrected'],
+])('after 17000 cents, reports %i cents as %s', async (netPayCents, expectedOutcome) => {
+  await submitMemberNetPay(server, member, 17_000);
+
+  expect((await submitMemberNetPay(server, member, netPayCents)).outcome).toBe(expectedOutcome);
 });
 
 test('keeps the gross beside the net pay', async () => {
@@ -70,7 +77,7 @@ test('after payday, accepts the figure that was paid', async () => {
 });
 
 test('refuses a closed account', async () => {
-  await server.database.getRef(members, member.id).update({ status: 'closed' });
+  await setMemberStatus(server, member, 'closed');
 
   await expect(submitMemberNetPay(server, member, 17_000)).rejects.toMatchObject({
     errorCode: 'member_inactive',

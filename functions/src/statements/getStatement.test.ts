@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { members } from '@/domain/members/member';
 import { createTestMember } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { sendETransferEvent, sendToMember, submitETransfer } from '@/tests/fixtures/transfers';
-import { commitPosting, creditWallet } from '@/tests/fixtures/wallets';
+import { commitPurchaseRow, creditWallet } from '@/tests/fixtures/wallets';
 import { getStatement } from './getStatement';
 
 let server;
@@ -19,17 +18,7 @@ function getMonth(month) {
 }
 
 function postPurchase(fields) {
-  return commitPosting(server, member, {
-    row: {
-      id: randomUUID(),
-      type: 'card_purchase',
-      category: 'travel',
-      status: 'posted',
-      ...fields,
-    },
-    counterpartyAccount: 'provider:card',
-    allowShortfall: true,
-  });
+  return commitPurchaseRow(server, member, fields, { allowShortfall: true });
 }
 
 test('names the member, the employer and the period', async () => {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { members } from '@/domain/members/member';
 import { transactions } from '@/domain/transactions/transaction';
-import { createTestMember } from '@/tests/fixtures/members';
+import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { getTransfer, submitETransfer } from '@/tests/fixtures/transfers';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
@@ -71,7 +70,7 @@ test('refuses a repeated idempotency key with another answer', async () => {
 });
 
 test('lets an offboarded member send what they hold', async () => {
-  await server.database.getRef(members, member.id).update({ status: 'offboarded' });
+  await setMemberStatus(server, member, 'offboarded');
 
   expect(await submitETransfer(server, member)).toMatchObject({ balanceCents: 75_000 });
 });

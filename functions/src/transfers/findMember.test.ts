@@ -1,5 +1,4 @@
-import { members } from '@/domain/members/member';
-import { createTestMember } from '@/tests/fixtures/members';
+import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { createSenderAndRecipient } from '@/tests/fixtures/transfers';
 import { findMember } from './findMember';
@@ -30,7 +29,7 @@ test('refuses an unknown contact', async () => {
 test('refuses an offboarded member like an unknown contact', async () => {
   const server = createTestServer();
   const { sender, recipient } = await createSenderAndRecipient(server);
-  await server.database.getRef(members, recipient.id).update({ status: 'offboarded' });
+  await setMemberStatus(server, recipient, 'offboarded');
 
   await expect(
     findMember(server, sender.caller, { contact: recipient.contact }),

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { employers } from '@/domain/employers/employer';
-import { members } from '@/domain/members/member';
 import { notifications } from '@/domain/notifications/notification';
 import { transactions } from '@/domain/transactions/transaction';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
+import { setMemberStatus } from '@/tests/fixtures/members';
+import { endAgreement } from '@/tests/fixtures/pay';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { createSenderAndRecipient, getTransfer, sendToMember } from '@/tests/fixtures/transfers';
 import { getBalanceCents } from '@/tests/fixtures/wallets';
@@ -105,7 +105,7 @@ test('refuses an unknown recipient', async () => {
 });
 
 test.each(['offboarded', 'closed'])('refuses a recipient whose status is %s', async (status) => {
-  await server.database.getRef(members, recipient.id).update({ status });
+  await setMemberStatus(server, recipient, status);
 
   await expect(sendToMember(server, sender, recipient)).rejects.toMatchObject({
     errorCode: 'member_not_found',
@@ -113,13 +113,13 @@ test.each(['offboarded', 'closed'])('refuses a recipient whose status is %s', as
 });
 
 test('lets an offboarded member send what they hold', async () => {
-  await server.database.getRef(members, sender.id).update({ status: 'offboarded' });
+  await setMemberStatus(server, sender, 'offboarded');
 
   expect(await sendToMember(server, sender, recipient)).toMatchObject({ balanceCents: 3_000 });
 });
 
 test('lets a member send after the agreement has ended', async () => {
-  await server.database.getRef(employers, sender.employerId).update({ agreementActive: false });
+  await endAgreement(server, sender.employer);
 
   expect(await sendToMember(server, sender, recipient)).toMatchObject({ balanceCents: 3_000 });
 });

@@ -24,13 +24,13 @@ export function getHoldCents({ approvedCents, releasedCents, capturedCents }) {
   return capturedCents > 0 ? 0 : Math.max(0, approvedCents - releasedCents);
 }
 
-export function getNetPaidCents({ capturedCents, refundedCents, disputeCreditCents }) {
+export function getUnrefundedCents({ capturedCents, refundedCents, disputeCreditCents }) {
   return Math.max(0, capturedCents - refundedCents - disputeCreditCents);
 }
 
 function getEarnedCashbackCents(purchase) {
   const { cashbackBasisPoints = 0 } = purchase.merchant;
-  return Math.floor((getNetPaidCents(purchase) * cashbackBasisPoints) / 10_000);
+  return Math.floor((getUnrefundedCents(purchase) * cashbackBasisPoints) / 10_000);
 }
 
 export function getPurchaseEffectCents(purchase) {

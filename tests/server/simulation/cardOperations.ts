@@ -79,7 +79,7 @@ export const cardOperations = {
     parameters: eventParameters,
     run(step, parameters) {
       const purchase = pickPurchase(step, parameters);
-      const amountCents = resolveAmount(parameters.amount, model.getNetPaidCents(purchase));
+      const amountCents = resolveAmount(parameters.amount, model.getUnrefundedCents(purchase));
       model.applyRefund(purchase, amountCents);
       return sendEvent(step, purchase, { type: 'refund', amountCents });
     },

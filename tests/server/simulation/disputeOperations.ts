@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getPurchaseId } from '@/functions/src/transactions/purchase';
 import { approveDispute, declineDispute, disputePurchase } from '@/tests/fixtures/disputes';
-import { addPurchase, getNetPaidCents, updateDerivedState } from './cardModel';
+import { addPurchase, getUnrefundedCents, updateDerivedState } from './cardModel';
 import { createAmountArbitrary, pickRecent, resolveAmount, sendKeyedRequest } from './requests';
 
 /** Returns a recent purchase that passes `isCandidate`, or else one that the server does not know. */
@@ -14,7 +14,7 @@ function pickPurchase({ member, merchants }, index, isCandidate) {
 
 function applyOpening(purchase) {
   if (purchase.capturedCents === 0) return 'transaction_not_found';
-  if (purchase.disputeStatus || getNetPaidCents(purchase) === 0) return 'dispute_not_allowed';
+  if (purchase.disputeStatus || getUnrefundedCents(purchase) === 0) return 'dispute_not_allowed';
 
   purchase.disputeStatus = 'open';
   return 'ok';
@@ -23,7 +23,7 @@ function applyOpening(purchase) {
 function applyResolution(purchase, disputeStatus, creditCents) {
   if (purchase.disputeStatus === null) return 'dispute_not_found';
   if (purchase.disputeStatus !== 'open') return 'dispute_final';
-  if (creditCents > getNetPaidCents(purchase)) return 'amount_exceeds_available';
+  if (creditCents > getUnrefundedCents(purchase)) return 'amount_exceeds_available';
 
   purchase.disputeStatus = disputeStatus;
   purchase.disputeCreditCents = creditCents;
@@ -50,7 +50,7 @@ export const disputeOperations = {
     parameters: { index: fc.nat(), amount: createAmountArbitrary(5_000) },
     async run(step, { index, amount }) {
       const { purchase, row } = pickPurchase(step, index, ({ disputeStatus }) => disputeStatus);
-      const amountCents = resolveAmount(amount, getNetPaidCents(purchase));
+      const amountCents = resolveAmount(amount, getUnrefundedCents(purchase));
 
       const { outcome } = await sendKeyedRequest(step, (server) =>
         approveDispute(server, row, amountCents),
