@@ -42,6 +42,6 @@ export const activation = {
   alreadyActivated: {
     title: 'Your card is already activated',
     message: 'There’s nothing more to do here.',
-    action: 'See my card',
+    action: 'Go to your card',
   },
 };

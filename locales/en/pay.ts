@@ -33,7 +33,7 @@ const blockers = {
   no_approved_shifts: {
     title: 'No approved shifts yet this period',
     message:
-      'As soon as {{employerName}} approves a shift, {{percentage}}% of it is yours to take early.',
+      'As soon as {{employerName}} approves a shift, {{percentage}}% of its pay is yours to take early.',
   },
   below_minimum: {
     title: 'Not enough to take yet',

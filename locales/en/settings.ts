@@ -61,7 +61,7 @@ export const settings = {
     payTitle: 'Pay stops coming to Sunup',
     payMessage: 'Tell your employer where to send it',
     historyTitle: 'Save your statements',
-    historyMessage: 'You can’t open them after closing',
+    historyMessage: 'You won’t be able to open them after closing',
     submit: 'Close my account',
     confirmTitle: 'Close your account for good?',
     confirmMessage: 'This can’t be undone. To come back, you’ll need a new invitation.',
@@ -81,13 +81,13 @@ export const settings = {
       },
       pending_transactions: {
         title: 'A transaction is still pending',
-        message: 'Wait until it finishes, or cancel an e-Transfer that hasn’t been accepted.',
+        message: 'Wait until it finishes, or cancel an e-Transfer that hasn’t been deposited.',
         action: 'See transactions',
       },
       unsettled_pay: {
         title: 'You still have a payday coming',
         message: 'Wait for your last pay, move that money out, then come back here.',
-        action: 'See earnings',
+        action: 'See your earnings',
       },
       open_dispute: {
         title: 'We’re reviewing a purchase you reported',

@@ -123,7 +123,7 @@ export const transactions = {
     unknownHoldMessage:
       'Make sure your card is locked. You can report this charge once it’s no longer pending.',
     askSupport: 'Ask us about this',
-    notFoundTitle: 'We can’t find this transaction',
+    notFoundTitle: 'We couldn’t find this transaction',
     notFoundMessage: 'The link may be incomplete, or for another account.',
     shareMessage:
       '{{title}}\n{{amount}} · {{status}}\n{{date}} at {{time}}\nSunup reference {{reference}}',

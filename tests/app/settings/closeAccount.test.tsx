@@ -77,7 +77,7 @@ test('unsettled pay leads to Earnings', async () => {
 
   await expectBlockerLink(app, {
     title: 'You still have a payday coming',
-    linkLabel: 'See earnings',
+    linkLabel: 'See your earnings',
     expectedPath: '/earnings',
   });
 });

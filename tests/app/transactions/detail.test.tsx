@@ -139,5 +139,5 @@ test('the ID of another member’s row is not found', async () => {
 
   await renderDetail(await createCardholder(sharedServer), purchase.id);
 
-  expect(await screen.findByText('We can’t find this transaction')).toBeOnTheScreen();
+  expect(await screen.findByText('We couldn’t find this transaction')).toBeOnTheScreen();
 });
