@@ -25,6 +25,11 @@ function printShiftResults(rows: AcceptedRow<ShiftRow, ShiftResult>[]): void {
         `Line ${lineNumber}: Corrected ${value.contact} from ${formatDollars(previous.grossCents)} on ${previous.date} to ${formatDollars(value.grossCents)} on ${value.date}.`,
       );
     }
+    if (result.isNetPayOutdated) {
+      printLine(
+        `Line ${lineNumber}: The net pay of ${value.contact} does not include this change. Run submit-net-pay again before payday.`,
+      );
+    }
   }
   printLine(`Shifts: ${formatOutcomes(rows)}.`);
 }

@@ -77,6 +77,8 @@ export interface ShiftResult {
   payPeriodStart: CalendarDate;
   /** The values that a correction replaced. */
   previous?: Pick<ShiftRow, 'date' | 'grossCents'>;
+  /** Set if the shift changed wages for which net pay was already submitted. */
+  isNetPayOutdated?: true;
 }
 
 export interface DepositResult {

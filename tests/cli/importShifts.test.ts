@@ -1,5 +1,5 @@
 import { createTestMember } from '@/tests/fixtures/members';
-import { findPayPeriod, recordShift } from '@/tests/fixtures/pay';
+import { findPayPeriod, recordShift, submitMemberNetPay } from '@/tests/fixtures/pay';
 import { createAdminAndWorker } from '@/tests/fixtures/staff';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { createInProcessClient, runImportCommand } from './runAdminCommand';
@@ -36,6 +36,16 @@ test('changes nothing when a file is imported again', async () => {
 
   expect(stdout).toContain('Shifts: 0 new, 0 updated, 1 unchanged.');
   expect(await getGrossCents()).toBe(16_000);
+});
+
+test('warns about a shift that the submitted net pay does not include', async () => {
+  await submitMemberNetPay(server, worker, 12_000);
+
+  const { stdout } = await importWithoutId(160);
+
+  expect(stdout).toContain(
+    `Line 2: The net pay of ${worker.contact} does not include this change.`,
+  );
 });
 
 test('records the good rows, and reports each bad one by line and cause', async () => {

@@ -72,9 +72,11 @@ async function recordShift(
     });
     if (changeCents > 0) releaseEarnedPay(transaction, { employer, member, wallet, payPeriod });
 
-    if (!storedShift) return { shiftId, outcome: 'created', payPeriodStart };
+    const isNetPayOutdated = changeCents !== 0 && payPeriod.netPayCents !== null;
+    const result = { shiftId, payPeriodStart, ...(isNetPayOutdated && { isNetPayOutdated }) };
+    if (!storedShift) return { ...result, outcome: 'created' };
     const previous = { date: storedShift.date, grossCents: storedShift.grossCents };
-    return { shiftId, outcome: 'corrected', payPeriodStart, previous };
+    return { ...result, outcome: 'corrected', previous };
   });
 }
 
