@@ -50,8 +50,8 @@ function matchTestsIn(directories) {
 module.exports = {
   // A function's first call starts its process, and a lock conflict in the emulator lasts seconds.
   testTimeout: 90_000,
-  // Tests mostly wait for the emulators, so every core runs a worker. Jest's default leaves one idle.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // Tests often wait for the emulators, so workers outnumber cores.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

@@ -8,3 +8,6 @@ configure({ asyncUtilTimeout: 30_000 });
 // The last screen of a test stays mounted during `afterEach`, where renderApp checks its controls.
 beforeEach(cleanupAsync);
 afterAll(cleanupAsync);
+
+// React captures a stack for each element that it creates, and Jest raises the depth to 100 frames.
+Error.stackTraceLimit = 10;
