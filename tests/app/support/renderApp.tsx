@@ -19,6 +19,9 @@ const config = {
   support: { email: 'support@sunup.example', phone: '+18005550199' },
 };
 
+// The Firestore emulator can corrupt a listen stream when a commit coincides with a new listener.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 let currentApp;
 
 /** One installation of the app: the real routes and Firebase SDK, fake hardware and its own network. */
