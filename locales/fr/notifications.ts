@@ -19,7 +19,7 @@ export const notifications: Translation<typeof english> = {
     deniedMessage: 'Tout s’affiche quand même sous la cloche, à l’accueil.',
   },
   settings: {
-    title: 'Réglages des notifications',
+    title: 'Mes alertes',
     groups: { pay: 'Paie', card: 'Carte', transfers: 'Virements', support: 'Aide' },
     kinds: {
       pay_available: { title: 'Paie disponible', hint: 'Quand un quart est approuvé' },

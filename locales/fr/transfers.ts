@@ -68,7 +68,7 @@ export const transfers: Translation<typeof english> = {
     },
     notice: {
       member: 'L’envoi est immédiat et ne peut pas être annulé.',
-      etransfer: 'Donnez-lui la réponse vous-même. Nous ne pourrons plus l’afficher.',
+      etransfer: 'Notez la réponse pour la lui donner.',
     },
     confirm: 'Envoyer {{amount}}',
     passwordMessage: 'Pour envoyer {{amount}} à {{name}}, confirmez que c’est bien vous.',
