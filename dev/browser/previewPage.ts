@@ -9,6 +9,7 @@ import { removeAbandonedListeners } from './abandonedListeners';
 
 const screens = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 54, bottom: 34 } },
+  large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };
 
@@ -16,7 +17,7 @@ export interface PreviewOptions {
   appearance?: 'dark' | 'light';
   language?: Language;
   screenSize?: keyof typeof screens;
-  /** Approximates a phone's 200% text size. */
+  /** Emulates a phone's 200% text size. */
   hasLargeText?: boolean;
 }
 

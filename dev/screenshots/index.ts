@@ -1,4 +1,4 @@
-import { program } from 'commander';
+import { Option, program } from 'commander';
 import pMap from 'p-map';
 
 import { launchChromium } from '@/dev/browser/chromium';
@@ -9,6 +9,13 @@ import { runCommand } from '@/dev/runner/runCommand';
 import { runScene, type Variant } from './runScene';
 import { loadScenes } from './scene';
 
+type Flags = Partial<Record<'light' | 'french' | 'small' | 'large' | 'largeText', true>>;
+
+function getScreenSize({ small, large }: Flags): Variant['screenSize'] {
+  if (small) return 'small';
+  return large ? 'large' : 'regular';
+}
+
 program
   .name('npm run screenshots --')
   .description('Saves each screen and state of the browser preview to screenshots/.')
@@ -16,15 +23,16 @@ program
   .option('--light', 'use the light theme')
   .option('--french', 'use French')
   .option('--small', 'use a 320×568 screen instead of 390×844')
-  .option('--large-text', 'approximate a text size of 200%')
+  .addOption(new Option('--large', 'use a 430×932 screen').conflicts('small'))
+  .option('--large-text', 'use a text size of 200%')
   .parse();
 
 const [namePrefix = ''] = program.args;
-const flags = program.opts<{ light?: true; french?: true; small?: true; largeText?: true }>();
+const flags = program.opts<Flags>();
 const variant: Variant = {
   appearance: flags.light ? 'light' : 'dark',
   language: flags.french ? 'fr' : 'en',
-  screenSize: flags.small ? 'small' : 'regular',
+  screenSize: getScreenSize(flags),
   hasLargeText: flags.largeText ?? false,
   fileSuffix: Object.keys(flags)
     .sort()

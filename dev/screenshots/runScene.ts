@@ -7,6 +7,8 @@ import {
 } from '@/dev/browser/previewPage';
 import { i18n } from '@/locales';
 
+import { listLayoutProblems } from './listLayoutProblems';
+import { measureLayout } from './measureLayout';
 import { saveScreenshot } from './saveScreenshot';
 import type { NamedScene } from './scene';
 
@@ -15,19 +17,22 @@ export interface Variant extends Required<PreviewOptions> {
   fileSuffix: string;
 }
 
-/** Runs `scene` in a new page, prints its files and console problems, and returns its success. */
+/** Runs `scene` in a new page, prints its files and their problems, and returns its success. */
 export async function runScene(
   browser: Browser,
   scene: NamedScene,
   variant: Variant,
 ): Promise<boolean> {
-  const { language, fileSuffix } = variant;
+  const { language, hasLargeText, fileSuffix } = variant;
   const page = await createPreviewPage(browser, variant);
 
   async function capture(name: string): Promise<void> {
     const path = `screenshots/${name}${fileSuffix}.png`;
     await saveScreenshot(page, path);
     console.log(path);
+    for (const problem of new Set(listLayoutProblems(await measureLayout(page), hasLargeText))) {
+      console.warn(`In ${path}, ${problem}`);
+    }
   }
 
   try {
