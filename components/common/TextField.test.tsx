@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod/v3';
 
+import { createFormResolver } from '@/hooks/requests/createFormResolver';
 import { renderComponent } from '@/tests/support/renderComponent';
 
 import { Button } from './Button';
@@ -15,7 +15,7 @@ import { TextField } from './TextField';
 function CodeForm({ onSubmit }: { onSubmit: (code: string) => void }) {
   const { control, handleSubmit } = useForm({
     defaultValues: { code: '' },
-    resolver: standardSchemaResolver(z.object({ code: z.string().length(3) })),
+    resolver: createFormResolver(z.object({ code: z.string().length(3) })),
   });
 
   return (

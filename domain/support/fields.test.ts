@@ -1,4 +1,6 @@
-import { messageBodySchema, replyToEmailSchema } from './fields';
+import { messageBodySchema, supportEmailFieldsSchema } from './fields';
+
+const replyToEmailSchema = supportEmailFieldsSchema.shape.replyToEmail;
 
 test('accepts a message of several lines with emoji', () => {
   expect(messageBodySchema.parse(' Merci 🙂\nMaya\n')).toBe('Merci 🙂\nMaya');

@@ -9,11 +9,9 @@ export const MAX_EMAIL_BODY_LENGTH = 5000;
 
 export const messageBodySchema = createBodySchema(MAX_MESSAGE_LENGTH);
 
-export const replyToEmailSchema = emailContactSchema;
-
 export const supportEmailFieldsSchema = z.object({
   subject: createLineSchema(MAX_EMAIL_SUBJECT_LENGTH),
   body: createBodySchema(MAX_EMAIL_BODY_LENGTH),
   /** Required of a phone member. An email member gets the reply at their account's address. */
-  replyToEmail: replyToEmailSchema.nullish(),
+  replyToEmail: emailContactSchema.nullish(),
 });

@@ -1,7 +1,7 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod/v3';
 import { disputeFormSchema } from '@/domain/disputes/api';
+import { createFormResolver } from '@/hooks/requests/createFormResolver';
 import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
 
 export interface DisputeFormState {
@@ -12,7 +12,7 @@ export interface DisputeFormState {
 
 export function useDisputeForm(transactionId: string): DisputeFormState {
   const form = useForm({
-    resolver: standardSchemaResolver(disputeFormSchema),
+    resolver: createFormResolver(disputeFormSchema),
     defaultValues: { details: '' },
   });
   const openDispute = useIdempotentCall('openDispute');

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SpendingCategory } from '@/domain/categories';
@@ -11,6 +10,7 @@ import type { Budget } from '@/domain/transactions/budget';
 import { useSession } from '@/hooks/auth/useSession';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useToast } from '@/hooks/common/useToast';
+import { createFormResolver } from '@/hooks/requests/createFormResolver';
 import { useServerAction, type ServerAction } from '@/hooks/requests/useServerAction';
 import { deleteBudget, saveBudget } from '@/services/firebase/insights';
 
@@ -40,7 +40,7 @@ export function useBudgetForm(
   const limitText = budget ? formatShortMoney(budget.limitCents) : '';
 
   const form = useForm<BudgetFormInput, unknown, BudgetFormOutput>({
-    resolver: standardSchemaResolver(createBudgetFormSchema(language)),
+    resolver: createFormResolver(createBudgetFormSchema(language)),
     defaultValues: {
       category: categories.length === 1 ? categories[0] : undefined,
       limit: limitText.replace('$', '').trim(),

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
@@ -6,6 +5,7 @@ import { createTypedAmountSchema, nonNegativeAmountSchema } from '@/domain/money
 import { useUpdatePreferences } from '@/hooks/account/useUpdatePreferences';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useToast } from '@/hooks/common/useToast';
+import { createFormResolver } from '@/hooks/requests/createFormResolver';
 
 interface PersonalLimitForm {
   form: UseFormReturn<{ limit: string }, unknown, { limit: number | null }>;
@@ -28,7 +28,7 @@ export function usePersonalLimitForm(
   const limitSchema = noLimitSchema.or(createTypedAmountSchema(language, nonNegativeAmountSchema));
 
   const form = useForm({
-    resolver: standardSchemaResolver(z.object({ limit: limitSchema })),
+    resolver: createFormResolver(z.object({ limit: limitSchema })),
     defaultValues: { limit: savedLimitCents === null ? '' : formatShortMoney(savedLimitCents) },
   });
   const typedText = useWatch({ control: form.control, name: 'limit' });

@@ -1,6 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod/v3';
+import { createFormResolver } from './createFormResolver';
 import type { ServerAction } from './useServerAction';
 
 export interface ActionForm<Values extends FieldValues> {
@@ -15,6 +15,6 @@ export function useActionForm<Values extends FieldValues>(
   defaultValues: DefaultValues<NoInfer<Values>>,
   action: ServerAction<NoInfer<Values>>,
 ): ActionForm<Values> {
-  const form = useForm<Values>({ resolver: standardSchemaResolver(schema), defaultValues });
+  const form = useForm<Values>({ resolver: createFormResolver(schema), defaultValues });
   return { form, action, submitForm: form.handleSubmit(action.submit) };
 }

@@ -1,9 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod/v3';
 import type { ResponseOf } from '@/domain/api';
-import { replyToEmailSchema, supportEmailFieldsSchema } from '@/domain/support/fields';
+import { emailContactSchema } from '@/domain/contact';
+import { supportEmailFieldsSchema } from '@/domain/support/fields';
+import { createFormResolver } from '@/hooks/requests/createFormResolver';
 import { useIdempotentCall, type IdempotentCall } from '@/hooks/requests/useIdempotentCall';
 import { clearEmailDraft, useSupportStore, type EmailDraft } from '@/stores/supportStore';
 
@@ -21,9 +22,9 @@ interface SupportEmailForm {
 export function useSupportEmailForm(hasAccountEmail: boolean): SupportEmailForm {
   const [receipt, setReceipt] = useState<SupportEmailForm['receipt']>(null);
   const { control, handleSubmit, getValues, reset, setFocus, subscribe } = useForm<EmailDraft>({
-    resolver: standardSchemaResolver(
+    resolver: createFormResolver(
       supportEmailFieldsSchema.extend({
-        replyToEmail: hasAccountEmail ? z.string() : replyToEmailSchema,
+        replyToEmail: hasAccountEmail ? z.string() : emailContactSchema,
       }),
     ),
     defaultValues: useSupportStore.getState().emailDraft,

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { formatContact } from '@/domain/contact';
@@ -12,6 +11,7 @@ import type { RemainingLimits } from '@/domain/transfers/limits';
 import type { RecentRecipient } from '@/domain/transfers/recentRecipients';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import type { QueryResult } from '@/hooks/queries/queryResult';
+import { createFormResolver } from '@/hooks/requests/createFormResolver';
 import { useAmountFeedback, type AmountFeedback } from './useAmountFeedback';
 import { useRecentRecipients, useRemainingLimits } from './useTransferData';
 import type { TransferReview } from './useTransferReview';
@@ -37,7 +37,7 @@ export interface ETransferForm {
 export function useETransferForm({ openReview, isSubmitted }: TransferReview): ETransferForm {
   const { language } = useFormatters();
   const form = useForm({
-    resolver: standardSchemaResolver(createETransferFormSchema(language)),
+    resolver: createFormResolver(createETransferFormSchema(language)),
     defaultValues,
     mode: 'onTouched',
   });

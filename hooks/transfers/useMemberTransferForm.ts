@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useReducer, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -10,6 +9,7 @@ import {
 } from '@/domain/transfers/amountEntry';
 import type { MemberRecipient } from '@/domain/transfers/draft';
 import { noteSchema } from '@/domain/transfers/fields';
+import { createFormResolver } from '@/hooks/requests/createFormResolver';
 import { useAmountFeedback, type AmountFeedback } from './useAmountFeedback';
 import type { TransferReview } from './useTransferReview';
 
@@ -36,7 +36,7 @@ export function useMemberTransferForm({
   const [amountEntry, pressKey] = useReducer(reduceAmountEntry, EMPTY_ENTRY);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const { control, handleSubmit } = useForm({
-    resolver: standardSchemaResolver(noteFormSchema),
+    resolver: createFormResolver(noteFormSchema),
     defaultValues: { note: '' },
     mode: 'onChange',
   });
