@@ -1,5 +1,6 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill.js';
+// Hermes has no Intl.PluralRules, which i18next needs. The forced polyfill skips a feature
+// detection that delays start-up on slow phones.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/fr.js';
 import { createInstance } from 'i18next';
