@@ -5,6 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
@@ -41,12 +42,17 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { tone, defaultIcon, isAlert } = bannerVariants[variant];
   useAnnouncement(isAlert ? (title ?? message) : null);
 
   return (
     <View style={[styles.banner, styles[variant], style]}>
-      <View accessible role={isAlert ? 'alert' : undefined} style={styles.content}>
+      <View
+        accessible
+        role={isAlert ? 'alert' : undefined}
+        style={[styles.content, hasLargeText && styles.fullWidth]}
+      >
         <Icon icon={icon ?? defaultIcon} tone={tone} />
         <View style={styles.text}>
           {title ? (
@@ -61,7 +67,7 @@ export function Banner({
           ) : null}
         </View>
       </View>
-      {action && <TextLink {...action} />}
+      {action && <TextLink {...action} style={styles.action} />}
     </View>
   );
 }
@@ -87,7 +93,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1, gap: 1 },
+  // The link's touch target extends into the banner's padding.
+  action: { marginVertical: -6 },
   info: { ...getSurfaceStyle(colors), borderRadius: radii.panel, paddingHorizontal: spacing.panel },
   accent: {
     backgroundColor: colors.accentTint,

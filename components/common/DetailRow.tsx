@@ -5,9 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
 
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RowContainer } from './RowContainer';
+
+/** The length of a large amount, such as "−123 456,78 $". */
+const MAX_SHORT_VALUE_LENGTH = 13;
 
 interface DetailRowProps {
   label: string;
@@ -24,6 +28,7 @@ interface DetailRowProps {
   'aria-label'?: string;
 }
 
+/** When both do not fit, the label wraps beside a short value, and a long value moves under it. */
 export function DetailRow({
   label,
   value,
@@ -33,9 +38,13 @@ export function DetailRow({
   dotColor,
   ...containerProps
 }: DetailRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const isValueShort =
+    typeof value === 'string' && value.length <= MAX_SHORT_VALUE_LENGTH && !hasLargeText;
+
   return (
-    <RowContainer {...containerProps} style={styles.row}>
-      <View style={styles.cell}>
+    <RowContainer {...containerProps} style={[styles.row, !isValueShort && styles.wrappingRow]}>
+      <View style={[styles.cell, styles.labelCell]}>
         {dotColor ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
         <AppText
           variant="detail"
@@ -74,12 +83,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     minHeight: 45,
     paddingVertical: spacing.md,
     rowGap: spacing.xxs,
   },
+  wrappingRow: { flexWrap: 'wrap' },
   cell: { alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%' },
+  labelCell: { flexShrink: 1 },
   valueCell: { flexGrow: 1, justifyContent: 'flex-end' },
   text: { flexShrink: 1 },
   dot: { borderRadius: radii.pill, height: 8, width: 8 },

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { maxFontScales } from '@/constants/fonts';
 import { sizes, spacing } from '@/constants/layout';
 
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
@@ -29,6 +30,7 @@ export function ScreenHeader({
   onBack = navigateBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View style={styles.header}>
@@ -45,7 +47,7 @@ export function ScreenHeader({
         {!center && title ? (
           <AppText
             role="heading"
-            variant="section"
+            variant={isNarrow ? 'button' : 'section'}
             align="center"
             numberOfLines={2}
             maxFontSizeMultiplier={maxFontScales.heading}
@@ -63,7 +65,7 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.sm,
+    gap: spacing.xs,
     minHeight: 56,
     paddingHorizontal: spacing.lg,
   },

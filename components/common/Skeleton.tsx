@@ -42,7 +42,7 @@ export function Skeleton({
   return (
     <Animated.View
       style={[
-        { backgroundColor: colors.elevatedSurface, borderRadius: radius, height, width },
+        { backgroundColor: colors.skeleton, borderRadius: radius, height, width },
         style,
         pulseStyle,
       ]}

@@ -1,16 +1,17 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
-const NARROW_WINDOW_WIDTH = 360;
+const BAR_PADDING = 6;
 
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
@@ -28,7 +29,7 @@ export function TabBar({
   icons,
 }: TabBarProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   function selectTab(route: TabRoute, isSelected: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -87,10 +88,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     borderTopWidth: sizes.border,
     flexDirection: 'row',
-    paddingHorizontal: 6,
+    paddingHorizontal: BAR_PADDING,
   },
   tab: { alignItems: 'center', flex: 1, gap: 3, minHeight: 49, paddingTop: 10 },
   // The longest label is wider than a fifth of a 320-point screen.
-  label: { alignSelf: 'stretch', marginHorizontal: -spacing.sm },
+  label: { alignSelf: 'stretch', marginHorizontal: -BAR_PADDING },
   narrowLabel: { fontSize: 10, letterSpacing: -0.3 },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Amount, AppText, BrandGradient, Button } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import type { PaySummary } from '@/domain/pay/paySummary';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { PaydayCountdown } from './PaydayCountdown';
@@ -12,13 +13,14 @@ import { PaydayCountdown } from './PaydayCountdown';
 export function AvailablePayCard({ summary }: { summary: PaySummary }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
   const isHidden = usePreferencesStore((state) => state.isBalanceHidden);
   const { availableCents, blocker, nextPaydayPeriod, today } = summary;
 
   return (
     <BrandGradient style={styles.card}>
-      <View style={styles.row}>
-        <View accessible style={styles.amount}>
+      <View style={hasLargeText ? styles.column : styles.row}>
+        <View accessible style={!hasLargeText && styles.amount}>
           <AppText variant="label" weight="medium" tone="onAccent">
             {t('home.available')}
           </AppText>
@@ -44,6 +46,7 @@ export function AvailablePayCard({ summary }: { summary: PaySummary }): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  column: { gap: spacing.sm },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -14,6 +14,7 @@ import {
   PressableScale,
 } from '@/components/common';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
+import { maxFontScales } from '@/constants/fonts';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
 const actions = [
@@ -52,6 +53,7 @@ export function HomeActions(): ReactElement {
               tone={tone}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScales.heading}
             >
               {t(`home.actions.${name}`)}
             </AppText>

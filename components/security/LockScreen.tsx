@@ -34,6 +34,7 @@ export function LockScreen(): ReactElement {
       label={t('settings.signOut.action')}
       tone="muted"
       onPress={() => setOpenSheet('signOut')}
+      style={styles.signOutLink}
     />
   );
   // Without an enrolled biometric, the prompt asks for the phone's passcode.
@@ -94,6 +95,7 @@ export function LockScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
+  signOutLink: { marginRight: spacing.xs },
   topSpacer: { flexGrow: 1 },
   bottomSpacer: { flexGrow: 4 },
   title: { marginTop: spacing.xxl },

@@ -22,7 +22,7 @@ export function MembershipDetails({ member, employerName }: MembershipDetailsPro
     <>
       <RowGroup>
         <DetailRow
-          label={t(`signUp.contact.${contactKind}.label`)}
+          label={t(`settings.profile.contactLabel.${contactKind}`)}
           value={formatContact(member.contact)}
         />
         <DetailRow label={t(`settings.profile.${employerLabel}`)} value={employerName} />

@@ -1,8 +1,14 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, BareTextInput, IconButton, InlineMessage } from '@/components/common';
+import { Pressable, View, type TextInput } from 'react-native';
+import {
+  AppText,
+  BareTextInput,
+  getSurfaceStyle,
+  IconButton,
+  InlineMessage,
+} from '@/components/common';
 import { textVariants } from '@/constants/fonts';
 import { sizes, spacing } from '@/constants/layout';
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@/domain/support/fields';
@@ -11,11 +17,12 @@ import { useChatActions } from '@/hooks/support/useSupportChat';
 import { useSupportStore } from '@/stores/supportStore';
 
 const COUNTER_START_LENGTH = MAX_MESSAGE_LENGTH * 0.8;
-const MAX_INPUT_HEIGHT = 132;
+const MAX_INPUT_HEIGHT = 6 * textVariants.body.lineHeight;
 
 export function MessageComposer({ canSend }: { canSend: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
   const { sendDraft } = useChatActions();
   const draft = useSupportStore((state) => state.chatDraft);
   const isValid = messageBodySchema.safeParse(draft).success;
@@ -35,14 +42,22 @@ export function MessageComposer({ canSend }: { canSend: boolean }): ReactElement
         </AppText>
       )}
       <View style={styles.row}>
-        <BareTextInput
-          multiline
-          aria-label={t('support.chat.fieldLabel')}
-          placeholder={t('support.chat.fieldLabel')}
-          value={draft}
-          onChangeText={(chatDraft) => useSupportStore.setState({ chatDraft })}
-          style={styles.input}
-        />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => inputRef.current?.focus()}
+          style={styles.frame}
+        >
+          <BareTextInput
+            ref={inputRef}
+            multiline
+            aria-label={t('support.chat.fieldLabel')}
+            placeholder={t('support.chat.fieldLabel')}
+            value={draft}
+            onChangeText={(chatDraft) => useSupportStore.setState({ chatDraft })}
+            style={styles.input}
+          />
+        </Pressable>
         <IconButton
           icon={ArrowUp}
           label={t('support.chat.send')}
@@ -58,14 +73,11 @@ export function MessageComposer({ canSend }: { canSend: boolean }): ReactElement
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { alignItems: 'flex-end', flexDirection: 'row', gap: spacing.md },
-  input: {
-    ...textVariants.body,
-    backgroundColor: colors.surface,
-    borderColor: colors.surfaceBorder,
-    borderWidth: sizes.border,
+  input: { ...textVariants.body, maxHeight: MAX_INPUT_HEIGHT },
+  frame: {
+    ...getSurfaceStyle(colors),
     borderRadius: sizes.button / 2,
     flex: 1,
-    maxHeight: MAX_INPUT_HEIGHT,
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.lg - sizes.border,

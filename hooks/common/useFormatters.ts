@@ -31,9 +31,17 @@ export interface Formatters {
   formatAbsoluteDateTime: (instant: Date) => string;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 function createFormatters(language: Language, today: CalendarDate, t: TFunction): Formatters {
   function formatDate(date: CalendarDate, style: DateStyle = 'monthDay'): string {
-    return formatCalendarDate(date, style, language);
+    return preventLineBreaks(formatCalendarDate(date, style, language));
+  }
+
+  function formatTime(instant: Date): string {
+    return preventLineBreaks(formatLocalTime(instant, language));
   }
 
   function formatRelativeDate(date: CalendarDate, style?: DateStyle): string {
@@ -48,19 +56,20 @@ function createFormatters(language: Language, today: CalendarDate, t: TFunction)
     today,
     formatDate,
     formatRelativeDate,
+    formatTime,
     formatMoney: (cents, options) => formatCents(cents, language, options),
     formatShortMoney: (cents) => formatCents(cents, language, { omitZeroCents: true }),
-    formatDateRange: (startDate, endDate) => formatCalendarRange(startDate, endDate, language),
-    formatTime: (instant) => formatLocalTime(instant, language),
+    formatDateRange: (startDate, endDate) =>
+      preventLineBreaks(formatCalendarRange(startDate, endDate, language)),
     formatDateTime: (instant) =>
       t('dates.dayAndTime', {
         day: formatRelativeDate(getLocalDate(instant), 'weekdayMonthDay'),
-        time: formatLocalTime(instant, language),
+        time: formatTime(instant),
       }),
     formatAbsoluteDateTime: (instant) =>
       t('dates.dayAndTime', {
         day: formatDate(getLocalDate(instant), 'monthDayYear'),
-        time: formatLocalTime(instant, language),
+        time: formatTime(instant),
       }),
   };
 }

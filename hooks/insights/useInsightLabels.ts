@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { InsightPeriod } from '@/domain/insights/period';
+import { formatMonthTitle } from '@/domain/statements/months';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useRangeLabel } from '@/hooks/transactions/useRangeLabel';
 
@@ -11,12 +12,14 @@ interface InsightLabels {
 
 export function useInsightLabels(): InsightLabels {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { language } = useFormatters();
   const getRangeLabel = useRangeLabel();
 
   return {
     getPeriodLabel: (period) =>
-      period.unit === 'month' ? formatDate(period.startDate, 'monthYear') : getRangeLabel(period),
+      period.unit === 'month'
+        ? formatMonthTitle(period.startDate.slice(0, 'YYYY-MM'.length), language)
+        : getRangeLabel(period),
     getShareLabel(share) {
       const percent = share === 1 ? 100 : Math.min(99, Math.round(share * 100));
       return percent === 0 ? t('insights.underOnePercent') : t('insights.percent', { percent });

@@ -41,6 +41,7 @@ export const settings = {
     employer: 'Employer',
     formerEmployer: 'Former employer',
     memberSince: 'Member since',
+    contactLabel: { phone: 'Mobile number', email: 'Email' },
     contactNote: {
       phone: 'People send you money with this number, so it can’t be changed.',
       email: 'People send you money with this email, so it can’t be changed.',

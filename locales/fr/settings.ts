@@ -45,6 +45,7 @@ export const settings: Translation<typeof english> = {
     employer: 'Employeur',
     formerEmployer: 'Ancien employeur',
     memberSince: 'Membre depuis le',
+    contactLabel: { phone: 'Cellulaire', email: 'Courriel' },
     contactNote: {
       phone: 'Ce numéro sert à vous envoyer de l’argent; il ne peut donc pas être modifié.',
       email: 'Ce courriel sert à vous envoyer de l’argent; il ne peut donc pas être modifié.',
@@ -52,7 +53,7 @@ export const settings: Translation<typeof english> = {
     saved: 'Nom enregistré',
   },
   password: {
-    title: 'Changer de mot de passe',
+    title: 'Mot de passe',
     description: 'Votre session restera ouverte ici et prendra fin sur tout autre téléphone.',
     current: 'Mot de passe actuel',
   },
