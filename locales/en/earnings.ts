@@ -13,7 +13,8 @@ const lines = {
 
 export const earnings = {
   hours: '{{hours}}\u00A0h',
-  approvedWages: 'Approved wages · {{hours}}',
+  approvedWages: 'Approved wages',
+  entriesOffline: 'Shifts and tips load when you reconnect.',
   status: {
     current: 'Payday {{date}}',
     ended: 'On its way · {{date}}',

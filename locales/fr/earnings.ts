@@ -3,7 +3,8 @@ import type { Translation } from '@/locales/translation';
 
 export const earnings: Translation<typeof english> = {
   hours: '{{hours}}\u00A0h',
-  approvedWages: 'Salaire approuvé · {{hours}}',
+  approvedWages: 'Salaire approuvé',
+  entriesOffline: 'Vos quarts et vos pourboires s’afficheront dès le retour de la connexion.',
   status: {
     current: 'Paie le {{date}}',
     ended: 'En route · {{date}}',
@@ -41,7 +42,7 @@ export const earnings: Translation<typeof english> = {
     title: 'Votre paie du {{payday}}',
     lines: {
       wages: 'Quarts approuvés',
-      lateShifts: 'Quarts de périodes passées',
+      lateShifts: 'Quarts antérieurs',
       deductions: 'Impôts et autres retenues',
       additions: 'Ajout de votre employeur',
       advances: 'Paie anticipée',
