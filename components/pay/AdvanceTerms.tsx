@@ -17,7 +17,7 @@ export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
     <>
       <View accessible>
         <AppText variant="label" tone="muted" align="center">
-          {t('pay.confirmation.destination')}
+          {t(repaymentCents > 0 ? 'pay.confirmation.takingNow' : 'pay.confirmation.destination')}
         </AppText>
         <Amount cents={amountCents} align="center" />
       </View>
@@ -25,6 +25,9 @@ export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
         <Banner
           variant="warning"
           title={t('pay.confirmation.shortfallNote', { amount: formatMoney(repaymentCents) })}
+          message={t('pay.confirmation.shortfallRemainder', {
+            amount: formatMoney(amountCents - repaymentCents),
+          })}
         />
       )}
       <View>

@@ -104,6 +104,7 @@ export const pay = {
     carryoverNote:
       'That’s {{amount}} more than this payday covers, so that part comes off the next one.',
     shortfallNote: 'The first {{amount}} repays a card purchase that Sunup covered for you.',
+    shortfallRemainder: 'That leaves {{amount}} for your wallet.',
     submit: 'Confirm and get {{amount}}',
     review: 'See what’s available',
     leave: 'Back to Home',
