@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { EmptyState, SectionHeader } from '@/components/common';
 import { TransactionRow } from '@/components/transactions/TransactionRow';
 import type { WalletTransaction } from '@/domain/transactions/transaction';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 
 export function LatestTransactions({ rows }: { rows: WalletTransaction[] }): ReactElement {
   const { t } = useTranslation();
+  const isBalanceHidden = usePreferencesStore((state) => state.isBalanceHidden);
 
   if (rows.length === 0) {
     return (
@@ -25,7 +27,7 @@ export function LatestTransactions({ rows }: { rows: WalletTransaction[] }): Rea
         action={{ label: t('common.seeAll'), onPress: () => router.navigate('/transactions') }}
       />
       {rows.map((row) => (
-        <TransactionRow key={row.id} row={row} variant="dated" />
+        <TransactionRow key={row.id} row={row} variant="dated" isAmountHidden={isBalanceHidden} />
       ))}
     </View>
   );

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { getLocalDate } from '@/domain/calendar';
 import { listExplanations, type Explanation } from '@/domain/transactions/explanations';
 import type { WalletTransaction } from '@/domain/transactions/transaction';
+import { E_TRANSFER_EXPIRY_DAYS } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { DetailBanner } from './DetailBanner';
 
@@ -48,6 +49,7 @@ export function TransactionExplanations({ row }: { row: WalletTransaction }): Re
     ratePct: row.cashbackRatePct ?? 0,
     cashbackDate: row.cashbackDueAt ? formatDate(getLocalDate(row.cashbackDueAt)) : '',
     holdExpiryDate: row.holdExpiresAt ? formatDate(getLocalDate(row.holdExpiresAt)) : '',
+    expiryDays: E_TRANSFER_EXPIRY_DAYS,
     payday: row.payday ? formatDate(row.payday) : '',
   };
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@/components/common';
+import { ListRow, MaskDots } from '@/components/common';
 import type { Tone } from '@/constants/theme';
 import { getLocalDate } from '@/domain/calendar';
 import { isVoided } from '@/domain/transactions/rowState';
@@ -14,14 +14,22 @@ interface TransactionRowProps {
   row: WalletTransaction;
   /** `grouped` sits under the heading of its day. `dated` adds today's time or an earlier date. */
   variant?: 'grouped' | 'dated';
+  isAmountHidden?: boolean;
 }
 
 /** A row of history that opens its detail. */
-export function TransactionRow({ row, variant = 'grouped' }: TransactionRowProps): ReactElement {
+export function TransactionRow({
+  row,
+  variant = 'grouped',
+  isAmountHidden = false,
+}: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
   const { today, formatMoney, formatDate, formatRelativeDate, formatTime } = useFormatters();
   const getTitle = useTransactionTitle();
   const { title, subtitle } = getTitle(row);
+  const formattedAmount = isVoided(row)
+    ? formatMoney(Math.abs(row.amountCents))
+    : formatMoney(row.amountCents, { showPlusSign: true });
 
   function getDescription(): string | undefined {
     if (row.declineReason) return t(`transactions.row.declined.${row.declineReason}`);
@@ -51,7 +59,7 @@ export function TransactionRow({ row, variant = 'grouped' }: TransactionRowProps
       const isPartial = row.refundedCents < -row.amountCents;
       return { caption: t(`transactions.row.${isPartial ? 'partlyRefunded' : 'refunded'}`) };
     }
-    if (row.cashbackCents > 0) {
+    if (row.cashbackCents > 0 && !isAmountHidden) {
       const amount = formatMoney(row.cashbackCents);
       return { caption: t('transactions.row.cashback', { amount }), captionTone: 'accent' };
     }
@@ -66,11 +74,8 @@ export function TransactionRow({ row, variant = 'grouped' }: TransactionRowProps
         .filter(Boolean)
         .join(' · ')}
       subtitleTone={row.declineReason ? 'negative' : 'muted'}
-      amount={
-        isVoided(row)
-          ? formatMoney(Math.abs(row.amountCents))
-          : formatMoney(row.amountCents, { showPlusSign: true })
-      }
+      amount={isAmountHidden ? undefined : formattedAmount}
+      trailing={isAmountHidden && <MaskDots tone="muted" />}
       amountTone={row.amountCents > 0 ? 'positive' : undefined}
       isAmountStruck={isVoided(row)}
       {...getCaption()}

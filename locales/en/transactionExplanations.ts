@@ -117,7 +117,7 @@ export const transactionExplanations = {
   etransfer_pending: {
     title: 'Waiting to be deposited',
     message:
-      'The money has left your wallet. It comes back if you cancel, or if nobody deposits it within 30 days.',
+      'The money has left your wallet. It comes back if you cancel, or if nobody deposits it within {{expiryDays}} days.',
   },
   etransfer_completed: {
     title: 'Deposited',

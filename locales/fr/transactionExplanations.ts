@@ -119,7 +119,7 @@ export const transactionExplanations: Translation<typeof english> = {
   etransfer_pending: {
     title: 'En attente du dépôt',
     message:
-      'L’argent a quitté votre portefeuille. Il y revient si vous annulez ou si personne ne le dépose dans les 30\u00A0jours.',
+      'L’argent a quitté votre portefeuille. Il y revient si vous annulez ou si personne ne le dépose dans les {{expiryDays}}\u00A0jours.',
   },
   etransfer_completed: {
     title: 'Virement déposé',
