@@ -1,14 +1,24 @@
 import type { ReactElement } from 'react';
+import { CrashScreen } from '@/components/errors/CrashScreen';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { SecurityOverlay } from '@/components/security/SecurityOverlay';
 import { useStartup } from '@/hooks/common/useStartup';
 import { InterfaceProvider } from '@/providers/InterfaceProvider';
 import { LanguageProvider } from '@/providers/LanguageProvider';
 import { QueryCacheProvider } from '@/providers/QueryCacheProvider';
+import { ThemeProvider } from '@/providers/ThemeProvider';
 import { useLockStore } from '@/stores/lockStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
+export function ErrorBoundary({ error }: { error: Error }): ReactElement {
+  const appearance = usePreferencesStore((state) => state.appearance);
+
+  return (
+    <ThemeProvider appearance={appearance}>
+      <CrashScreen error={error} />
+    </ThemeProvider>
+  );
+}
 
 export default function AppLayout(): ReactElement | null {
   const isReady = useStartup();

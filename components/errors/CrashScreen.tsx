@@ -1,23 +1,20 @@
 import { reloadAppAsync } from 'expo';
-import { StatusBar } from 'expo-status-bar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, Button, SunIllustration } from '@/components/common';
-import { darkColors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { formatContact } from '@/domain/contact';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useGateways } from '@/hooks/common/useGateways';
+import { createThemedStyles } from '@/hooks/common/useTheme';
 import { i18n } from '@/locales';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-/**
- * The root layout's error boundary. It replaces that layout's providers, so it has only the gateways,
- * the stores and the default dark theme.
- */
+/** Replaces the root layout and its providers, so it has only the gateways, stores and theme. */
 export function CrashScreen({ error }: { error: Error }): ReactElement {
+  const styles = useStyles();
   const { config, crashReporter } = useGateways();
   const t = i18n.getFixedT(usePreferencesStore((state) => state.language) ?? i18n.language);
   useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
@@ -25,7 +22,6 @@ export function CrashScreen({ error }: { error: Error }): ReactElement {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <StatusBar style="light" />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>
           <SunIllustration />
@@ -56,10 +52,10 @@ export function CrashScreen({ error }: { error: Error }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { backgroundColor: darkColors.background, flex: 1 },
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.background, flex: 1 },
   content: { flexGrow: 1, gap: spacing.xl, padding: spacing.gutter },
   summary: { flexGrow: 1, gap: spacing.sm, justifyContent: 'center' },
   title: { marginTop: spacing.xl },
   contacts: { gap: spacing.xs },
-});
+}));

@@ -101,5 +101,12 @@ export function BudgetSheet({ target, onClose }: BudgetSheetProps): ReactElement
   const visibleTarget = useRetainedValue(target, durationsMs.medium);
   if (!visibleTarget) return null;
 
-  return <BudgetForm target={visibleTarget} isOpen={target !== null} onClose={onClose} />;
+  return (
+    <BudgetForm
+      key={[visibleTarget.period, ...visibleTarget.categories].join()}
+      target={visibleTarget}
+      isOpen={target !== null}
+      onClose={onClose}
+    />
+  );
 }

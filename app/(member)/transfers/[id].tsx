@@ -13,7 +13,7 @@ import {
 import { OfflineBanner } from '@/components/connection/OfflineBanner';
 import { QueryView } from '@/components/queries/QueryView';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
-import { CancelETransferButton } from '@/components/transfers/CancelETransferButton';
+import { ETransferActions } from '@/components/transfers/ETransferActions';
 import { ETransferDetails } from '@/components/transfers/ETransferDetails';
 import { MemberTransferDetails } from '@/components/transfers/MemberTransferDetails';
 import { TransferSkeleton } from '@/components/transfers/TransferSkeleton';
@@ -34,18 +34,18 @@ export default function TransferRoute(): ReactElement {
       onPress={() => shareTransfer(receipt)}
     />
   );
-  const footer = receipt && (
-    <>
+  const footer =
+    receipt?.kind === 'etransfer' ? (
+      <ETransferActions transfer={receipt} />
+    ) : (
       <Button label={t('common.done')} onPress={navigateBack} />
-      {receipt.kind === 'etransfer' && <CancelETransferButton transfer={receipt} />}
-    </>
-  );
+    );
 
   return (
     <Screen
       hasGlow
       header={<ScreenHeader leftButton="close" right={shareButton} />}
-      footer={footer}
+      footer={receipt && footer}
     >
       {receipt?.kind === 'etransfer' && <OfflineBanner updatedAt={result.updatedAt} />}
       <UnresolvedRequestBanner name="cancelETransfer" />

@@ -1,15 +1,15 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmationSheet, InlineMessage } from '@/components/common';
+import { Button, ConfirmationSheet, InlineMessage, navigateBack } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import type { ETransferReceipt } from '@/domain/transfers/receipt';
 import { canRequestCancellation } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useIdempotentCall } from '@/hooks/requests/useIdempotentCall';
 
-/** Cancels an unclaimed e-Transfer after a confirmation. An error stays after the button is removed. */
-export function CancelETransferButton({ transfer }: { transfer: ETransferReceipt }): ReactElement {
+/** The footer of an e-Transfer's receipt. A cancellation's error outlasts the cancel button. */
+export function ETransferActions({ transfer }: { transfer: ETransferReceipt }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -26,6 +26,7 @@ export function CancelETransferButton({ transfer }: { transfer: ETransferReceipt
   return (
     <>
       <InlineMessage message={cancellation.errorMessage} align="center" />
+      <Button label={t('common.done')} onPress={navigateBack} />
       {canCancel && (
         <SubmitButton
           variant="destructiveText"
