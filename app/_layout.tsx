@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { CrashScreen } from '@/components/errors/CrashScreen';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { SecurityOverlay } from '@/components/security/SecurityOverlay';
@@ -11,7 +12,8 @@ import { useLockStore } from '@/stores/lockStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 export function ErrorBoundary({ error }: { error: Error }): ReactElement {
-  const appearance = usePreferencesStore((state) => state.appearance);
+  // A stored preference may be what failed, so this reads the scheme that was last applied.
+  const appearance = useColorScheme() === 'light' ? 'light' : 'dark';
 
   return (
     <ThemeProvider appearance={appearance}>
