@@ -92,7 +92,7 @@ export const lightColors: ThemeColors = {
   selectedSurface: '#EFECE2',
   border: '#E8E4D8',
   skeleton: '#4A3A0A1A',
-  track: '#E8E4D8',
+  track: '#4A3A0A1F',
   strongTrack: '#B5B0A2',
   scrim: '#14120C80',
   shadow: '#14120C24',

@@ -45,3 +45,4 @@ export const amountFontSizes = { large: 64, medium: 48, small: 36 } as const;
 
 export const AMOUNT_FRACTION_SCALE = 0.56;
 export const AMOUNT_LETTER_SPACING_EM = -0.035;
+export const AMOUNT_LINE_HEIGHT_EM = 1.26;

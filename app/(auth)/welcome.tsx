@@ -8,12 +8,17 @@ import { QuestionLink } from '@/components/auth/QuestionLink';
 import { AppText, Banner, Screen, SunIllustration } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useSavedSignUpStep, useSignUpResumption } from '@/hooks/auth/useSignUp';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
+import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 import { useSessionStore } from '@/stores/sessionStore';
 
 export default function WelcomeRoute(): ReactElement {
   const { t } = useTranslation();
   const linkedCode = String(useLocalSearchParams().code ?? '');
   const isAccountClosed = useSessionStore((state) => state.signOutReason === 'accountClosed');
+  const isTall = useIsTallWindow();
+  const hasLargeText = useHasLargeText();
+  const sunSize = isAccountClosed ? 'medium' : 'hero';
   useSignUpResumption(linkedCode);
   useSavedSignUpStep(null);
 
@@ -39,8 +44,15 @@ export default function WelcomeRoute(): ReactElement {
           message={t('auth.signedOut.accountClosed.message')}
         />
       )}
-      <SunIllustration size={isAccountClosed ? 'medium' : 'hero'} isRising />
-      <AppText role="heading" variant="display" align="center" style={styles.title}>
+      {(isTall || !isAccountClosed) && (
+        <SunIllustration size={hasLargeText ? 'small' : sunSize} isRising />
+      )}
+      <AppText
+        role="heading"
+        variant={isTall ? 'display' : 'title'}
+        align="center"
+        style={styles.title}
+      >
         {t('signUp.welcome.title')}
       </AppText>
       <AppText tone="muted" align="center">

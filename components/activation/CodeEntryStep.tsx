@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, FormTextField, navigateBack, TextLink } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
+import { maxFontScales } from '@/constants/fonts';
 import type { ActivationRequest } from '@/hooks/activation/useCardActivation';
 import { usePasteText } from '@/hooks/common/usePasteText';
 import type { ActionForm } from '@/hooks/requests/useActionForm';
@@ -51,6 +52,7 @@ export function CodeEntryStep({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={maxFontScales.heading}
         keyboardType="ascii-capable"
         enterKeyHint="done"
       />

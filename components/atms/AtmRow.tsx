@@ -14,9 +14,12 @@ import { maxFontScales } from '@/constants/fonts';
 import { sizes, spacing } from '@/constants/layout';
 import type { NearbyAtm } from '@/domain/atms/nearestAtms';
 import { roundDistance } from '@/domain/atms/position';
+import { useFontScale } from '@/hooks/common/useFontScale';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useToast } from '@/hooks/common/useToast';
 import { buildMapsLink } from '@/services/device/mapsLink';
+
+const MIN_DISTANCE_WIDTH = 56;
 
 interface AtmRowProps {
   atm: NearbyAtm;
@@ -28,6 +31,7 @@ export function AtmRow({ atm, isCityShown }: AtmRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const toast = useToast();
+  const distanceFontScale = useFontScale(maxFontScales.heading);
   const { value, unit } = roundDistance(atm.distanceKm);
   const distance = t(`atms.distance.${unit}`, { value });
   const address = isCityShown ? `${atm.address}, ${atm.city}` : atm.address;
@@ -49,7 +53,7 @@ export function AtmRow({ atm, isCityShown }: AtmRowProps): ReactElement {
         weight="semibold"
         tone="accent"
         maxFontSizeMultiplier={maxFontScales.heading}
-        style={styles.distance}
+        style={{ minWidth: MIN_DISTANCE_WIDTH * distanceFontScale }}
       >
         {distance}
       </AppText>
@@ -63,6 +67,5 @@ export function AtmRow({ atm, isCityShown }: AtmRowProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingVertical: 14 },
-  distance: { minWidth: 56 },
   directionsIcon: { ...getCircleStyle(sizes.touchTarget), ...getSurfaceStyle(colors) },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField, TextLink } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
+import { maxFontScales } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { formatInvitationCode } from '@/domain/auth/invitationCode';
 import { useInvitationForm } from '@/hooks/auth/useSignUp';
@@ -30,6 +31,7 @@ export function InvitationForm({ initialCode }: { initialCode: string }): ReactE
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={maxFontScales.heading}
         enterKeyHint="go"
         onChange={action.reset}
         onSubmitEditing={submitForm}

@@ -18,8 +18,12 @@ export function QuestionLink({ question, label, onPress }: QuestionLinkProps): R
       onPress={onPress}
       style={styles.link}
     >
-      <AppText tone="muted">{question}</AppText>
-      <AppText variant="button">{label}</AppText>
+      <AppText tone="muted" align="center">
+        {question}
+      </AppText>
+      <AppText variant="button" align="center">
+        {label}
+      </AppText>
     </PressableScale>
   );
 }

@@ -11,6 +11,12 @@ import {
 import { getToneColor, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/common/useTheme';
 
+/** Avoids a single word on the last line, on Android and on iOS. */
+const balancedLineProps = {
+  textBreakStrategy: 'balanced',
+  lineBreakStrategyIOS: 'standard',
+} as const;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -39,6 +45,7 @@ export function AppText({
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}
+      {...(align === 'center' && balancedLineProps)}
       {...textProps}
     />
   );

@@ -40,8 +40,8 @@ interface CategoryIconProps {
 
 export function CategoryIcon({ category, size }: CategoryIconProps): ReactElement {
   const { colors } = useTheme();
+  // Income has the accent tint, like the icons of the other credits.
+  const color = category === 'income' ? undefined : colors.category[category];
 
-  return (
-    <IconCircle icon={iconByCategory[category]} color={colors.category[category]} size={size} />
-  );
+  return <IconCircle icon={iconByCategory[category]} color={color} size={size} />;
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { maxFontScales } from '@/constants/fonts';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { playHaptic } from '@/services/device/haptics';
@@ -65,6 +66,7 @@ export function Chip({
           tone={tone}
           numberOfLines={1}
           adjustsFontSizeToFit={isPreset}
+          maxFontSizeMultiplier={isPreset ? maxFontScales.heading : maxFontScales.body}
           style={styles.label}
         >
           {label}

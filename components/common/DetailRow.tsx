@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%' },
   labelCell: { flexShrink: 1 },
   valueCell: { flexGrow: 1, justifyContent: 'flex-end' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   dot: { borderRadius: radii.pill, height: 8, width: 8 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -25,10 +26,12 @@ export function EmptyState({
   illustration = <SunIllustration size="small" />,
   style,
 }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, !hasLargeText && styles.inset, style]}>
       {illustration}
-      <View style={styles.text}>
+      <View style={[styles.text, !hasLargeText && styles.narrow]}>
         <AppText role="heading" variant="section" align="center">
           {title}
         </AppText>
@@ -49,8 +52,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.xl,
     justifyContent: 'center',
-    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
-  text: { gap: spacing.sm, maxWidth: 300, width: '100%' },
+  inset: { paddingHorizontal: spacing.gutter },
+  text: { gap: spacing.sm, width: '100%' },
+  narrow: { maxWidth: 300 },
 });

@@ -2,12 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { maxFontScales, textVariants } from '@/constants/fonts';
 import type { StatusTone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useFontScale } from '@/hooks/common/useFontScale';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { statusIcons } from './statusIcons';
+
+const ICON_SIZE = 16;
 
 interface InlineMessageProps {
   /** Nothing is drawn while this is empty. */
@@ -26,6 +30,7 @@ export function InlineMessage({
   align = 'left',
   style,
 }: InlineMessageProps): ReactElement | null {
+  const fontScale = useFontScale(maxFontScales.body);
   const isAlert = tone === 'negative';
   useAnnouncement(isAlert ? message : null);
   if (!message) return null;
@@ -36,8 +41,12 @@ export function InlineMessage({
       role={isAlert ? 'alert' : undefined}
       style={[styles.row, align === 'center' && styles.centered, style]}
     >
-      <View style={styles.icon}>
-        <Icon icon={icon} size={16} tone={tone} />
+      <View style={[styles.icon, { height: textVariants.label.lineHeight * fontScale }]}>
+        <Icon
+          icon={icon}
+          size={ICON_SIZE * Math.min(fontScale, maxFontScales.heading)}
+          tone={tone}
+        />
       </View>
       <AppText variant="label" tone={tone} style={styles.text}>
         {message}
@@ -49,6 +58,6 @@ export function InlineMessage({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   centered: { justifyContent: 'center' },
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

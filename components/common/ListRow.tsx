@@ -4,10 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import type { Tone } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 
 import { AppText } from './AppText';
 import { RowContainer } from './RowContainer';
 import { RowText } from './RowText';
+
+/** On a narrow window, a longer amount would leave too little width for the title's words. */
+const MAX_INLINE_AMOUNT_LENGTH = 11;
 
 interface ListRowProps {
   /** An `IconCircle`, a `CategoryIcon` or an `Avatar`. */
@@ -24,11 +28,13 @@ interface ListRowProps {
   captionTone?: Tone;
   /** An element at the end; it may be a control only when the row has no `onPress`. */
   trailing?: ReactNode;
+  /** Omits `leading` on a narrow window, where a panel's padding leaves no room for it. */
+  isInPanel?: boolean;
   onPress?: () => void;
   'aria-label'?: string;
 }
 
-/** A row of history; with large text the amount moves under the title. */
+/** A row of history; the amount moves under the title where both would not fit. */
 export function ListRow({
   leading,
   title,
@@ -40,10 +46,14 @@ export function ListRow({
   caption,
   captionTone = 'muted',
   trailing,
+  isInPanel = false,
   onPress,
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
-  const isStacked = useHasLargeText();
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const isAmountLong = amount !== undefined && amount.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isStacked = hasLargeText || (isNarrow && isAmountLong);
 
   return (
     <RowContainer
@@ -52,7 +62,7 @@ export function ListRow({
       onPress={onPress}
       style={[styles.row, isStacked && styles.stackedRow]}
     >
-      {leading}
+      {!(isNarrow && isInPanel) && leading}
       <RowText title={title} titleLineCount={2} subtitle={subtitle} subtitleTone={subtitleTone} />
       {amount || caption ? (
         <View style={isStacked ? styles.stackedValues : styles.values}>

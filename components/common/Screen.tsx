@@ -8,8 +8,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
+import { useScrollOverflow } from '@/hooks/common/useScrollOverflow';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
+import { Footer } from './Footer';
 import { ScreenGlow } from './ScreenGlow';
 
 /** Space kept under the caret for the rest of the field and its error. */
@@ -42,17 +44,15 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const bottomInset = isTabScreen ? 0 : Math.max(insets.bottom, spacing.md);
   // The keyboard covers the bottom inset, so the footer rises by that much less.
   const keyboardOverlap = bottomInset - spacing.sm;
 
   const footerView = footer ? (
-    <View
-      style={styles.footer}
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-    >
+    <Footer hasDivider={isOverflowing} onHeightChange={setFooterHeight} style={styles.footer}>
       {footer}
-    </View>
+    </Footer>
   ) : null;
 
   return (
@@ -67,6 +67,7 @@ export function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
+            {...scrollViewProps}
             bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
             keyboardShouldPersistTaps="handled"
@@ -100,11 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
   },
-  footer: {
-    backgroundColor: colors.background,
-    gap: spacing.sm,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-  },
+  footer: { paddingBottom: spacing.xs, paddingTop: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { maxFontScales } from '@/constants/fonts';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
@@ -54,6 +55,7 @@ export function SegmentedControl<Value extends string>({
               tone={isSelected ? 'default' : 'muted'}
               weight={isSelected ? 'semibold' : 'medium'}
               align="center"
+              maxFontSizeMultiplier={maxFontScales.heading}
             >
               {option.label}
             </AppText>

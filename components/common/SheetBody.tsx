@@ -1,11 +1,11 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
+import { Footer } from './Footer';
 
 export interface SheetContent {
   title?: string;
@@ -16,12 +16,20 @@ export interface SheetContent {
 
 interface SheetBodyProps extends SheetContent {
   bottomInset: number;
+  /** The height above which the content scrolls. */
+  maxHeight: number;
 }
 
-export function SheetBody({ title, children, footer, bottomInset }: SheetBodyProps): ReactElement {
-  const styles = useStyles();
+export function SheetBody({
+  title,
+  children,
+  footer,
+  bottomInset,
+  maxHeight,
+}: SheetBodyProps): ReactElement {
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isOverflowing, setIsOverflowing] = useState(false);
 
   // The keyboard shortens the scroll view, and a sheet's field is its last child.
   function scrollToField(): void {
@@ -34,6 +42,7 @@ export function SheetBody({ title, children, footer, bottomInset }: SheetBodyPro
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, height) => setIsOverflowing(height > maxHeight)}
         onLayout={scrollToField}
       >
         <View style={[styles.content, { paddingBottom: footer ? footerHeight : bottomInset }]}>
@@ -46,23 +55,19 @@ export function SheetBody({ title, children, footer, bottomInset }: SheetBodyPro
         </View>
       </BottomSheetScrollView>
       {footer ? (
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        <Footer
+          hasDivider={isOverflowing}
+          onHeightChange={setFooterHeight}
           style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomInset }]}
         >
           {footer}
-        </View>
+        </Footer>
       ) : null}
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  footer: {
-    backgroundColor: colors.background,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-  },
-}));
+  footer: { paddingTop: spacing.md },
+});

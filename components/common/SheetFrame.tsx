@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,9 @@ import { useIsBehindLockScreen } from '@/hooks/security/useIsBehindLockScreen';
 
 import { SheetBody, type SheetContent } from './SheetBody';
 import { RegisterSheetContext } from './SheetHost';
+
+const HANDLE_HEIGHT = 4;
+const HANDLE_MARGIN = 10;
 
 export interface SheetProps extends SheetContent {
   isOpen: boolean;
@@ -42,6 +45,8 @@ export function SheetFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + spacing.xxl;
+  const maxBodyHeight = useWindowDimensions().height - topInset - HANDLE_HEIGHT - 2 * HANDLE_MARGIN;
   const bottomInset = Math.max(insets.bottom, spacing.lg);
   const registerSheet = useContext(RegisterSheetContext);
   const isBehindLockScreen = useIsBehindLockScreen();
@@ -116,9 +121,14 @@ export function SheetFrame({
             handleComponent={SheetHandle}
             onClose={finishSwipeDown}
             style={styles.sheet}
-            topInset={insets.top + spacing.xxl}
+            topInset={topInset}
           >
-            <SheetBody title={title} footer={footer} bottomInset={bottomInset}>
+            <SheetBody
+              title={title}
+              footer={footer}
+              bottomInset={bottomInset}
+              maxHeight={maxBodyHeight}
+            >
               {children}
             </SheetBody>
           </BottomSheet>
@@ -141,8 +151,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     backgroundColor: colors.strongTrack,
     borderRadius: radii.pill,
-    height: 4,
-    marginVertical: 10,
+    height: HANDLE_HEIGHT,
+    marginVertical: HANDLE_MARGIN,
     width: 40,
   },
 }));

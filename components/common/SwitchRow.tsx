@@ -18,7 +18,7 @@ interface SwitchRowProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner in place of `icon`, and ignores presses. */
   isPending?: boolean;
 }
 
@@ -48,9 +48,8 @@ export function SwitchRow({
       onPress={toggleValue}
       style={menuRowStyles.row}
     >
-      {icon && <Icon icon={icon} />}
+      {isPending ? <Spinner /> : icon && <Icon icon={icon} />}
       <RowText title={title} subtitle={subtitle} />
-      {isPending && <Spinner />}
       <View style={menuRowStyles.control}>
         <SwitchTrack isOn={isOn} isDisabled={isDisabled} />
       </View>

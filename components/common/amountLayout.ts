@@ -1,4 +1,9 @@
-import { AMOUNT_FRACTION_SCALE, AMOUNT_LETTER_SPACING_EM, maxFontScales } from '@/constants/fonts';
+import {
+  AMOUNT_FRACTION_SCALE,
+  AMOUNT_LETTER_SPACING_EM,
+  AMOUNT_LINE_HEIGHT_EM,
+  maxFontScales,
+} from '@/constants/fonts';
 
 // Upper bounds of the advance widths in Sora SemiBold.
 const NARROW_GLYPH_WIDTH_EM = 0.29;
@@ -6,7 +11,6 @@ const DIGIT_ONE_WIDTH_EM = 0.44;
 const DIGIT_ZERO_WIDTH_EM = 0.77;
 const DEFAULT_GLYPH_WIDTH_EM = 0.69;
 const SIDE_MARGIN_EM = 0.08;
-const LINE_HEIGHT_EM = 1.26;
 
 interface AmountLayoutInput {
   whole: string;
@@ -50,7 +54,7 @@ export function calculateAmountLayout({
 
   return {
     preferredWidth: Math.ceil(widthEm * fullFontSize),
-    height: Math.ceil(fullFontSize * LINE_HEIGHT_EM),
+    height: Math.ceil(fullFontSize * AMOUNT_LINE_HEIGHT_EM),
     fontSize: Math.floor(Math.min(fullFontSize, maxWidth / widthEm)),
   };
 }

@@ -5,6 +5,7 @@ import { EmptyState, SectionHeader } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { listEarningsEntries, type PeriodEarnings } from '@/domain/pay/earnings';
 import type { PaySummary } from '@/domain/pay/paySummary';
+import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 import { EarningsEntryRow } from './EarningsEntryRow';
 import { PaydayBreakdown } from './PaydayBreakdown';
 
@@ -16,6 +17,7 @@ interface PeriodDetailsProps {
 /** The entries and the payday of a period. A period that has ended shows its payday first. */
 export function PeriodDetails({ earnings, summary }: PeriodDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const isTall = useIsTallWindow();
   const entries = listEarningsEntries(earnings);
   const isCurrent = earnings.period.id === summary.currentPeriod.id;
   const earlyAccessPct = isCurrent && summary.hasEarlyAccess ? summary.employer.earlyAccessPct : 0;
@@ -28,6 +30,7 @@ export function PeriodDetails({ earnings, summary }: PeriodDetailsProps): ReactE
         <EmptyState
           title={t(isCurrent ? 'earnings.empty.currentTitle' : 'earnings.empty.pastTitle')}
           message={t(isCurrent ? 'earnings.empty.currentMessage' : 'earnings.empty.pastMessage')}
+          illustration={isTall ? undefined : null}
         />
       ) : (
         <View>

@@ -41,7 +41,7 @@ export function PeriodTotals({ earnings, memberStatus }: PeriodTotalsProps): Rea
           <AppText variant="caption" tone="muted">
             {t(`earnings.totals.${name}`)}
           </AppText>
-          <AppText variant="detail" weight="semibold">
+          <AppText variant="detail" weight="semibold" style={!hasColumns && styles.rowValue}>
             {formatMoney(cents)}
           </AppText>
         </View>
@@ -52,6 +52,7 @@ export function PeriodTotals({ earnings, memberStatus }: PeriodTotalsProps): Rea
 
 const styles = StyleSheet.create({
   totals: { rowGap: spacing.sm },
+  rowValue: { marginLeft: 'auto' },
   sideBySide: {
     alignItems: 'center',
     columnGap: spacing.sm,

@@ -35,7 +35,7 @@ export function AvailablePayCard({ summary }: { summary: PaySummary }): ReactEle
         />
       </View>
       {blocker && (
-        <AppText variant="label" tone="onAccent" style={styles.blocker}>
+        <AppText variant="label" tone="onAccent" style={!hasLargeText && styles.blocker}>
           {t(`pay.blockers.${blocker}.title`)}
         </AppText>
       )}

@@ -27,6 +27,7 @@ export function IncomingPayRow({ period, summary }: IncomingPayRowProps): ReactE
   return (
     <Panel style={styles.panel}>
       <ListRow
+        isInPanel
         leading={<IconCircle icon={CalendarClock} tone={isOverdue ? 'warning' : 'positive'} />}
         title={t('home.incomingPay.title')}
         subtitle={t(isOverdue ? 'home.incomingPay.overdue' : 'home.incomingPay.arrival', {
@@ -43,5 +44,5 @@ export function IncomingPayRow({ period, summary }: IncomingPayRowProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingLeft: spacing.md, paddingVertical: spacing.xs },
+  panel: { paddingVertical: spacing.xs },
 });

@@ -68,6 +68,7 @@ export function InsightsOverview({ period, insights }: InsightsOverviewProps): R
       {sentCents > 0 && (
         <RowGroup>
           <ListRow
+            isInPanel
             leading={<CategoryIcon category="transfer" size={36} />}
             title={t('insights.transfers.title')}
             subtitle={t('insights.transfers.subtitle')}

@@ -46,7 +46,7 @@ export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): React
         <View aria-hidden style={isEditing && styles.invisible}>
           <Amount cents={amountCents ?? 0} size="large" tone={tone} align="center" />
         </View>
-        <TypedCurrencySymbol typedText={typedText} fontSize={amountFontSizes[size]} />
+        <TypedCurrencySymbol typedText={typedText} fontSize={amountFontSizes[size]} tone={tone} />
         <BareTextInput
           ref={inputRef}
           aria-label={t('pay.amount.fieldLabel')}

@@ -61,7 +61,7 @@ export function AutoPaySwitch({ summary }: { summary: PaySummary }): ReactElemen
             title={t('paySettings.personalLimit.title')}
             value={
               personalLimitCents === null
-                ? t('paySettings.personalLimit.placeholder')
+                ? t('settings.pay.noLimit')
                 : formatMoney(personalLimitCents)
             }
             hasChevron

@@ -18,7 +18,7 @@ function RelatedRowsPanel({ rows }: { rows: WalletTransaction[] }): ReactElement
         title={t('transactions.detail.related', { count: rows.length })}
       />
       {rows.map((row) => (
-        <TransactionRow key={row.id} row={row} variant="dated" />
+        <TransactionRow key={row.id} row={row} variant="dated" isInPanel />
       ))}
     </Panel>
   );

@@ -15,6 +15,7 @@ interface TransactionRowProps {
   /** `grouped` sits under the heading of its day. `dated` adds today's time or an earlier date. */
   variant?: 'grouped' | 'dated';
   isAmountHidden?: boolean;
+  isInPanel?: boolean;
 }
 
 /** A row of history that opens its detail. */
@@ -22,6 +23,7 @@ export function TransactionRow({
   row,
   variant = 'grouped',
   isAmountHidden = false,
+  isInPanel,
 }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
   const { today, formatMoney, formatDate, formatRelativeDate, formatTime } = useFormatters();
@@ -78,6 +80,7 @@ export function TransactionRow({
       trailing={isAmountHidden && <MaskDots tone="muted" />}
       amountTone={row.amountCents > 0 ? 'positive' : undefined}
       isAmountStruck={isVoided(row)}
+      isInPanel={isInPanel}
       {...getCaption()}
       onPress={() => router.push(`/transactions/${row.id}`)}
     />

@@ -1,9 +1,11 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Panel, RowText, TextLink } from '@/components/common';
+import { Avatar, IconButton, Panel, RowText, TextLink } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { formatContact } from '@/domain/contact';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 
 interface RecipientCardProps {
   recipient: { recipientName: string; contact: string | null };
@@ -15,18 +17,25 @@ export function RecipientCard({
   onChange,
 }: RecipientCardProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const changeLabel = t('transfers.lookup.changeRecipient');
 
   return (
     <Panel style={styles.card}>
       <Avatar name={recipientName} variant="contact" />
       <RowText title={recipientName} subtitle={contact && formatContact(contact)} />
-      {onChange && (
-        <TextLink
-          label={t('common.change')}
-          aria-label={t('transfers.lookup.changeRecipient')}
-          onPress={onChange}
-        />
-      )}
+      {onChange &&
+        (hasLargeText ? (
+          <IconButton
+            icon={Pencil}
+            label={changeLabel}
+            variant="plain"
+            tone="accent"
+            onPress={onChange}
+          />
+        ) : (
+          <TextLink label={t('common.change')} aria-label={changeLabel} onPress={onChange} />
+        ))}
     </Panel>
   );
 }

@@ -6,6 +6,8 @@ const DEFAULT_BROWSER_FONT_SIZE = 16;
 const PHONE_BEHAVIOUR_RULES = [
   // A multiline field grows with its text.
   'textarea { field-sizing: content }',
+  // Centred text has Android's balanced line breaks.
+  '[style*="text-align: center"] { text-wrap-style: balance }',
   // A browser scrolls a box with hidden overflow to reveal the focused field of an opening sheet.
   '[role="dialog"] [style*="overflow: hidden"] { overflow: clip !important }',
 ];

@@ -8,7 +8,7 @@ export interface TextMeasurement {
   isTruncated: boolean;
   /** Whether it crosses the left or right edge of the screen, outside a horizontal list. */
   isOutsideViewport: boolean;
-  /** Whether it is the only text of a button or a tab. */
+  /** Whether it is the only, centred text of a button or a tab. */
   isControlLabel: boolean;
 }
 
@@ -47,17 +47,20 @@ function measureTexts(elements: HTMLElement[]): TextMeasurement[] {
       horizontalList = horizontalList.parentElement;
     }
 
-    const { lineHeight, overflow } = getComputedStyle(element);
-    const { left, right } = element.getBoundingClientRect();
-    const { textContent, clientHeight, clientWidth, scrollHeight, scrollWidth } = element;
+    const { lineHeight, overflow, textAlign } = getComputedStyle(element);
+    const { left, right, width } = element.getBoundingClientRect();
+    range.selectNodeContents(element);
+    const isTooWide = range.getBoundingClientRect().width > width + 0.1;
+    const { textContent, clientHeight, scrollHeight } = element;
     return {
       text: textContent,
       lineCount: Math.round(clientHeight / parseFloat(lineHeight)) || 1,
       splitWords,
-      isTruncated:
-        overflow !== 'visible' && (scrollWidth > clientWidth || scrollHeight > clientHeight + 4),
+      isTruncated: overflow !== 'visible' && (isTooWide || scrollHeight > clientHeight + 4),
       isOutsideViewport: !horizontalList && (left < 0 || right > window.innerWidth),
-      isControlLabel: element.closest('[role=button], [role=tab]')?.textContent === textContent,
+      isControlLabel:
+        textAlign === 'center' &&
+        element.closest('[role=button], [role=tab]')?.textContent === textContent,
     };
   });
 }

@@ -31,8 +31,9 @@ export interface Formatters {
   formatAbsoluteDateTime: (instant: Date) => string;
 }
 
+/** Keeps each date or time in `text` on one line. A range can still break after its dash. */
 function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
+  return text.replaceAll(/([^–]) /g, '$1\u00A0');
 }
 
 function createFormatters(language: Language, today: CalendarDate, t: TFunction): Formatters {

@@ -21,7 +21,7 @@ export const pay: Translation<typeof english> = {
     leavesNet: 'Il restera <strong>{{amount}}</strong> le {{payday}}',
   },
   breakdown: {
-    earned: 'Gagné, {{range}}',
+    earned: 'Gains de la période',
     employerLimit: 'Limite de l’employeur ({{percentage}}\u00A0%)',
     limit: 'Votre limite ({{percentage}}\u00A0%)',
     personalLimit: 'Votre limite personnelle',
@@ -118,8 +118,8 @@ export const pay: Translation<typeof english> = {
     newBalance: 'Nouveau solde',
     balanceAfter: 'Solde après le versement',
     status: 'État',
-    deducted: 'Déduite',
-    notDeducted: 'Pas encore déduite',
+    deducted: 'Déduit',
+    notDeducted: 'Pas encore déduit',
     reference: 'Référence',
     share: 'Partager le reçu',
     shareText:

@@ -118,7 +118,7 @@ export const transactions: Translation<typeof english> = {
     unknownHoldTitle: 'Ce n’était pas vous?',
     unknownHoldMessage:
       'Assurez-vous que votre carte est verrouillée. Vous pourrez signaler l’opération dès qu’elle ne sera plus en attente.',
-    askSupport: 'Nous poser une question',
+    askSupport: 'Poser une question',
     notFoundTitle: 'Cette opération est introuvable',
     notFoundMessage: 'Le lien est peut-être incomplet ou destiné à un autre compte.',
     shareMessage:
