@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { generateProjectId } from '@/dev/server/generateProjectId';
 
 /** The user ID and claims of each caller. Every test document belongs to `owner` of `employer-1`. */
 const users = {
@@ -44,7 +44,7 @@ beforeAll(async () => {
   // The SDK logs a warning for every denied write.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+    projectId: generateProjectId(),
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
 
