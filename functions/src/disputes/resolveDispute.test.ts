@@ -61,43 +61,6 @@ test('does not pay again when the merchant refunds later', async () => {
   expect(await getBalanceCents(server, member)).toBe(10_000);
 });
 
-describe('a refund without an authorizationId', () => {
-  const sendUnlinkedRefund = (amountCents, fields) =>
-    purchase.refund(amountCents, { authorizationId: null, ...fields });
-
-  test.each([
-    [4_000, 4_000, 10_000],
-    [1_000, 1_000, 7_000],
-    [4_000, 1_000, 10_000],
-  ])(
-    'of %i cents offsets a credit of %i cents',
-    async (refundCents, creditCents, expectedCents) => {
-      await approveDispute(server, purchase, creditCents);
-
-      await sendUnlinkedRefund(refundCents);
-
-      expect(await getBalanceCents(server, member)).toBe(expectedCents);
-    },
-  );
-
-  test('leaves nothing to credit for an open dispute', async () => {
-    await sendUnlinkedRefund(4_000);
-
-    expect(await approveDispute(server, purchase)).toEqual({ creditedCents: 0 });
-  });
-
-  test.each([
-    ['amount', 3_000, {}, 13_000],
-    ['merchant', 4_000, { merchant: { id: 'other', name: 'Marché', mcc: '5411' } }, 14_000],
-  ])('is paid in full for another %s', async (_description, refundCents, fields, expectedCents) => {
-    await approveDispute(server, purchase);
-
-    await sendUnlinkedRefund(refundCents, fields);
-
-    expect(await getBalanceCents(server, member)).toBe(expectedCents);
-  });
-});
-
 test('pays the part of later refunds that exceeds a partial credit', async () => {
   await approveDispute(server, purchase, 1_000);
 

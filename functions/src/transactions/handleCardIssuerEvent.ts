@@ -16,7 +16,7 @@ import { runWebhookTransaction } from '../webhooks/runWebhookTransaction';
 import { applyAuthorization, type CardPurchase } from './applyAuthorization';
 import { applyCapture } from './applyCapture';
 import { applyRefund } from './applyRefund';
-import { getEventAuthorizationId } from './getEventAuthorizationId';
+import { matchEventToPurchase } from './matchEventToPurchase';
 import { cardAuthorizations, getPurchaseId } from './purchase';
 import { updatePurchase } from './updatePurchase';
 
@@ -95,8 +95,8 @@ export async function handleCardIssuerEvent(
   eventId: string,
   event: CardEvent,
 ): Promise<CardEventResponse> {
-  const { database } = dependencies;
-  const authorizationId = await getEventAuthorizationId(database, eventId, event);
+  const { database, logger } = dependencies;
+  const match = await matchEventToPurchase(database, event);
   const optional = {
     issuerCard: database.getRef(issuerCards, getIssuerCardId(event.issuerCardRef)),
     offerMerchant: database.getRef(offerMerchants, getOfferMerchantId(event.merchant.id)),
@@ -110,11 +110,18 @@ export async function handleCardIssuerEvent(
 
       const purchase = await readEventPurchase(database, transaction, event, {
         ...issuerCard,
-        authorizationId,
+        authorizationId: match.authorizationId ?? eventId,
         offerId: offerMerchant?.offerId,
       });
       if (!purchase) return rejectEvent(dependencies, event, 'card_inactive');
 
+      if (match.ambiguousDisputeIds?.length) {
+        logger.error(`Refund ${eventId} may repeat the credit of a dispute`, {
+          memberId: issuerCard.memberId,
+          amountCents: event.amountCents,
+          disputeIds: match.ambiguousDisputeIds,
+        });
+      }
       return applyEvent(database, transaction, purchase, event);
     },
   );

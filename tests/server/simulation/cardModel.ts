@@ -62,16 +62,19 @@ export function applyRefund(purchase, amountCents) {
   purchase.disputeCreditCents = Math.max(0, purchase.disputeCreditCents - amountCents);
 }
 
-/** Returns the purchases to which a refund without an `authorizationId` may belong. */
+/** Returns the purchases to which a refund without an `authorizationId` may belong, if all are disputed. */
 export function listDisputedMatches(member, merchant, amountCents) {
-  return member.purchases.filter(
-    (purchase) =>
-      purchase.merchant === merchant &&
-      ['open', 'approved'].includes(purchase.disputeStatus) &&
-      [purchase.capturedCents - purchase.refundedCents, purchase.disputeCreditCents].includes(
-        amountCents,
-      ),
+  const getRefundableCents = (purchase) =>
+    (purchase.capturedCents || getHoldCents(purchase)) - purchase.refundedCents;
+  const purchases = member.purchases.filter(
+    (purchase) => purchase.merchant === merchant && getRefundableCents(purchase) >= amountCents,
   );
+  const exactMatches = purchases.filter((purchase) =>
+    [getRefundableCents(purchase), purchase.disputeCreditCents].includes(amountCents),
+  );
+  const matches = exactMatches.length > 0 ? exactMatches : purchases;
+  const isDisputed = ({ disputeStatus }) => ['open', 'approved'].includes(disputeStatus);
+  return matches.every(isDisputed) ? matches : [];
 }
 
 /** Takes back unearned cash back, and starts or ends the deadlines. Call it after every change. */

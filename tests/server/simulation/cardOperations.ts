@@ -96,7 +96,7 @@ export const cardOperations = {
       const amountCents = resolveAmount(parameters.amount, target.capturedCents);
       const matches = model.listDisputedMatches(member, target.merchant, amountCents);
 
-      // The server may choose any of several matches, so the model could not follow it.
+      // The server may choose any of several equal matches, so the model could not follow it.
       if (parameters.hasAuthorizationId || matches.length > 1) {
         model.applyRefund(target, amountCents);
         return sendEvent(step, target, { type: 'refund', amountCents });
