@@ -1,3 +1,4 @@
+import { members } from '@/domain/members/member';
 import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { createSenderAndRecipient } from '@/tests/fixtures/transfers';
@@ -34,6 +35,27 @@ test('refuses an offboarded member like an unknown contact', async () => {
   await expect(
     findMember(server, sender.caller, { contact: recipient.contact }),
   ).rejects.toMatchObject({ errorCode: 'member_not_found' });
+});
+
+test('refuses a revoked session', async () => {
+  const server = createTestServer();
+  const { sender, recipient } = await createSenderAndRecipient(server);
+  const sessionsRevokedAt = new Date('2027-01-08T17:01:00Z');
+  await server.database.getRef(members, sender.id).update({ sessionsRevokedAt });
+
+  await expect(
+    findMember(server, sender.caller, { contact: recipient.contact }),
+  ).rejects.toMatchObject({ errorCode: 'unauthenticated' });
+});
+
+test('does not tell a closed account that a contact is unknown', async () => {
+  const server = createTestServer();
+  const sender = await createTestMember(server);
+  await setMemberStatus(server, sender, 'closed');
+
+  await expect(
+    findMember(server, sender.caller, { contact: 'nobody@example.com' }),
+  ).rejects.toMatchObject({ errorCode: 'unauthenticated' });
 });
 
 test('refuses the 31st look-up of an hour', async () => {

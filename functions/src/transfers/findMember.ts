@@ -1,9 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { RequestOf, ResponseOf } from '@/domain/api';
+import { members } from '@/domain/members/member';
 import { getPublicName } from '@/domain/members/names';
 import type { MemberCaller } from '../callables/caller';
 import { countAttempt, type RateLimit } from '../callables/rateLimit';
 import type { Dependencies } from '../dependencies';
+import { assertSessionValid } from '../members/assertSessionValid';
 import { findMemberByContact } from '../members/memberContacts';
 import { assertCanReceive } from './assertCanReceive';
 
@@ -20,9 +22,14 @@ export async function findMember(
   caller: MemberCaller,
   { contact }: RequestOf<'findMember'>,
 ): Promise<ResponseOf<'findMember'>> {
-  await countAttempt(dependencies, lookupLimit, caller.memberId);
+  const { database } = dependencies;
+  const [callerMember] = await Promise.all([
+    database.getDocument(members, caller.memberId),
+    countAttempt(dependencies, lookupLimit, caller.memberId),
+  ]);
+  assertSessionValid(callerMember, caller);
 
-  const member = await findMemberByContact(dependencies.database, contact);
+  const member = await findMemberByContact(database, contact);
   assertCanReceive(member);
   return { memberId: member.id, displayName: getPublicName(member.displayName) };
 }
