@@ -27,6 +27,8 @@ const memberSchema = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   status: z.enum(['active', 'offboarded', 'closed']),
+  /** When an invitation last ended an offboarding. */
+  reactivatedAt: timestampSchema.optional(),
   /** False between the one-time code and the password step of sign-up. */
   hasPassword: z.boolean(),
   sessionsRevokedAt: timestampSchema.nullable(),

@@ -6,8 +6,13 @@ import { createInactiveCard, submitActivationCode } from '@/tests/fixtures/cards
 import { approveDispute, disputePurchase } from '@/tests/fixtures/disputes';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
 import { enableTransactionReruns } from '@/tests/fixtures/faults';
-import { createTestInvitation, signUpInvitedWorker } from '@/tests/fixtures/invitations';
+import {
+  createTestInvitation,
+  inviteTestWorker,
+  signUpInvitedWorker,
+} from '@/tests/fixtures/invitations';
 import { createTestMember } from '@/tests/fixtures/members';
+import { offboardWorker } from '@/tests/fixtures/pay';
 import { createCardholder, createPostedPurchase } from '@/tests/fixtures/purchases';
 import { sendSupportReply, supportAgent } from '@/tests/fixtures/support';
 import { createTestServer } from '@/tests/fixtures/testServer';
@@ -30,6 +35,16 @@ describe('when Firestore reruns a transaction that has committed', () => {
     const response = await submitActivationCode(rerunningServer, member, activationCode);
 
     expect(response).toEqual({ cardId: id });
+  });
+
+  test('inviteWorkers reports a reactivation', async () => {
+    const member = await createTestMember(server);
+    const { employer, contact } = member;
+    await offboardWorker(server, member);
+
+    const result = await inviteTestWorker(rerunningServer, employer, { contact });
+
+    expect(result).toEqual({ ok: true, memberId: member.id, invitationCode: null });
   });
 
   test('reissueCard orders one card', async () => {

@@ -158,3 +158,54 @@ describe('a contact that has an account', () => {
     expect(await inviteContact('agent@example.com')).toMatchObject({ errorCode: 'contact_in_use' });
   });
 });
+
+describe('a repeated row of a reactivated member', () => {
+  let member;
+
+  beforeEach(async () => {
+    member = await createTestMember(server, { employer });
+    await offboardWorker(server, member);
+    await inviteContact(member.contact);
+  });
+
+  test('gets the first result within 24 hours', async () => {
+    server.clock.advanceBy({ hours: 23, minutes: 59 });
+
+    expect(await inviteContact(member.contact)).toEqual({
+      ok: true,
+      memberId: member.id,
+      invitationCode: null,
+    });
+  });
+
+  test('sends no second message', async () => {
+    await inviteContact(member.contact);
+    await deliverOutbox(server);
+
+    expect(await listMessages(server, member.contact)).toHaveLength(1);
+  });
+
+  test('is refused after 24 hours', async () => {
+    server.clock.advanceBy({ hours: 24 });
+
+    expect(await inviteContact(member.contact)).toMatchObject({ errorCode: 'contact_in_use' });
+  });
+
+  test('is refused for another employer', async () => {
+    const otherEmployer = await createTestEmployer(server);
+
+    const result = await inviteTestWorker(server, otherEmployer, { contact: member.contact });
+
+    expect(result).toMatchObject({ errorCode: 'contact_in_use' });
+  });
+
+  test('reactivates the member after a second offboarding', async () => {
+    await offboardWorker(server, member);
+
+    await inviteContact(member.contact);
+
+    expect(await server.database.getDocument(members, member.id)).toMatchObject({
+      status: 'active',
+    });
+  });
+});

@@ -31,6 +31,8 @@ import {
 import { messageTemplates } from './messageTemplates';
 import { invitationTask, messageTask } from './sendMessage';
 
+const REACTIVATION_RETRY_HOURS = 24;
+
 /** Invites each worker, or reactivates one whom the caller's employer has offboarded. */
 export async function inviteWorkers(
   dependencies: Dependencies,
@@ -106,20 +108,29 @@ async function inviteWorker(
   });
 }
 
+/** A row has no idempotency key, so a repeat is recognized by the time since the reactivation. */
+function isRecentlyReactivated({ status, reactivatedAt }: Member, now: Date): boolean {
+  if (status !== 'active' || !reactivatedAt) return false;
+  return now < addHours(reactivatedAt, REACTIVATION_RETRY_HOURS);
+}
+
 function reactivateMember(
   transaction: DatabaseTransaction,
   employer: Employer,
   member: Member,
 ): InvitedWorker {
-  if (member.employerId !== employer.id || member.status !== 'offboarded') {
+  const result = { memberId: member.id, invitationCode: null };
+  const isOwnWorker = member.employerId === employer.id;
+  if (isOwnWorker && isRecentlyReactivated(member, transaction.now)) return result;
+  if (!isOwnWorker || member.status !== 'offboarded') {
     throw new RefusalError('contact_in_use', 'contact already has an account');
   }
 
-  transaction.update(members, member.id, { status: 'active' });
+  transaction.update(members, member.id, { status: 'active', reactivatedAt: transaction.now });
   enqueueOutboxMessage(transaction, messageTask, {
     messageId: randomUUID(),
     to: member.contact,
     ...messageTemplates[member.preferences.language].buildReactivation(employer.name),
   });
-  return { memberId: member.id, invitationCode: null };
+  return result;
 }
