@@ -10,6 +10,7 @@ import {
 } from '@/domain/contract';
 import { documentTriggers, scheduledJobs, webhooks } from './areas';
 import { executeCallable } from './callables/executeCallable';
+import { SCHEDULE_TIME_ZONE } from './definitions';
 import type { Dependencies } from './dependencies';
 import { receiveWebhook } from './webhooks/receiveWebhook';
 
@@ -62,7 +63,7 @@ export function createFunctions(
   for (const [name, job] of Object.entries(scheduledJobs)) {
     const timing = {
       schedule: job.schedule,
-      timeZone: 'America/Toronto',
+      timeZone: SCHEDULE_TIME_ZONE,
       timeoutSeconds: JOB_TIMEOUT_SECONDS,
     };
     functions[name] = onSchedule({ ...options, ...timing }, async () => {

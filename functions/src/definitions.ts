@@ -11,9 +11,11 @@ export type CallableHandlers = {
   ) => Promise<ResponseOf<Name>>;
 };
 
+export const SCHEDULE_TIME_ZONE = 'America/Toronto';
+
 /** A paged, idempotent job. Two runs may overlap. */
 export interface ScheduledJob {
-  /** A Cloud Scheduler expression, in Toronto time. */
+  /** A Cloud Scheduler expression, in `SCHEDULE_TIME_ZONE`. */
   schedule: string;
   run(dependencies: Dependencies): Promise<unknown>;
 }

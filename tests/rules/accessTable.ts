@@ -72,6 +72,7 @@ export const accessTable = {
   offerMerchants: serverOnly,
   outbox: serverOnly,
   rateLimitWindows: serverOnly,
+  reconciliationRuns: serverOnly,
   staffRevocations: serverOnly,
   supportEmailWindows: serverOnly,
   supportThreads: serverOnly,

@@ -1,4 +1,5 @@
 import { members } from '@/domain/members/member';
+import { reconcileLedgerDaily } from '@/functions/src/ledger/reconcileLedgerDaily';
 import { postDueCashback } from '@/functions/src/rewards/postDueCashback';
 import { createTestEmployer } from '@/tests/fixtures/employers';
 import { crashAfterClockReads } from '@/tests/fixtures/faults';
@@ -13,7 +14,7 @@ import { recordShift, runPayday, takeAdvance } from '@/tests/fixtures/pay';
 import { createCardholder, preparePurchase } from '@/tests/fixtures/purchases';
 import { createTestServer, deliverOutbox } from '@/tests/fixtures/testServer';
 import { createMemberWithETransfer } from '@/tests/fixtures/transfers';
-import { getBalanceCents } from '@/tests/fixtures/wallets';
+import { creditWallet, getBalanceCents } from '@/tests/fixtures/wallets';
 
 async function listSortedBalances(server, workers) {
   const balances = await Promise.all(workers.map((worker) => getBalanceCents(server, worker)));
@@ -93,4 +94,47 @@ test('completes a cash-back run that crashed after one of three purchases', asyn
   await postDueCashback(server);
 
   expect(await getBalanceCents(server, member)).toBe(300);
+});
+
+describe('a reconciliation of three pages', () => {
+  const pageSize = 1;
+  let server, workers;
+
+  beforeEach(async () => {
+    server = createTestServer();
+    const employer = await createTestEmployer(server);
+    workers = await Promise.all(
+      [100, 200, 400].map((balanceCents) => createTestMember(server, { employer, balanceCents })),
+    );
+  });
+
+  async function crashAfterPages(pageCount) {
+    const crashingServer = crashAfterClockReads(server, 1 + pageCount);
+    await expect(reconcileLedgerDaily(crashingServer, pageSize)).rejects.toThrow('crashed');
+    server.logger.info.mockClear();
+  }
+
+  test.each([0, 1, 2])('completes after a crash with %i saved', async (pageCount) => {
+    await crashAfterPages(pageCount);
+
+    await reconcileLedgerDaily(server, pageSize);
+
+    expect(server.logger.info.mock.calls).toMatchObject([
+      ['Reconciled the ledger', { walletCount: 3, mismatchCount: 0, walletTotalCents: 700 }],
+      ['Employer account total', { owedCents: 700 }],
+    ]);
+  });
+
+  test('reads only the unsaved page when it resumes a day later', async () => {
+    await crashAfterPages(2);
+    for (const worker of workers) await creditWallet(server, worker, 1);
+    server.clock.advanceBy({ hours: 24 });
+
+    await reconcileLedgerDaily(server, pageSize);
+
+    expect(server.logger.info).toHaveBeenCalledWith(
+      'Reconciled the ledger',
+      expect.objectContaining({ mismatchCount: 0, walletTotalCents: 701 }),
+    );
+  });
 });

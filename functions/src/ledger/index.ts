@@ -1,8 +1,9 @@
 import type { Area } from '../definitions';
-import { logReconciliation } from './logReconciliation';
 import { reconcileLedger } from './reconcileLedger';
+import { reconcileLedgerDaily } from './reconcileLedgerDaily';
 
 export const ledgerArea = {
-  callables: { reconcileLedger },
-  scheduledJobs: { reconcileLedgerDaily: { schedule: '30 4 * * *', run: logReconciliation } },
+  callables: { reconcileLedger: (dependencies) => reconcileLedger(dependencies) },
+  // The first invocation of a day starts the run. The others resume it if it is incomplete.
+  scheduledJobs: { reconcileLedgerDaily: { schedule: '30 4-23 * * *', run: reconcileLedgerDaily } },
 } satisfies Area;

@@ -5,8 +5,8 @@ import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { commitPurchaseRow, creditWallet, listWalletMismatches } from '@/tests/fixtures/wallets';
 import { journalEntries } from './journal';
-import { logReconciliation } from './logReconciliation';
 import { reconcileLedger } from './reconcileLedger';
+import { reconcileLedgerDaily } from './reconcileLedgerDaily';
 
 let server;
 let member;
@@ -77,18 +77,69 @@ describe.each([
   });
 });
 
-test('reports money whose wallet document is missing', async () => {
-  const report = await runWithCorruption(wallets, (reference) => reference.delete());
-
-  expect(report.mismatches).toMatchObject([{ balanceCents: 0, journalCents: 5_000 }]);
-});
-
 test('the daily job logs a mismatch as an error', async () => {
-  await runWithCorruption(wallets, addOneCent, logReconciliation);
+  await runWithCorruption(wallets, addOneCent, reconcileLedgerDaily);
 
   expect(server.logger.error.mock.calls).toMatchObject([
     [expect.stringContaining(member.id), { balanceCents: 5_001 }],
   ]);
+});
+
+test('the daily job counts a mismatch in its totals', async () => {
+  await runWithCorruption(wallets, addOneCent, reconcileLedgerDaily);
+
+  expect(server.logger.info).toHaveBeenCalledWith(
+    'Reconciled the ledger',
+    expect.objectContaining({ mismatchCount: 1 }),
+  );
+});
+
+test('continues after a malformed document, and reports its wallet', async () => {
+  const report = await runWithCorruption(journalEntries, (reference) =>
+    reference.update({ amountCents: '5000' }),
+  );
+
+  expect(report.mismatches).toMatchObject([{ walletId: member.id, journalCents: 0 }]);
+});
+
+describe('with three wallets', () => {
+  let sortedMembers;
+
+  beforeEach(async () => {
+    const options = { employer: member.employer, balanceCents: 5_000 };
+    sortedMembers = [
+      member,
+      await createTestMember(server, options),
+      await createTestMember(server, options),
+    ].sort((first, second) => (first.id < second.id ? -1 : 1));
+  });
+
+  test.each([1, 2, 3])('counts each once in pages of %i', async (pageSize) => {
+    expect(await reconcileLedger(server, pageSize)).toMatchObject({
+      mismatches: [],
+      walletCount: 3,
+      walletTotalCents: 15_000,
+      accountTotals: [{ account: `employer:${member.employerId}`, totalCents: -15_000 }],
+    });
+  });
+
+  test.each([
+    ['before the first page', 0],
+    ['between two pages', 1],
+    ['after the last page', 2],
+  ])('reports a missing wallet %s', async (_description, index) => {
+    member = sortedMembers[index];
+
+    const report = await runWithCorruption(
+      wallets,
+      (reference) => reference.delete(),
+      () => reconcileLedger(server, 1),
+    );
+
+    expect(report.mismatches).toEqual([
+      { walletId: member.id, balanceCents: 0, journalCents: 5_000, historyCents: 5_000 },
+    ]);
+  });
 });
 
 test('lists card shortfalls', async () => {

@@ -1,0 +1,79 @@
+import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
+import { createTestServer } from '@/tests/fixtures/testServer';
+import { commitPurchaseRow } from '@/tests/fixtures/wallets';
+import { reconcileLedgerDaily } from './reconcileLedgerDaily';
+
+const PAGE_SIZE = 1;
+
+let server, member;
+
+beforeEach(async () => {
+  server = createTestServer();
+  member = await createTestMember(server, { balanceCents: 5_000 });
+  await createTestMember(server, { employer: member.employer, balanceCents: 700 });
+});
+
+function listLogEntries(expectedMessage) {
+  return server.logger.info.mock.calls
+    .filter(([message]) => message === expectedMessage)
+    .map(([, fields]) => fields);
+}
+
+test('logs the totals of all pages', async () => {
+  await commitPurchaseRow(server, member, { amountCents: -5_200 }, { allowShortfall: true });
+
+  await reconcileLedgerDaily(server, PAGE_SIZE);
+
+  expect(listLogEntries('Reconciled the ledger')).toEqual([
+    { walletCount: 2, mismatchCount: 0, walletTotalCents: 700, shortfallTotalCents: 200 },
+  ]);
+});
+
+test('logs what an employer owes across pages', async () => {
+  await reconcileLedgerDaily(server, PAGE_SIZE);
+
+  expect(listLogEntries('Employer account total')).toEqual([
+    { employerId: member.employerId, name: 'Harbour & Pine', owedCents: 5_700 },
+  ]);
+});
+
+test('logs a closed account that holds money', async () => {
+  await setMemberStatus(server, member, 'closed');
+
+  await reconcileLedgerDaily(server, PAGE_SIZE);
+
+  expect(listLogEntries('Closed account needs a payout')).toEqual([
+    { memberId: member.id, balanceCents: 5_000 },
+  ]);
+});
+
+test('does not run again before midnight in Toronto', async () => {
+  await reconcileLedgerDaily(server, PAGE_SIZE);
+  server.clock.advanceBy({ hours: 11, minutes: 59 });
+
+  await reconcileLedgerDaily(server, PAGE_SIZE);
+
+  expect(listLogEntries('Reconciled the ledger')).toHaveLength(1);
+});
+
+test('starts from zero on the next day', async () => {
+  await reconcileLedgerDaily(server, PAGE_SIZE);
+  server.clock.advanceBy({ hours: 12 });
+
+  await reconcileLedgerDaily(server, PAGE_SIZE);
+
+  expect(listLogEntries('Reconciled the ledger')).toMatchObject([
+    { walletTotalCents: 5_700 },
+    { walletTotalCents: 5_700 },
+  ]);
+});
+
+test('counts each wallet once when two invocations overlap', async () => {
+  await Promise.all([
+    reconcileLedgerDaily(server, PAGE_SIZE),
+    reconcileLedgerDaily(server, PAGE_SIZE),
+  ]);
+
+  const totals = listLogEntries('Reconciled the ledger').map((entry) => entry.walletTotalCents);
+  expect(new Set(totals)).toEqual(new Set([5_700]));
+});
