@@ -3,6 +3,7 @@ import { transactions } from '@/domain/transactions/transaction';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
 import { createTestMember, setMemberStatus } from '@/tests/fixtures/members';
 import { createTestServer } from '@/tests/fixtures/testServer';
+import { sendToMember } from '@/tests/fixtures/transfers';
 import { commitPurchaseRow, creditWallet, listWalletMismatches } from '@/tests/fixtures/wallets';
 import { journalEntries } from './journal';
 import { reconcileLedger } from './reconcileLedger';
@@ -175,4 +176,24 @@ test('does not report payments made while it runs as mismatches', async () => {
   const [mismatches] = await Promise.all([collectMismatches(), sendPayments()]);
 
   expect(mismatches).toEqual([]);
+});
+
+test('counts a transfer between two pages once', async () => {
+  const recipient = await createTestMember(server);
+  let isSending = true;
+  async function sendTransfers() {
+    for (let index = 0; index < 20; index += 1) {
+      await sendToMember(server, member, recipient, { amountCents: 100 });
+    }
+    isSending = false;
+  }
+  async function collectTotals() {
+    const totals = new Set();
+    while (isSending) totals.add((await reconcileLedger(server, 1)).walletTotalCents);
+    return totals;
+  }
+
+  const [totals] = await Promise.all([collectTotals(), sendTransfers()]);
+
+  expect(totals).toEqual(new Set([5_000]));
 });
