@@ -52,6 +52,11 @@ function printDispute(dispute: DisputeSummary): void {
   printLine(
     `  Purchase: ${formatDollars(dispute.amountCents)} at ${dispute.merchant}, ${formatDollars(dispute.unrefundedCents)} not refunded`,
   );
+  if (dispute.unlinkedRefundCents > 0) {
+    printLine(
+      `  Check first: this merchant has since refunded ${formatDollars(dispute.unlinkedRefundCents)} without naming a purchase. It may be for this one.`,
+    );
+  }
   printLine(`  Reason: ${labelByReason[dispute.reason]}`);
   printLine(`${formatBlockQuote(dispute.details)}\n`);
 }

@@ -47,6 +47,8 @@ export interface DisputeSummary {
   amountCents: number;
   /** The most that an approval can credit now. */
   unrefundedCents: number;
+  /** The merchant's refunds since the purchase that match no purchase, and may belong to this one. */
+  unlinkedRefundCents: number;
   reason: DisputeReason;
   details: string;
   createdAt: string;

@@ -74,6 +74,17 @@ test('lists an open dispute', async () => {
   expect(stdout).toContain(`Dispute ${purchase.id}`);
 });
 
+test('warns of an unlinked refund before an approval', async () => {
+  const member = await createCardholder(server);
+  const purchase = await createPostedPurchase(server, member.card, 4_000);
+  await purchase.refund(1_500, { authorizationId: null });
+  await disputePurchase(server, member, purchase);
+
+  const { stdout } = await runAdminCommand(client, ['approve-dispute', purchase.id]);
+
+  expect(stdout).toContain('Check first: this merchant has since refunded $15.00');
+});
+
 test('credits the amount of an approved dispute', async () => {
   const { member, purchase } = await createDispute();
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { declineDispute, disputePurchase } from '@/tests/fixtures/disputes';
-import { createCardholder, preparePurchase } from '@/tests/fixtures/purchases';
+import { createCardholder, preparePurchase, sendCardEvent } from '@/tests/fixtures/purchases';
 import { supportAgent } from '@/tests/fixtures/support';
 import { createTestServer } from '@/tests/fixtures/testServer';
 import { listOpenDisputes } from './listOpenDisputes';
@@ -47,6 +47,43 @@ test('reports what a refund has left of the disputed amount', async () => {
   await purchase.refund(1_500);
 
   expect(await listPage()).toMatchObject({ disputes: [{ unrefundedCents: 2_500 }] });
+});
+
+describe('unlinkedRefundCents', () => {
+  const sendUnlinkedRefund = (fields) =>
+    sendCardEvent(server, member.card, { type: 'refund', amountCents: 1_500, ...fields });
+
+  test('counts an unlinked refund between the purchase and its dispute', async () => {
+    const purchase = preparePurchase(server, member.card);
+    await purchase.capture(4_000);
+    await sendUnlinkedRefund();
+    server.clock.advanceBy({ hours: 1 });
+    await disputePurchase(server, member, purchase);
+
+    expect(await listPage()).toMatchObject({ disputes: [{ unlinkedRefundCents: 1_500 }] });
+  });
+
+  test('omits a refund from before the purchase', async () => {
+    await sendUnlinkedRefund();
+    server.clock.advanceBy({ hours: 1 });
+    await createDisputedPurchase(4_000);
+
+    expect(await listPage()).toMatchObject({ disputes: [{ unlinkedRefundCents: 0 }] });
+  });
+
+  test('omits a refund from another merchant', async () => {
+    await createDisputedPurchase(4_000);
+    await sendUnlinkedRefund({ merchant: { id: 'other', name: 'Marché', mcc: '5411' } });
+
+    expect(await listPage()).toMatchObject({ disputes: [{ unlinkedRefundCents: 0 }] });
+  });
+
+  test('omits a linked refund', async () => {
+    const purchase = await createDisputedPurchase(4_000);
+    await purchase.refund(1_500);
+
+    expect(await listPage()).toMatchObject({ disputes: [{ unlinkedRefundCents: 0 }] });
+  });
 });
 
 test('continues after 50 disputes from the cursor', async () => {

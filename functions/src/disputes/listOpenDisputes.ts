@@ -3,7 +3,9 @@ import type { DisputeSummary } from '@/domain/disputes/api';
 import { disputes, type Dispute } from '@/domain/disputes/dispute';
 import { RefusalError } from '@/domain/errors';
 import { members } from '@/domain/members/member';
+import { sumCents } from '@/domain/money';
 import { getUnrefundedCents } from '@/domain/transactions/authorization';
+import { transactions } from '@/domain/transactions/transaction';
 import type { StaffCaller } from '../callables/caller';
 import type { Database } from '../database/Database';
 import { listDocuments } from '../database/paging';
@@ -12,11 +14,29 @@ import { cardAuthorizations } from '../transactions/purchase';
 
 const PAGE_SIZE = 50;
 
+async function sumUnlinkedRefunds(database: Database, { id, memberId }: Dispute): Promise<number> {
+  const purchaseRow = await database.getDocument(transactions, id);
+  const refundRows = await listDocuments(
+    database
+      .getCollection(transactions)
+      .where('memberId', '==', memberId)
+      .where('type', '==', 'refund')
+      .where('createdAt', '>=', purchaseRow.createdAt)
+      .orderBy('createdAt', 'desc'),
+  );
+  return sumCents(
+    refundRows
+      .filter((row) => row.merchantId === purchaseRow.merchantId && !row.relatedTransactionId)
+      .map((row) => row.amountCents),
+  );
+}
+
 async function summarizeDispute(database: Database, dispute: Dispute): Promise<DisputeSummary> {
   const { id, memberId, merchant, amountCents, reason, details, createdAt } = dispute;
-  const [member, authorization] = await Promise.all([
+  const [member, authorization, unlinkedRefundCents] = await Promise.all([
     database.getDocument(members, memberId),
     database.getDocument(cardAuthorizations, id),
+    sumUnlinkedRefunds(database, dispute),
   ]);
   return {
     disputeId: id,
@@ -25,6 +45,7 @@ async function summarizeDispute(database: Database, dispute: Dispute): Promise<D
     merchant,
     amountCents,
     unrefundedCents: getUnrefundedCents(authorization),
+    unlinkedRefundCents,
     reason,
     details,
     createdAt: createdAt.toISOString(),
