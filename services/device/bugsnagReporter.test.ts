@@ -1,15 +1,19 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-import NetInfo from '@react-native-community/netinfo';
+import Bugsnag from '@bugsnag/expo';
 import { startBugsnagReporter } from './bugsnagReporter';
 
+let reporter, reports, handleResponse;
+
 const collector = http.createServer(async (request, response) => {
-  const { events } = await json(request);
-  response.end();
-  collector.emit('report', events[0]);
+  if (request.method === 'POST') {
+    const { events } = await json(request);
+    reports.push(events[0]);
+    collector.emit('report', events[0]);
+  }
+  handleResponse(response);
 });
-let reporter;
 
 // Bugsnag starts once per process.
 beforeAll(async () => {
@@ -19,6 +23,11 @@ beforeAll(async () => {
     apiKey: '0'.repeat(32),
     endpoints: { notify: url, sessions: url },
   });
+});
+
+beforeEach(() => {
+  reports = [];
+  handleResponse = (response) => response.end();
 });
 
 afterAll(() => {
@@ -57,13 +66,23 @@ test('sends no breadcrumbs', async () => {
   expect((await sendReport(new Error('Failed'))).breadcrumbs).toEqual([]);
 });
 
-test('drops a report while offline', async () => {
-  NetInfo.fetch.mockResolvedValueOnce({ isConnected: false });
-  reporter.reportError(new Error('Offline failure'));
+test.each([
+  ['fail', (response) => response.destroy()],
+  ['get no response', () => {}],
+])('drops a report while requests %s', async (_description, handleOfflineResponse) => {
+  handleResponse = handleOfflineResponse;
 
-  const firstReport = await sendReport(new Error('Online failure'));
+  // Bugsnag calls back once it has dropped the report, or has tried to send it.
+  await new Promise((resolve) => Bugsnag.notify(new Error('Failed'), undefined, resolve));
 
-  expect(firstReport.exceptions[0].errorMessage).toBe('Online failure');
+  expect(reports).toEqual([]);
+});
+
+test('sends a report to an endpoint that refuses the method of the probe', async () => {
+  handleResponse = (response) =>
+    response.writeHead(response.req.method === 'POST' ? 202 : 405).end();
+
+  expect((await sendReport(new Error('Failed'))).exceptions[0].errorMessage).toBe('Failed');
 });
 
 test('accepts a report when there is no API key', () => {

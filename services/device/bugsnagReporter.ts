@@ -1,6 +1,9 @@
 import Bugsnag, { type Config, type Event } from '@bugsnag/expo';
-import NetInfo from '@react-native-community/netinfo';
 import type { CrashReporter } from './crashReporter';
+
+const DEFAULT_NOTIFY_URL = 'https://notify.bugsnag.com';
+/** React Native's handler of a fatal error waits for the probe. */
+const PROBE_TIMEOUT_MS = 3_000;
 
 /** Matches in every email address, phone number, amount, ID and token. */
 const SENSITIVE_WORD_PATTERN = /[\d@]|[\w-]{40}/;
@@ -18,10 +21,14 @@ function redactEvent(event: Event): void {
   for (const error of event.errors) error.errorMessage = redactText(error.errorMessage);
 }
 
-/** Returning false drops a report that Bugsnag would otherwise store and send later. */
-async function hasNetwork(): Promise<boolean> {
-  const { isConnected } = await NetInfo.fetch();
-  return isConnected === true;
+/** Returns true if `url` answers with any status. */
+async function isReachable(url: string): Promise<boolean> {
+  try {
+    await fetch(url, { method: 'HEAD', signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) });
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /**
@@ -33,6 +40,7 @@ export function startBugsnagReporter(
 ): CrashReporter {
   if (!settings?.apiKey) return { reportError: () => undefined };
 
+  const notifyUrl = settings.endpoints?.notify ?? DEFAULT_NOTIFY_URL;
   const client = Bugsnag.start({
     ...settings,
     autoTrackSessions: false,
@@ -40,7 +48,9 @@ export function startBugsnagReporter(
     enabledBreadcrumbTypes: [],
     redactedKeys: [THROWN_VALUE_KEY],
     logger: null,
-    onError: [redactEvent, hasNetwork],
+    // Returning false drops a report that Bugsnag would store and send later. The connection store
+    // cannot decide this: it tracks the server only while a member's screens are mounted.
+    onError: [redactEvent, () => isReachable(notifyUrl)],
   });
   return { reportError: (error) => client.notify(error) };
 }
