@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { cards } from '@/domain/card/card';
@@ -114,6 +115,10 @@ describe('typing', () => {
 });
 
 describe('lockout', () => {
+  let clock;
+
+  afterEach(() => clock?.mockRestore());
+
   test('the fifth wrong code starts a 30-minute countdown', async () => {
     const { app, member } = await openScanner();
     await failActivation(sharedServer, member, 4);
@@ -125,11 +130,12 @@ describe('lockout', () => {
 
   test('the scanner returns when the countdown ends', async () => {
     const { card } = await openScanner();
-    const activationLockedUntil = new Date(Date.now() + 4_000);
-
+    const activationLockedUntil = addMinutes(new Date(), 30);
     await sharedServer.database.getRef(cards, card.id).update({ activationLockedUntil });
-
     await screen.findByText('Activation is paused');
+
+    clock = jest.spyOn(Date, 'now').mockReturnValue(activationLockedUntil.getTime());
+
     expect(await screen.findByText('Scan the QR code')).toBeOnTheScreen();
   });
 });
