@@ -103,11 +103,12 @@ describe('the confirmation', () => {
   test('reports its outcome to a member who left after a lost response', async () => {
     const app = await renderApp({ member: await createWorkerWithWages(), url: '/get-pay' });
     app.network.interceptCalls('createAdvance', 'dropResponse');
+    app.network.interceptCalls('cancelUncommittedRequest', 'dropRequest');
     await confirmAdvance('30');
 
     await pressControl('Back to Home');
     await screen.findByText('Wallet balance');
-    app.network.interceptCalls('createAdvance', 'forward');
+    app.network.interceptCalls('cancelUncommittedRequest', 'forward');
 
     expect(await screen.findByText('$30.00 of early pay is in your wallet.')).toBeOnTheScreen();
   });
