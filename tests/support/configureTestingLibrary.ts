@@ -11,3 +11,6 @@ afterAll(cleanupAsync);
 
 // React captures a stack for each element that it creates, and Jest raises the depth to 100 frames.
 Error.stackTraceLimit = 10;
+
+// The preset wraps `Date.now` in a mock, which would record a call for each component rendered.
+performance.now = Date.now;
