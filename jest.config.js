@@ -11,6 +11,7 @@ const esmOnlyPackages = [
   'is-port-reachable',
   'p-map',
   'p-retry',
+  'p-timeout',
   'p-wait-for',
   'superjson',
   // execa and its dependencies
