@@ -10,16 +10,13 @@ import {
   PressableScale,
   RowText,
 } from '@/components/common';
-import { maxFontScales } from '@/constants/fonts';
 import { sizes, spacing } from '@/constants/layout';
 import type { NearbyAtm } from '@/domain/atms/nearestAtms';
 import { roundDistance } from '@/domain/atms/position';
-import { useFontScale } from '@/hooks/common/useFontScale';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useToast } from '@/hooks/common/useToast';
 import { buildMapsLink } from '@/services/device/mapsLink';
-
-const MIN_DISTANCE_WIDTH = 56;
 
 interface AtmRowProps {
   atm: NearbyAtm;
@@ -31,7 +28,7 @@ export function AtmRow({ atm, isCityShown }: AtmRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const toast = useToast();
-  const distanceFontScale = useFontScale(maxFontScales.heading);
+  const hasLargeText = useHasLargeText();
   const { value, unit } = roundDistance(atm.distanceKm);
   const distance = t(`atms.distance.${unit}`, { value });
   const address = isCityShown ? `${atm.address}, ${atm.city}` : atm.address;
@@ -52,8 +49,7 @@ export function AtmRow({ atm, isCityShown }: AtmRowProps): ReactElement {
         variant="detail"
         weight="semibold"
         tone="accent"
-        maxFontSizeMultiplier={maxFontScales.heading}
-        style={{ minWidth: MIN_DISTANCE_WIDTH * distanceFontScale }}
+        style={hasLargeText ? styles.distanceLine : styles.distanceColumn}
       >
         {distance}
       </AppText>
@@ -66,6 +62,14 @@ export function AtmRow({ atm, isCityShown }: AtmRowProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingVertical: 14 },
+  row: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: 14,
+  },
+  distanceColumn: { minWidth: 56 },
+  distanceLine: { width: '100%' },
   directionsIcon: { ...getCircleStyle(sizes.touchTarget), ...getSurfaceStyle(colors) },
 }));

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import type { ThemeColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { getToneColor, type Tone } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
@@ -42,6 +43,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   size?: 'regular' | 'compact';
+  /** Omitted in large text, which needs its width. */
   icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   isPending?: boolean;
@@ -65,6 +67,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { tone, fill } = (isDisabled ? disabledAppearances : enabledAppearances)[variant];
 
   return (
@@ -82,11 +85,12 @@ export function Button({
         style={[
           styles.button,
           (size === 'compact' || !fill) && styles.compact,
+          hasLargeText && styles.largeText,
           fill && { backgroundColor: colors[fill] },
         ]}
       >
         {isPending && <ActivityIndicator aria-hidden color={getToneColor(colors, tone)} />}
-        {!isPending && icon && <Icon icon={icon} tone={tone} />}
+        {!isPending && !hasLargeText && icon && <Icon icon={icon} tone={tone} />}
         <AppText variant="button" tone={tone} align="center" style={styles.label}>
           {label}
         </AppText>
@@ -108,5 +112,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   compact: { minHeight: 48, paddingHorizontal: 22 },
+  largeText: { borderRadius: radii.hero, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

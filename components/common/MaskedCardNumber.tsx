@@ -10,6 +10,7 @@ import { MaskDots } from './MaskDots';
 
 interface MaskedCardNumberProps {
   last4: string;
+  /** `large` is for the card's face, which does not grow with the text size. */
   size?: 'regular' | 'large';
   tone?: Tone;
 }
@@ -29,6 +30,7 @@ export function MaskedCardNumber({
         variant={isLarge ? 'heading' : 'detail'}
         weight={isLarge ? 'semibold' : 'medium'}
         tone={tone}
+        allowFontScaling={!isLarge}
         style={isLarge && styles.largeDigits}
       >
         {last4}

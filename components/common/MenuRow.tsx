@@ -30,7 +30,7 @@ interface MenuRowProps {
   'aria-label'?: string;
 }
 
-/** A row of settings; with large text the value moves under the title. */
+/** A row of settings; large text takes the icon's width, and the value moves under the title. */
 export function MenuRow({
   title,
   subtitle,
@@ -59,7 +59,7 @@ export function MenuRow({
       onPress={onPress}
       style={menuRowStyles.row}
     >
-      {icon ? <Icon icon={icon} tone={tone} /> : leading}
+      {!isStacked && (icon ? <Icon icon={icon} tone={tone} /> : leading)}
       <RowText title={title} titleTone={tone} subtitle={isStacked ? stackedSubtitle : subtitle} />
       {value && !isStacked ? (
         <AppText variant="label" tone="muted" align="right" style={menuRowStyles.value}>

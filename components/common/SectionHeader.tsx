@@ -47,6 +47,6 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xs },
+  row: { alignItems: 'center', columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap' },
+  text: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
 });

@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { playHaptic } from '@/services/device/haptics';
 
 import { Icon } from './Icon';
 import { menuRowStyles } from './menuRowStyles';
 import { RowContainer } from './RowContainer';
 import { RowText } from './RowText';
-import { Spinner } from './Spinner';
 import { SwitchTrack } from './SwitchTrack';
 
 interface SwitchRowProps {
@@ -18,7 +18,7 @@ interface SwitchRowProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
-  /** Shows a spinner in place of `icon`, and ignores presses. */
+  /** Shows a spinner and ignores presses. */
   isPending?: boolean;
 }
 
@@ -32,6 +32,8 @@ export function SwitchRow({
   isDisabled = false,
   isPending = false,
 }: SwitchRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   function toggleValue(): void {
     playHaptic('selection');
     onChange(!isOn);
@@ -48,10 +50,10 @@ export function SwitchRow({
       onPress={toggleValue}
       style={menuRowStyles.row}
     >
-      {isPending ? <Spinner /> : icon && <Icon icon={icon} />}
+      {icon && !hasLargeText && <Icon icon={icon} />}
       <RowText title={title} subtitle={subtitle} />
       <View style={menuRowStyles.control}>
-        <SwitchTrack isOn={isOn} isDisabled={isDisabled} />
+        <SwitchTrack isOn={isOn} isDisabled={isDisabled} isPending={isPending} />
       </View>
     </RowContainer>
   );

@@ -9,6 +9,7 @@ import { spacing } from '@/constants/layout';
 import { getLocalDate } from '@/domain/calendar';
 import type { Dispute } from '@/domain/disputes/dispute';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useDispute } from '@/hooks/disputes/useDispute';
 
 const appearanceByStatus = {
@@ -26,6 +27,7 @@ interface DisputeStatusProps {
 export function DisputeStatus({ transactionId, status }: DisputeStatusProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { data: dispute } = useDispute(transactionId);
 
   function getOutcomeMessage(): string | null {
@@ -40,7 +42,7 @@ export function DisputeStatus({ transactionId, status }: DisputeStatusProps): Re
   return (
     <Panel style={styles.panel}>
       <View accessible style={styles.outcome}>
-        <IconCircle {...appearanceByStatus[status]} />
+        {!hasLargeText && <IconCircle {...appearanceByStatus[status]} />}
         <RowText title={t(`disputes.status.${status}`)} subtitle={getOutcomeMessage()} />
       </View>
       {dispute && (

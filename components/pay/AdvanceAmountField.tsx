@@ -46,27 +46,28 @@ export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): React
         <View aria-hidden style={isEditing && styles.invisible}>
           <Amount cents={amountCents ?? 0} size="large" tone={tone} align="center" />
         </View>
-        <TypedCurrencySymbol typedText={typedText} fontSize={amountFontSizes[size]} tone={tone} />
-        <BareTextInput
-          ref={inputRef}
-          aria-label={t('pay.amount.fieldLabel')}
-          accessibilityValue={{ text: typedText || formattedAmount }}
-          value={typedText}
-          placeholder={isFocused ? formattedAmount : undefined}
-          onChangeText={amount.setTypedText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={finishEditing}
-          allowFontScaling={false}
-          autoComplete="off"
-          enterKeyHint="done"
-          inputMode="decimal"
-          maxLength={MAX_TEXT_LENGTH}
-          style={[
-            StyleSheet.absoluteFill,
-            styles.input,
-            { color: getToneColor(colors, tone), fontSize: amountFontSizes[size] },
-          ]}
-        />
+        <TypedCurrencySymbol typedText={typedText} fontSize={amountFontSizes[size]} tone={tone}>
+          <BareTextInput
+            ref={inputRef}
+            aria-label={t('pay.amount.fieldLabel')}
+            accessibilityValue={{ text: typedText || formattedAmount }}
+            value={typedText}
+            placeholder={isFocused ? formattedAmount : undefined}
+            onChangeText={amount.setTypedText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={finishEditing}
+            allowFontScaling={false}
+            autoComplete="off"
+            enterKeyHint="done"
+            inputMode="decimal"
+            maxLength={MAX_TEXT_LENGTH}
+            style={[
+              StyleSheet.absoluteFill,
+              styles.input,
+              { color: getToneColor(colors, tone), fontSize: amountFontSizes[size] },
+            ]}
+          />
+        </TypedCurrencySymbol>
       </View>
     </Pressable>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common';
 import { AMOUNT_FRACTION_SCALE, AMOUNT_LINE_HEIGHT_EM } from '@/constants/fonts';
@@ -6,55 +6,67 @@ import { spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/common/useFormatters';
 
+const SYMBOL_WIDTH_EM = 0.7;
+
 interface TypedCurrencySymbolProps {
   typedText: string;
   fontSize: number;
   tone: Tone;
+  /** A centred input that fills its parent. */
+  children: ReactNode;
 }
 
 /**
- * Draws "$" beside the text of a centred input that covers the same area. A hidden copy of the text
- * positions it, so the symbol is never part of what the member edits.
+ * Draws "$" beside the text of an input. A hidden copy of the text positions it, so the symbol is
+ * never part of what the member edits.
  */
 export function TypedCurrencySymbol({
   typedText,
   fontSize,
   tone,
-}: TypedCurrencySymbolProps): ReactElement | null {
+  children,
+}: TypedCurrencySymbolProps): ReactElement {
   const isSuffix = useFormatters().language === 'fr';
-  if (typedText === '' || typedText.includes('$')) return null;
-
-  const lineStyle = { fontSize, lineHeight: fontSize * AMOUNT_LINE_HEIGHT_EM };
+  const hasSymbol = typedText !== '' && !typedText.includes('$');
+  const symbolFontSize = isSuffix ? fontSize * AMOUNT_FRACTION_SCALE : fontSize;
+  const lineHeight = fontSize * AMOUNT_LINE_HEIGHT_EM;
+  // The inset centres the text and the symbol together.
+  const inset = hasSymbol ? symbolFontSize * SYMBOL_WIDTH_EM : 0;
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
-      <View style={[styles.row, isSuffix && styles.reversed]}>
-        <AppText
-          allowFontScaling={false}
-          align={isSuffix ? 'left' : 'right'}
-          tone={isSuffix && tone === 'default' ? 'muted' : tone}
-          weight="semibold"
-          style={[
-            styles.side,
-            lineStyle,
-            isSuffix && { fontSize: fontSize * AMOUNT_FRACTION_SCALE },
-          ]}
-        >
-          $
-        </AppText>
-        <AppText allowFontScaling={false} weight="semibold" style={[styles.hidden, lineStyle]}>
-          {typedText}
-        </AppText>
-        <View style={styles.side} />
-      </View>
+    <View style={[styles.container, isSuffix ? { right: inset } : { left: inset }]}>
+      {hasSymbol && (
+        <View aria-hidden style={[styles.row, isSuffix && styles.reversed]}>
+          <View style={[styles.side, !isSuffix && styles.reversed]}>
+            <AppText
+              allowFontScaling={false}
+              align="center"
+              tone={isSuffix && tone === 'default' ? 'muted' : tone}
+              weight="semibold"
+              style={{ fontSize: symbolFontSize, lineHeight, width: inset }}
+            >
+              $
+            </AppText>
+          </View>
+          <AppText
+            allowFontScaling={false}
+            weight="semibold"
+            style={[styles.hidden, { fontSize, lineHeight }]}
+          >
+            {typedText}
+          </AppText>
+          <View style={styles.side} />
+        </View>
+      )}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'center' },
+  container: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
   row: { alignItems: 'baseline', flexDirection: 'row' },
-  reversed: { flexDirection: 'row-reverse', gap: spacing.xs },
-  side: { flex: 1 },
+  reversed: { flexDirection: 'row-reverse' },
+  side: { flex: 1, flexDirection: 'row' },
   hidden: { opacity: 0 },
 });

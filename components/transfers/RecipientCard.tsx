@@ -22,7 +22,7 @@ export function RecipientCard({
 
   return (
     <Panel style={styles.card}>
-      <Avatar name={recipientName} variant="contact" />
+      {!hasLargeText && <Avatar name={recipientName} variant="contact" />}
       <RowText title={recipientName} subtitle={contact && formatContact(contact)} />
       {onChange &&
         (hasLargeText ? (

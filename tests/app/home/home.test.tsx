@@ -40,6 +40,15 @@ test('keeps the balance hidden after a restart', async () => {
   expect(screen.queryByText('$50.00')).toBeNull();
 });
 
+test('hides the amounts of the latest transactions with the balance', async () => {
+  await renderApp({ member: await createTestMember(sharedServer, { balanceCents: 5_000 }) });
+  await screen.findByText('+$50.00');
+
+  await pressControl('Wallet balance, $50.00');
+
+  expect(screen.queryByText('+$50.00')).toBeNull();
+});
+
 test('counts the days to payday', async () => {
   await renderApp({ member: await createWorkerWithWages() });
 

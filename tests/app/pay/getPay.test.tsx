@@ -71,7 +71,9 @@ describe('the confirmation', () => {
 
     await openConfirmation('30');
 
-    expect(await screen.findByText(/^The first \$12\.00 repays a card/)).toBeOnTheScreen();
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /^The first \$12\.00 repays a card .*That leaves \$18\.00 for your wallet\.$/,
+    );
   });
 
   test('sends once for a double tap', async () => {

@@ -4,7 +4,7 @@ import { pressControl, typeInField } from '@/tests/app/support/interactions';
 export async function openConfirmation(amountText) {
   await typeInField('Amount', amountText);
   await pressControl('Continue');
-  await screen.findByText('To your wallet, right now');
+  await screen.findByText('Deducted on payday');
 }
 
 export async function confirmAdvance(amountText) {
