@@ -1,12 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
-const MAX_WINDOW_HEIGHT_RATIO = 0.55;
+const MAX_VISIBLE_HEIGHT_RATIO = 0.55;
+
+function BoundedScrollView({ children }: { children: ReactNode }): ReactElement {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_VISIBLE_HEIGHT_RATIO;
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      persistentScrollbar
+      style={{ maxHeight }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 interface FooterProps {
   children: ReactNode;
@@ -20,7 +37,6 @@ interface FooterProps {
 export function Footer({ children, hasDivider, onHeightChange, style }: FooterProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const actions = <View style={styles.actions}>{children}</View>;
 
   return (
@@ -28,18 +44,7 @@ export function Footer({ children, hasDivider, onHeightChange, style }: FooterPr
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.footer, hasDivider && styles.divided, style]}
     >
-      {hasLargeText ? (
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          persistentScrollbar
-          style={{ maxHeight }}
-        >
-          {actions}
-        </ScrollView>
-      ) : (
-        actions
-      )}
+      {hasLargeText ? <BoundedScrollView>{actions}</BoundedScrollView> : actions}
     </View>
   );
 }

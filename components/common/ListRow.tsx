@@ -7,6 +7,7 @@ import type { Tone } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 
 import { AppText } from './AppText';
+import { MaskDots } from './MaskDots';
 import { RowContainer } from './RowContainer';
 import { RowText } from './RowText';
 
@@ -24,6 +25,8 @@ interface ListRowProps {
   amountTone?: Tone;
   /** Strikes `amount` through, for money that did not move. */
   isAmountStruck?: boolean;
+  /** Draws dots in place of `amount`, which only a screen reader then gets. */
+  isAmountMasked?: boolean;
   caption?: string | null;
   captionTone?: Tone;
   /** An element at the end; it may be a control only when the row has no `onPress`. */
@@ -42,6 +45,7 @@ export function ListRow({
   subtitleTone,
   amount,
   isAmountStruck = false,
+  isAmountMasked = false,
   amountTone = isAmountStruck ? 'muted' : 'default',
   caption,
   captionTone = 'muted',
@@ -52,7 +56,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowWindow();
-  const isAmountLong = amount !== undefined && amount.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isAmountLong = !isAmountMasked && (amount?.length ?? 0) > MAX_INLINE_AMOUNT_LENGTH;
   const isStacked = hasLargeText || (isNarrow && isAmountLong);
 
   return (
@@ -66,7 +70,12 @@ export function ListRow({
       <RowText title={title} titleLineCount={2} subtitle={subtitle} subtitleTone={subtitleTone} />
       {amount || caption ? (
         <View style={isStacked ? styles.stackedValues : styles.values}>
-          {amount ? (
+          {isAmountMasked && (
+            <View style={styles.mask}>
+              <MaskDots />
+            </View>
+          )}
+          {amount && !isAmountMasked ? (
             <AppText
               weight="semibold"
               tone={amountTone}
@@ -99,5 +108,6 @@ const styles = StyleSheet.create({
   stackedRow: { flexWrap: 'wrap' },
   values: { gap: 1, maxWidth: '45%' },
   stackedValues: { width: '100%' },
+  mask: { alignSelf: 'flex-end', paddingVertical: spacing.sm },
   struck: { textDecorationLine: 'line-through' },
 });

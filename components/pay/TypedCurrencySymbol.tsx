@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common';
 import { AMOUNT_FRACTION_SCALE, AMOUNT_LINE_HEIGHT_EM } from '@/constants/fonts';
-import { spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/common/useFormatters';
 

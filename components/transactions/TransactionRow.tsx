@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, MaskDots } from '@/components/common';
+import { ListRow } from '@/components/common';
 import type { Tone } from '@/constants/theme';
 import { getLocalDate } from '@/domain/calendar';
 import { isVoided } from '@/domain/transactions/rowState';
@@ -76,8 +76,8 @@ export function TransactionRow({
         .filter(Boolean)
         .join(' · ')}
       subtitleTone={row.declineReason ? 'negative' : 'muted'}
-      amount={isAmountHidden ? undefined : formattedAmount}
-      trailing={isAmountHidden && <MaskDots tone="muted" />}
+      amount={isAmountHidden ? t('common.amountHidden') : formattedAmount}
+      isAmountMasked={isAmountHidden}
       amountTone={row.amountCents > 0 ? 'positive' : undefined}
       isAmountStruck={isVoided(row)}
       isInPanel={isInPanel}

@@ -69,8 +69,8 @@ function createFormatters(language: Language, today: CalendarDate, t: TFunction)
       }),
     formatAbsoluteDateTime: (instant) =>
       t('dates.dayAndTime', {
-        day: formatCalendarDate(getLocalDate(instant), 'monthDayYear', language),
-        time: formatLocalTime(instant, language),
+        day: formatDate(getLocalDate(instant), 'monthDayYear'),
+        time: formatTime(instant),
       }),
   };
 }

@@ -21,7 +21,7 @@ export const pay: Translation<typeof english> = {
     leavesNet: 'Il restera <strong>{{amount}}</strong> le {{payday}}',
   },
   breakdown: {
-    earned: 'Gains de la période',
+    earned: 'Gains, {{range}}',
     employerLimit: 'Limite de l’employeur ({{percentage}}\u00A0%)',
     limit: 'Votre limite ({{percentage}}\u00A0%)',
     personalLimit: 'Votre limite personnelle',

@@ -90,3 +90,13 @@ test('offline, the next payday shows from the saved totals', async () => {
 
   expect(await findRow('Left for payday')).toHaveTextContent('Left for payday$160.00');
 });
+
+test('offline, the approved wages show without their hours', async () => {
+  const app = await renderApp({ member: await createWorkerWithWages() });
+  await screen.findByText('$100.00');
+  app.goOffline();
+
+  await pressControl('Earnings', 'tab');
+
+  expect(await findRow('Approved wages')).toHaveTextContent('Approved wages$200.00');
+});

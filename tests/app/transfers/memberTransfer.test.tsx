@@ -8,6 +8,7 @@ import { listMemberDocuments } from '@/tests/fixtures/documents';
 import { createTestMember, generateEmail } from '@/tests/fixtures/members';
 import { sharedServer } from '@/tests/fixtures/sharedServer';
 import { createSenderAndRecipient, sendToMember } from '@/tests/fixtures/transfers';
+import { setPhoneWindow } from '@/tests/support/setPhoneWindow';
 import { lookUpMember, pressDigits, renderMemberTransferReview } from './sendInteractions';
 
 /** Opens the keypad through a recent recipient, for a member who has $30 left. */
@@ -75,6 +76,24 @@ test('the recipient and the amount survive the review and a change of tab', asyn
   expect(screen.getByText('$20')).toBeOnTheScreen();
 });
 
+test.each([1, 2])('the recipient can be changed at a font scale of %d', async (fontScale) => {
+  setPhoneWindow({ fontScale });
+  await renderKeypad();
+
+  await pressControl('Change recipient');
+
+  expect(await screen.findByLabelText('Their mobile number or email')).toBeOnTheScreen();
+});
+
+test('a transfer can be sent in large text', async () => {
+  setPhoneWindow({ fontScale: 2 });
+  await renderMemberTransferReview();
+
+  await pressControl('Send $20.00');
+
+  expect(await screen.findByText('sent to Daniel O.')).toBeOnTheScreen();
+});
+
 test('leaving with a typed amount asks first', async () => {
   await renderKeypad();
   await pressDigits('5');
@@ -128,7 +147,7 @@ test('a shared receipt has only the details of the transfer', async () => {
   expect(share.mock.lastCall[0].message.split('\n')).toEqual([
     'Sunup transfer',
     '$20.00 to Daniel O.',
-    expect.stringMatching(/, \d{4} at /),
+    expect.stringMatching(/,\s\d{4} at /),
     'Note: Taxi',
     'Status: Delivered',
     expect.stringMatching(/^Reference: \w{4}-\w{4}$/),
