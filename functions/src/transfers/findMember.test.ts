@@ -48,6 +48,22 @@ test('refuses a revoked session', async () => {
   ).rejects.toMatchObject({ errorCode: 'unauthenticated' });
 });
 
+test('does not count the look-ups of a revoked session', async () => {
+  const server = createTestServer();
+  const { sender, recipient } = await createSenderAndRecipient(server);
+  const request = { contact: recipient.contact };
+  const sessionsRevokedAt = new Date('2027-01-08T16:00:00Z');
+  await server.database.getRef(members, sender.id).update({ sessionsRevokedAt });
+  const revokedCaller = { ...sender.caller, authenticatedAt: new Date('2027-01-08T15:00:00Z') };
+  for (let index = 0; index < 30; index += 1) {
+    await expect(findMember(server, revokedCaller, request)).rejects.toThrow();
+  }
+
+  expect(await findMember(server, sender.caller, request)).toMatchObject({
+    memberId: recipient.id,
+  });
+});
+
 test('does not tell a closed account that a contact is unknown', async () => {
   const server = createTestServer();
   const sender = await createTestMember(server);

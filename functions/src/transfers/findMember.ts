@@ -23,11 +23,8 @@ export async function findMember(
   { contact }: RequestOf<'findMember'>,
 ): Promise<ResponseOf<'findMember'>> {
   const { database } = dependencies;
-  const [callerMember] = await Promise.all([
-    database.getDocument(members, caller.memberId),
-    countAttempt(dependencies, lookupLimit, caller.memberId),
-  ]);
-  assertSessionValid(callerMember, caller);
+  assertSessionValid(await database.getDocument(members, caller.memberId), caller);
+  await countAttempt(dependencies, lookupLimit, caller.memberId);
 
   const member = await findMemberByContact(database, contact);
   assertCanReceive(member);
