@@ -6,8 +6,9 @@ import { formatExamples } from '@/cli/options';
 import { printLine, printTable } from '@/cli/terminal';
 
 async function reconcileLedger(client: StaffClient): Promise<void> {
+  const report = await client.call('reconcileLedger', {});
   const { walletCount, walletTotalCents, employers, shortfalls, closedAccounts, mismatches } =
-    await client.call('reconcileLedger', {});
+    report;
 
   printLine(
     `Owed to members: ${formatDollars(walletTotalCents)} in ${formatCount(walletCount, 'wallet')}`,
@@ -37,10 +38,16 @@ async function reconcileLedger(client: StaffClient): Promise<void> {
     Journal: (row) => formatDollars(row.journalCents),
     History: (row) => formatDollars(row.historyCents),
   });
+  printLine(`Skipped documents: ${report.skippedDocumentCount}`);
 
   if (mismatches.length > 0) {
     throw new CommandError(
       `The balance, journal and history differ in ${formatCount(mismatches.length, 'wallet')}.`,
+    );
+  }
+  if (report.skippedDocumentCount > 0) {
+    throw new CommandError(
+      `${formatCount(report.skippedDocumentCount, 'document')} could not be checked. See the server's error log.`,
     );
   }
 }
@@ -50,7 +57,7 @@ export function addReconcileCommands(program: Command, client: StaffClient): voi
     .command('reconcile')
     .summary('check every wallet, and print who owes what')
     .description(
-      'Checks every wallet against the journal and its history. It changes nothing, and fails if they differ.',
+      'Checks every wallet against the journal and its history. It changes nothing, and fails if they differ or a document is malformed.',
     )
     .addHelpText('after', formatExamples('reconcile'))
     .action(() => reconcileLedger(client));

@@ -16,6 +16,8 @@ export interface WalletTotals {
 export interface LedgerResponses {
   reconcileLedger: {
     mismatches: WalletTotals[];
+    /** Documents that are in no total, because they are malformed or name no wallet. */
+    skippedDocumentCount: number;
     walletCount: number;
     /** What Sunup owes to members. */
     walletTotalCents: number;

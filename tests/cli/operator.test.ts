@@ -98,3 +98,13 @@ test('prints what an employer owes', async () => {
 
   expect(stdout).toContain(`${member.employerId} │ $123.45`);
 });
+
+test('fails the reconciliation for a skipped document', async () => {
+  const reference = server.database.firestore.doc('journalEntries/malformed');
+  await reference.set({ amountCents: 100 });
+
+  const result = await runAdminCommand(client, ['reconcile']);
+  await reference.delete();
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('1 document') });
+});

@@ -31,6 +31,7 @@ export interface LedgerTotals {
   journalCentsByAccount: Map<string, number>;
   historyCentsByWalletId: Map<string, number>;
   closedMemberIds: Set<string>;
+  malformedDocumentCount: number;
   /** The start of the next page, or null after the last. */
   nextWalletId: string | null;
 }
@@ -63,12 +64,14 @@ async function sumLedger(
   const documentId = FieldPath.documentId();
   const walletQuery = selectRange(database.getCollection(wallets), documentId, startWalletId, null);
   const { docs } = await transaction.get(walletQuery.limit(pageSize + 1));
-  const pageWallets = parseDocuments(logger, docs.slice(0, pageSize));
+  const walletSnapshots = docs.slice(0, pageSize);
+  const pageWallets = parseDocuments(logger, walletSnapshots);
   const totals: LedgerTotals = {
     walletById: new Map(pageWallets.map((wallet) => [wallet.id, wallet])),
     journalCentsByAccount: new Map(),
     historyCentsByWalletId: new Map(),
     closedMemberIds: new Set(),
+    malformedDocumentCount: walletSnapshots.length - pageWallets.length,
     nextWalletId: docs[pageSize]?.id ?? null,
   };
 
@@ -80,7 +83,11 @@ async function sumLedger(
   ): Promise<void> {
     const rangeQuery = selectRange(query, walletIdField, startWalletId, totals.nextWalletId);
     const pages = iteratePages(rangeQuery, { pageSize: DOCUMENT_PAGE_SIZE, transaction });
-    for await (const page of pages) parseDocuments(logger, page).forEach(visitDocument);
+    for await (const snapshots of pages) {
+      const documents = parseDocuments(logger, snapshots);
+      documents.forEach(visitDocument);
+      totals.malformedDocumentCount += snapshots.length - documents.length;
+    }
   }
 
   const closedMembers = database.getCollection(members).where('status', '==', 'closed');
@@ -99,7 +106,7 @@ async function sumLedger(
   return totals;
 }
 
-/** Limits `query` to `startId` <= `field` < `endId`. A null bound is open. */
+/** Limits `query` to `startId` <= `field` < `endId`. A null bound is open. It selects only strings. */
 function selectRange<Document>(
   query: Query<Document>,
   field: string | FieldPath,
@@ -108,6 +115,7 @@ function selectRange<Document>(
 ): Query<Document> {
   let rangeQuery = query.orderBy(field);
   if (startId !== null) rangeQuery = rangeQuery.where(field, '>=', startId);
+  else if (typeof field === 'string') rangeQuery = rangeQuery.where(field, '>=', '');
   if (endId !== null) rangeQuery = rangeQuery.where(field, '<', endId);
   return rangeQuery;
 }

@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { wallets } from '@/domain/ledger/wallet';
 import { transactions } from '@/domain/transactions/transaction';
 import { listMemberDocuments } from '@/tests/fixtures/documents';
@@ -39,6 +40,7 @@ test('totals the wallets and each account of a consistent ledger', async () => {
 
   expect(await reconcileLedger(server)).toEqual({
     mismatches: [],
+    skippedDocumentCount: 0,
     walletCount: 2,
     walletTotalCents: 3_700,
     accountTotals: [
@@ -101,6 +103,40 @@ test('continues after a malformed document, and reports its wallet', async () =>
   );
 
   expect(report.mismatches).toMatchObject([{ walletId: member.id, journalCents: 0 }]);
+});
+
+describe.each([
+  ['a journal entry with a string amountCents', journalEntries, { amountCents: '5000' }],
+  ['a journal entry without memberId', journalEntries, { memberId: FieldValue.delete() }],
+  ['a journal entry with a null memberId', journalEntries, { memberId: null }],
+  ['a history row without walletId', transactions, { walletId: FieldValue.delete() }],
+  ['a wallet without balanceCents', wallets, { balanceCents: FieldValue.delete() }],
+])('%s', (_description, collection, changes) => {
+  const applyChanges = (reference) => reference.update(changes);
+
+  test('is counted as skipped in the report', async () => {
+    const report = await runWithCorruption(collection, applyChanges);
+
+    expect(report.skippedDocumentCount).toBe(1);
+  });
+
+  test('is logged with its collection', async () => {
+    await runWithCorruption(collection, applyChanges);
+
+    const messages = server.logger.error.mock.calls.map(([message]) => message);
+    expect(messages).toContainEqual(expect.stringContaining(collection.name));
+  });
+
+  test('is counted once in a daily run of two pages', async () => {
+    await createTestMember(server, { employer: member.employer });
+
+    await runWithCorruption(collection, applyChanges, () => reconcileLedgerDaily(server, 1));
+
+    expect(server.logger.info).toHaveBeenCalledWith(
+      'Reconciled the ledger',
+      expect.objectContaining({ skippedDocumentCount: 1 }),
+    );
+  });
 });
 
 describe('with three wallets', () => {

@@ -2,6 +2,7 @@ import type { ResponseOf } from '@/domain/api';
 import { sumCents } from '@/domain/money';
 import type { Dependencies } from '../dependencies';
 import { listEmployerTotals, mergeAccountTotals } from './accountTotals';
+import { countUnassignedDocuments } from './countUnassignedDocuments';
 import { getReadTime } from './readLedgerTotals';
 import { reconcileWalletPage, WALLET_PAGE_SIZE, type PageReport } from './reconcileWalletPage';
 
@@ -20,9 +21,12 @@ export async function reconcileLedger(
     startWalletId = report.nextWalletId;
   } while (startWalletId !== null);
 
+  const malformedCount = reports.reduce((count, report) => count + report.skippedDocumentCount, 0);
+  const unassignedCount = await countUnassignedDocuments(dependencies, readTime);
   const accountTotals = mergeAccountTotals(reports.flatMap((report) => report.accountTotals));
   return {
     mismatches: reports.flatMap((report) => report.mismatches),
+    skippedDocumentCount: malformedCount + unassignedCount,
     walletCount: reports.reduce((count, report) => count + report.walletCount, 0),
     walletTotalCents: sumCents(reports.map((report) => report.walletTotalCents)),
     accountTotals,

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../dependencies';
 import { listEmployerTotals } from './accountTotals';
+import { countUnassignedDocuments } from './countUnassignedDocuments';
 import { getReadTime } from './readLedgerTotals';
 import { reconcileWalletPage, WALLET_PAGE_SIZE } from './reconcileWalletPage';
 import {
@@ -31,8 +32,26 @@ export async function reconcileLedgerDaily(
       logger.info('Closed account needs a payout', account);
     }
     run = addPageToRun(run, report);
-    if (run.isComplete) await logTotals(dependencies, run);
+    if (run.isComplete) {
+      run = await addUnassignedDocuments(dependencies, run);
+      await logTotals(dependencies, run);
+    }
     await saveRun(database, run, clock.getCurrentTime());
+  }
+}
+
+/** Logs a failed count, which can time out on a large ledger and must not keep `run` from ending. */
+async function addUnassignedDocuments(
+  dependencies: Dependencies,
+  run: ReconciliationRun,
+): Promise<ReconciliationRun> {
+  const readTime = await getReadTime(dependencies.database);
+  try {
+    const unassignedCount = await countUnassignedDocuments(dependencies, readTime);
+    return { ...run, skippedDocumentCount: run.skippedDocumentCount + unassignedCount };
+  } catch (error) {
+    dependencies.logger.error('Counting the documents without a wallet ID failed', error);
+    return run;
   }
 }
 
@@ -41,14 +60,14 @@ async function logTotals(
   { database, logger }: Dependencies,
   run: ReconciliationRun,
 ): Promise<void> {
-  const { walletCount, mismatchCount, walletTotalCents, shortfallTotalCents } = run;
   const employerTotals = await listEmployerTotals(database, run.accountTotals);
 
   logger.info('Reconciled the ledger', {
-    walletCount,
-    mismatchCount,
-    walletTotalCents,
-    shortfallTotalCents,
+    walletCount: run.walletCount,
+    mismatchCount: run.mismatchCount,
+    skippedDocumentCount: run.skippedDocumentCount,
+    walletTotalCents: run.walletTotalCents,
+    shortfallTotalCents: run.shortfallTotalCents,
   });
   for (const employer of employerTotals) logger.info('Employer account total', employer);
 }

@@ -28,6 +28,7 @@ export async function reconcileWalletPage(
 
   return {
     mismatches,
+    skippedDocumentCount: ledger.malformedDocumentCount,
     walletCount: pageWallets.length,
     walletTotalCents: sumCents(pageWallets.map((wallet) => wallet.balanceCents)),
     accountTotals: [...ledger.journalCentsByAccount]
