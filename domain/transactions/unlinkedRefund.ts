@@ -1,17 +1,9 @@
-import { getHoldCents, getUnrefundedCents, type Authorization } from './authorization';
-
-interface UnlinkedRefund {
-  amountCents: number;
-  /** Every purchase of the member at the merchant that sent the refund. */
-  purchases: Authorization[];
-  /** The IDs of the purchases that are disputed as a duplicate charge. */
-  duplicateIds: string[];
-}
+import { getHoldCents, type Authorization } from './authorization';
 
 interface RefundMatch {
   /** The disputed purchase to which the refund is applied. Without one, it is paid in full. */
   purchase: Authorization | undefined;
-  /** The disputes that the refund may belong to and does not offset. */
+  /** The disputes that an operator must check. Empty if the match is certain. */
   ambiguousDisputeIds: string[];
 }
 
@@ -19,55 +11,27 @@ function isDisputed({ disputeStatus }: Authorization): boolean {
   return disputeStatus === 'open' || disputeStatus === 'approved';
 }
 
-/** Returns whether a dispute has credited, or can still credit, an amount that no refund has offset. */
-function canBePaidTwice(purchase: Authorization): boolean {
-  if (purchase.disputeStatus === 'open') return getUnrefundedCents(purchase) > 0;
-  return purchase.disputeCreditCents > 0;
+/** Returns an upper bound for a refund. It counts a hold, because a refund can precede its capture. */
+function getMaxRefundCents(purchase: Authorization): number {
+  // After a dispute, `refundedCents` can include an uncertain match, so it excludes no refund.
+  const certainRefundCents = purchase.disputeStatus ? 0 : purchase.refundedCents;
+  return purchase.capturedCents + getHoldCents(purchase) - certainRefundCents;
 }
 
-/** Counts a hold too, because a refund can arrive before its capture. */
-function getRefundableCents(purchase: Authorization): number {
-  return purchase.capturedCents + getHoldCents(purchase) - purchase.refundedCents;
-}
+/**
+ * Matches a refund without an `authorizationId` to one of the member's `purchases` at its merchant.
+ * The match is certain only if exactly one purchase is large enough for `amountCents`.
+ */
+export function matchUnlinkedRefund(amountCents: number, purchases: Authorization[]): RefundMatch {
+  const candidates = purchases.filter((purchase) => amountCents <= getMaxRefundCents(purchase));
+  if (candidates.length === 1) {
+    return { purchase: candidates.find(isDisputed), ambiguousDisputeIds: [] };
+  }
 
-/** Returns the purchases that match `amountCents` exactly, or else all that are large enough. */
-function listCandidates({ amountCents, purchases }: UnlinkedRefund): Authorization[] {
-  const exactMatches = purchases.filter(
-    (purchase) =>
-      amountCents === getRefundableCents(purchase) || amountCents === purchase.disputeCreditCents,
+  const disputedPurchases = purchases.filter(isDisputed);
+  const exactMatch = disputedPurchases.find(
+    ({ capturedCents, refundedCents, disputeCreditCents }) =>
+      amountCents === capturedCents - refundedCents || amountCents === disputeCreditCents,
   );
-  if (exactMatches.length > 0) return exactMatches;
-  return purchases.filter((purchase) => amountCents < getRefundableCents(purchase));
-}
-
-function choosePurchase(
-  candidates: Authorization[],
-  { amountCents, duplicateIds }: UnlinkedRefund,
-): Authorization | undefined {
-  // A duplicate always has an undisputed purchase of the same amount, and a refund of either ends it.
-  const duplicate = candidates.find(
-    (purchase) =>
-      duplicateIds.includes(purchase.id) && amountCents === getRefundableCents(purchase),
-  );
-  if (duplicate) return duplicate;
-  if (!candidates.every(isDisputed)) return undefined;
-
-  // The smallest credit takes back no more than the refund's true purchase would.
-  const minCreditCents = Math.min(...candidates.map((purchase) => purchase.disputeCreditCents));
-  return candidates.find((purchase) => purchase.disputeCreditCents === minCreditCents);
-}
-
-/** Matches a refund without an `authorizationId` to a disputed purchase, in the member's favour. */
-export function matchUnlinkedRefund(refund: UnlinkedRefund): RefundMatch {
-  const candidates = listCandidates(refund);
-  const purchase = choosePurchase(candidates, refund);
-  const isFullyOffset = refund.amountCents <= (purchase?.disputeCreditCents ?? 0);
-  if (isFullyOffset) return { purchase, ambiguousDisputeIds: [] };
-
-  // A refund above every purchase may combine several of them.
-  const possiblePurchases = candidates.length > 0 ? candidates : refund.purchases;
-  const ambiguousDisputeIds = possiblePurchases
-    .filter((other) => other !== purchase && canBePaidTwice(other))
-    .map(({ id }) => id);
-  return { purchase, ambiguousDisputeIds };
+  return { purchase: exactMatch, ambiguousDisputeIds: disputedPurchases.map(({ id }) => id) };
 }

@@ -1,4 +1,4 @@
-import type { DocumentData, DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentData, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import type { Collection, StoredDocument } from '@/domain/collection';
 import type { Clock } from '../gateways/clock';
 import type { Database } from './Database';
@@ -61,6 +61,12 @@ export class DatabaseTransaction {
       optional: { ...first.optional, ...second.optional },
     });
     return documents as ReadResult<Required1, Optional1> & ReadResult<Required2, Optional2>;
+  }
+
+  /** Reads and locks every result of `query`. It contends more than `read`, so use it on rare paths only. */
+  async list<Document>(query: Query<Document>): Promise<Document[]> {
+    const { docs } = await this.transaction.get(query);
+    return docs.map((snapshot) => snapshot.data());
   }
 
   /** Fails the commit if the document exists. */

@@ -95,8 +95,7 @@ export async function handleCardIssuerEvent(
   eventId: string,
   event: CardEvent,
 ): Promise<CardEventResponse> {
-  const { database, logger } = dependencies;
-  const match = await matchEventToPurchase(database, event);
+  const { database } = dependencies;
   const optional = {
     issuerCard: database.getRef(issuerCards, getIssuerCardId(event.issuerCardRef)),
     offerMerchant: database.getRef(offerMerchants, getOfferMerchantId(event.merchant.id)),
@@ -108,20 +107,17 @@ export async function handleCardIssuerEvent(
     async (transaction, { issuerCard, offerMerchant }) => {
       if (!issuerCard) return rejectEvent(dependencies, event, 'card_unknown');
 
+      const authorizationId = await matchEventToPurchase(dependencies, transaction, event, {
+        eventId,
+        memberId: issuerCard.memberId,
+      });
       const purchase = await readEventPurchase(database, transaction, event, {
         ...issuerCard,
-        authorizationId: match.authorizationId ?? eventId,
+        authorizationId,
         offerId: offerMerchant?.offerId,
       });
       if (!purchase) return rejectEvent(dependencies, event, 'card_inactive');
 
-      if (match.ambiguousDisputeIds?.length) {
-        logger.error(`Refund ${eventId} may repeat the credit of a dispute`, {
-          memberId: issuerCard.memberId,
-          amountCents: event.amountCents,
-          disputeIds: match.ambiguousDisputeIds,
-        });
-      }
       return applyEvent(database, transaction, purchase, event);
     },
   );

@@ -62,19 +62,18 @@ export function applyRefund(purchase, amountCents) {
   purchase.disputeCreditCents = Math.max(0, purchase.disputeCreditCents - amountCents);
 }
 
-/** Returns the purchases to which a refund without an `authorizationId` may belong, if all are disputed. */
+/** Returns the disputed purchases to which the server may apply a refund without an `authorizationId`. */
 export function listDisputedMatches(member, merchant, amountCents) {
-  const getRefundableCents = (purchase) =>
-    (purchase.capturedCents || getHoldCents(purchase)) - purchase.refundedCents;
-  const purchases = member.purchases.filter(
-    (purchase) => purchase.merchant === merchant && getRefundableCents(purchase) >= amountCents,
-  );
-  const exactMatches = purchases.filter((purchase) =>
-    [getRefundableCents(purchase), purchase.disputeCreditCents].includes(amountCents),
-  );
-  const matches = exactMatches.length > 0 ? exactMatches : purchases;
   const isDisputed = ({ disputeStatus }) => ['open', 'approved'].includes(disputeStatus);
-  return matches.every(isDisputed) ? matches : [];
+  const purchases = member.purchases.filter((purchase) => purchase.merchant === merchant);
+  const candidates = purchases.filter((purchase) => {
+    const chargeCents = purchase.capturedCents || getHoldCents(purchase);
+    return amountCents <= chargeCents - (purchase.disputeStatus ? 0 : purchase.refundedCents);
+  });
+  const exactMatches = purchases.filter(({ capturedCents, refundedCents, disputeCreditCents }) =>
+    [capturedCents - refundedCents, disputeCreditCents].includes(amountCents),
+  );
+  return (candidates.length === 1 ? candidates : exactMatches).filter(isDisputed);
 }
 
 /** Takes back unearned cash back, and starts or ends the deadlines. Call it after every change. */

@@ -10,7 +10,7 @@ import { getExpectedWallet } from './walletModel';
 
 const OPERATIONS_PER_SEED = 125;
 // A valid refund without an `authorizationId` can cause this alert.
-const AMBIGUOUS_REFUND_PATTERN = /^Refund \S+ may repeat the credit of a dispute$/;
+const AMBIGUOUS_REFUND_PATTERN = /^Refund \S+ cannot be matched with certainty$/;
 
 // To replay the seed 42: SIMULATION_SEED=42 SIMULATION_OPERATION_COUNT=125 npm test -- simulation
 const firstSeed = Number(process.env.SIMULATION_SEED ?? 1);
