@@ -109,7 +109,8 @@ describe('a reconciliation of three pages', () => {
   });
 
   async function crashAfterPages(pageCount) {
-    const crashingServer = crashAfterClockReads(server, 1 + pageCount);
+    // The job reads the clock for its deadline, for the start of the run, and once per page.
+    const crashingServer = crashAfterClockReads(server, 2 + pageCount);
     await expect(reconcileLedgerDaily(crashingServer, pageSize)).rejects.toThrow('crashed');
     server.logger.info.mockClear();
   }

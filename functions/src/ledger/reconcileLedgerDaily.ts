@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Dependencies } from '../dependencies';
 import { listEmployerTotals } from './accountTotals';
 import { countUnassignedDocuments } from './countUnassignedDocuments';
@@ -10,6 +11,9 @@ import {
   type ReconciliationRun,
 } from './reconciliationRun';
 
+/** No page starts after this time, which leaves the last one 10 minutes before the job's timeout. */
+const TIME_BUDGET_MINUTES = 20;
+
 /**
  * Checks every wallet once a day, and resumes an interrupted run at its stored cursor. It logs before
  * it saves the cursor, so a crash can repeat a log entry but cannot lose one.
@@ -19,6 +23,7 @@ export async function reconcileLedgerDaily(
   pageSize = WALLET_PAGE_SIZE,
 ): Promise<void> {
   const { database, clock, logger } = dependencies;
+  const deadline = addMinutes(clock.getCurrentTime(), TIME_BUDGET_MINUTES);
   let run = await startOrResumeRun(database);
 
   while (!run.isComplete) {
@@ -36,7 +41,9 @@ export async function reconcileLedgerDaily(
       run = await addUnassignedDocuments(dependencies, run);
       await logTotals(dependencies, run);
     }
-    await saveRun(database, run, clock.getCurrentTime());
+    const now = clock.getCurrentTime();
+    await saveRun(database, run, now);
+    if (now >= deadline) return;
   }
 }
 
