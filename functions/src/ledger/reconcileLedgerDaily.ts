@@ -6,6 +6,7 @@ import { getReadTime } from './readLedgerTotals';
 import { reconcileWalletPage, WALLET_PAGE_SIZE } from './reconcileWalletPage';
 import {
   addPageToRun,
+  getWalletTotalCents,
   saveRun,
   startOrResumeRun,
   type ReconciliationRun,
@@ -73,7 +74,7 @@ async function logTotals(
     walletCount: run.walletCount,
     mismatchCount: run.mismatchCount,
     skippedDocumentCount: run.skippedDocumentCount,
-    walletTotalCents: run.walletTotalCents,
+    walletTotalCents: getWalletTotalCents(run),
     shortfallTotalCents: run.shortfallTotalCents,
   });
   for (const employer of employerTotals) logger.info('Employer account total', employer);

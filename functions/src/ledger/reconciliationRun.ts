@@ -5,6 +5,7 @@ import { centsSchema, sumCents } from '@/domain/money';
 import type { Database } from '../database/Database';
 import { SCHEDULE_TIME_ZONE } from '../definitions';
 import { mergeAccountTotals } from './accountTotals';
+import { providerAccounts } from './journal';
 import type { PageReport } from './reconcileWalletPage';
 
 const LATEST_RUN_ID = 'latest';
@@ -68,6 +69,20 @@ export function addPageToRun(run: ReconciliationRun, report: PageReport): Reconc
     shortfallTotalCents: run.shortfallTotalCents + shortfallCents,
     accountTotals: mergeAccountTotals([...run.accountTotals, ...report.accountTotals]),
   };
+}
+
+/**
+ * Returns the sum of the balances. Of a member transfer between two pages, the run sees only one
+ * half, and the transfer account holds the opposite amount, so adding that account cancels it.
+ */
+export function getWalletTotalCents({
+  walletTotalCents,
+  accountTotals,
+}: ReconciliationRun): number {
+  const transfers = accountTotals.find(
+    ({ account }) => account === providerAccounts.memberTransfers,
+  );
+  return walletTotalCents + (transfers?.totalCents ?? 0);
 }
 
 /**
