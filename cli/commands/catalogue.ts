@@ -17,7 +17,7 @@ async function importOffers(
     previewColumns: {
       'Offer ID': (row) => row.externalId,
       Brand: (row) => row.brand,
-      Category: (row) => row.category,
+      Category: ({ category, icon }) => (icon ? `${category} (${icon})` : category),
       Rate: (row) => `${row.ratePct}%`,
       'Merchant IDs': (row) => row.merchantIds.join('\n'),
       'Settlement days': (row) => String(row.settlementWindowDays),

@@ -4,7 +4,7 @@ import { parseCsv } from '@/cli/csv/parseCsv';
 import type { Columns, Table } from '@/cli/csv/table';
 import type { SpendingCategory } from '@/domain/categories';
 import { offerRowSchema, type OfferRow } from '@/domain/rewards/api';
-import { DEFAULT_SETTLEMENT_WINDOW_DAYS } from '@/domain/rewards/offer';
+import { DEFAULT_SETTLEMENT_WINDOW_DAYS, type OfferIconName } from '@/domain/rewards/offer';
 import { activeColumn, idCell, idHeaders } from './commonColumns';
 
 const { brand, ratePct, settlementWindowDays, merchantIds } = offerRowSchema.shape;
@@ -20,6 +20,12 @@ const categoryCell = createChoiceCell<SpendingCategory>({
   travel: ['voyage', 'voyages'],
   cash: ['retraits'],
   other: ['autre', 'autres'],
+});
+
+const iconCell = createChoiceCell<OfferIconName>({
+  coffee: ['cafe'],
+  fuel: ['gas', 'essence'],
+  clothing: ['vetements'],
 });
 
 export const offerColumns: Columns<OfferRow> = {
@@ -44,6 +50,7 @@ export const offerColumns: Columns<OfferRow> = {
       String(DEFAULT_SETTLEMENT_WINDOW_DAYS),
     ),
   },
+  icon: { headers: ['Icon', 'Icône'], schema: iconCell.optional() },
   active: activeColumn,
 };
 

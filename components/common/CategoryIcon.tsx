@@ -35,13 +35,19 @@ const iconByCategory: Record<Category, LucideIcon> = {
 
 interface CategoryIconProps {
   category: Category;
+  /** Replaces the category's icon, and keeps its colour. */
+  icon?: LucideIcon;
   size?: number;
 }
 
-export function CategoryIcon({ category, size }: CategoryIconProps): ReactElement {
+export function CategoryIcon({
+  category,
+  icon = iconByCategory[category],
+  size,
+}: CategoryIconProps): ReactElement {
   const { colors } = useTheme();
   // Income has the accent tint, like the icons of the other credits.
   const color = category === 'income' ? undefined : colors.category[category];
 
-  return <IconCircle icon={iconByCategory[category]} color={color} size={size} />;
+  return <IconCircle icon={icon} color={color} size={size} />;
 }

@@ -2,28 +2,21 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Badge,
-  Button,
-  CategoryIcon,
-  DetailRow,
-  RowGroup,
-  Sheet,
-} from '@/components/common';
+import { AppText, Badge, Button, DetailRow, RowGroup, Sheet } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import type { MemberOffer } from '@/domain/rewards/summary';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { OfferIcon } from './OfferIcon';
 
 function OfferDetails({ offer }: { offer: MemberOffer }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { brand, category, ratePct, settlementWindowDays, earnedCents, pendingCents } = offer;
+  const { brand, ratePct, settlementWindowDays, earnedCents, pendingCents } = offer;
 
   return (
     <>
       <View style={styles.summary}>
-        <CategoryIcon category={category} size={56} />
+        <OfferIcon offer={offer} size={56} />
         <AppText role="heading" variant="heading" align="center">
           {brand}
         </AppText>

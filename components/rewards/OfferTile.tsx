@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, CategoryIcon, getSurfaceStyle, PressableScale } from '@/components/common';
+import { AppText, getSurfaceStyle, PressableScale } from '@/components/common';
 import { radii, spacing } from '@/constants/layout';
 import type { MemberOffer } from '@/domain/rewards/summary';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { createThemedStyles } from '@/hooks/common/useTheme';
+import { OfferIcon } from './OfferIcon';
 
 interface OfferTileProps {
   offer: MemberOffer;
@@ -33,7 +34,7 @@ export function OfferTile({ offer, onPress }: OfferTileProps): ReactElement {
       style={styles.tile}
     >
       <View style={styles.header}>
-        <CategoryIcon category={category} />
+        <OfferIcon offer={offer} />
         <AppText variant="section" tone="accent">
           {t('rewards.rate', { ratePct })}
         </AppText>

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, SectionHeader } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import type { RewardsSummary } from '@/domain/rewards/summary';
+import { useOfferColumnCount } from '@/hooks/rewards/useOfferColumnCount';
 import { CashbackPanel } from './CashbackPanel';
 import { EndedOffers } from './EndedOffers';
 import { OfferSheet } from './OfferSheet';
@@ -12,12 +13,10 @@ import { OfferTile } from './OfferTile';
 
 /** Half of the gap between two tiles. */
 const CELL_PADDING = 5;
-/** The narrowest screen, at normal text size, on which two tiles fit side by side. */
-const MIN_TWO_COLUMN_WIDTH = 300;
 
 export function RewardsOverview({ summary }: { summary: RewardsSummary }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useOfferColumnCount();
   const [selectedOfferId, setSelectedOfferId] = useState<string | null>(null);
   const { offers, endedOfferTotals, earnedCents, pendingCents } = summary;
 
@@ -26,7 +25,7 @@ export function RewardsOverview({ summary }: { summary: RewardsSummary }): React
       <FlashList
         data={offers}
         keyExtractor={({ id }) => id}
-        numColumns={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
+        numColumns={columnCount}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         renderItem={({ item: offer }) => (

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '@/components/common';
 import { spacing } from '@/constants/layout';
+import { useOfferColumnCount } from '@/hooks/rewards/useOfferColumnCount';
 
 const TILE_COUNT = 6;
 
 export function RewardsSkeleton(): ReactElement {
+  const tileWidth = useOfferColumnCount() === 1 ? '100%' : '40%';
+
   return (
     <SkeletonGroup style={styles.group}>
       <Skeleton height={148} style={styles.panel} />
@@ -13,7 +16,7 @@ export function RewardsSkeleton(): ReactElement {
       <Skeleton width="75%" height={12} />
       <View style={styles.grid}>
         {Array.from({ length: TILE_COUNT }, (_, index) => (
-          <Skeleton key={index} width="40%" height={116} style={styles.tile} />
+          <Skeleton key={index} width={tileWidth} height={116} style={styles.tile} />
         ))}
       </View>
     </SkeletonGroup>

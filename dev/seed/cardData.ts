@@ -28,12 +28,17 @@ const fixedPriceMerchantKeys: SampleMerchantKey[] = [
   'rent',
 ];
 
-function buildOfferRow(merchantKey: SampleMerchantKey, ratePct: number): OfferRow {
+function buildOfferRow(
+  merchantKey: SampleMerchantKey,
+  ratePct: number,
+  icon?: OfferRow['icon'],
+): OfferRow {
   const { id, name, mcc } = sampleMerchants[merchantKey];
   return {
     externalId: id,
     brand: name,
     category: getCategoryForMcc(mcc),
+    icon,
     ratePct,
     settlementWindowDays: 7,
     merchantIds: [id],
@@ -42,10 +47,10 @@ function buildOfferRow(merchantKey: SampleMerchantKey, ratePct: number): OfferRo
 }
 
 export const offerRows = [
-  buildOfferRow('cafe', 5),
+  buildOfferRow('cafe', 5, 'coffee'),
   buildOfferRow('grocery', 3),
-  buildOfferRow('fuel', 2),
-  buildOfferRow('clothing', 6),
+  buildOfferRow('fuel', 2, 'fuel'),
+  buildOfferRow('clothing', 6, 'clothing'),
   buildOfferRow('pharmacy', 4),
   buildOfferRow('cinema', 5),
 ];

@@ -66,13 +66,19 @@ test('imports an offer', async () => {
     client,
     ['import-offers'],
     [
-      'Identifiant;Marque;Catégorie;Taux;ID des marchands;Actif',
-      'marche;Marché du Quai;Épicerie;2,5 %;quai-1 | quai-2;non',
+      'Identifiant;Marque;Catégorie;Taux;ID des marchands;Actif;Icône',
+      'marche;Marché du Quai;Épicerie;2,5 %;quai-1 | quai-2;non;Café',
     ],
   );
 
   expect(await listCollection(partnerOffers)).toMatchObject([
-    { category: 'groceries', ratePct: 2.5, merchantIds: ['quai-1', 'quai-2'], active: false },
+    {
+      category: 'groceries',
+      ratePct: 2.5,
+      merchantIds: ['quai-1', 'quai-2'],
+      active: false,
+      icon: 'coffee',
+    },
   ]);
 });
 
