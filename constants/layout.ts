@@ -13,6 +13,14 @@ export const spacing = {
   panel: 18,
 } as const;
 
-export const radii = { small: 8, field: 16, panel: 24, hero: 28, sheet: 32, pill: 999 } as const;
+export const radii = {
+  small: 8,
+  field: 16,
+  banner: 20,
+  panel: 24,
+  hero: 28,
+  sheet: 32,
+  pill: 999,
+} as const;
 
 export const sizes = { touchTarget: 44, button: 52, icon: 20, listRow: 62, border: 1 } as const;

@@ -10,10 +10,12 @@ import { StepHeading } from '@/components/auth/StepHeading';
 import { Banner, Screen, TextLink } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useSessionStore } from '@/stores/sessionStore';
 
 export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { form, action, submitForm } = useSignInForm();
   const signOutReason = useSessionStore((state) => state.signOutReason);
   const isRateLimited = action.refusal?.errorCode === 'rate_limited';
@@ -22,6 +24,14 @@ export default function SignInRoute(): ReactElement {
     router.push({ pathname: '/forgot-password', params: { contact: form.getValues('contact') } });
   }
 
+  const invitationLink = (
+    <QuestionLink
+      question={t('auth.signIn.newMemberQuestion')}
+      label={t('auth.signIn.enterInvitation')}
+      onPress={() => router.dismissTo('/welcome')}
+    />
+  );
+
   return (
     <Screen
       hasGlow
@@ -29,11 +39,7 @@ export default function SignInRoute(): ReactElement {
       footer={
         <>
           <SubmitButton label={t('auth.signIn.submit')} action={action} onPress={submitForm} />
-          <QuestionLink
-            question={t('auth.signIn.newMemberQuestion')}
-            label={t('auth.signIn.enterInvitation')}
-            onPress={() => router.dismissTo('/welcome')}
-          />
+          {!hasLargeText && invitationLink}
         </>
       }
     >
@@ -66,6 +72,7 @@ export default function SignInRoute(): ReactElement {
         onPress={openPasswordReset}
         style={styles.link}
       />
+      {hasLargeText && invitationLink}
     </Screen>
   );
 }

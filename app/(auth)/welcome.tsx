@@ -18,25 +18,24 @@ export default function WelcomeRoute(): ReactElement {
   const isAccountClosed = useSessionStore((state) => state.signOutReason === 'accountClosed');
   const isTall = useIsTallWindow();
   const hasLargeText = useHasLargeText();
-  const sunSize = isAccountClosed ? 'medium' : 'hero';
+  const hasSun = isAccountClosed ? isTall : !hasLargeText;
   useSignUpResumption(linkedCode);
   useSavedSignUpStep(null);
 
+  // In large text the form is too tall for a footer, so it scrolls with the content.
+  const form = (
+    <>
+      <InvitationForm key={linkedCode} initialCode={linkedCode} />
+      <QuestionLink
+        question={t('signUp.welcome.memberQuestion')}
+        label={t('auth.signIn.submit')}
+        onPress={() => router.push('/sign-in')}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      header={<BrandHeader />}
-      contentStyle={styles.content}
-      footer={
-        <>
-          <InvitationForm key={linkedCode} initialCode={linkedCode} />
-          <QuestionLink
-            question={t('signUp.welcome.memberQuestion')}
-            label={t('auth.signIn.submit')}
-            onPress={() => router.push('/sign-in')}
-          />
-        </>
-      }
-    >
+    <Screen header={<BrandHeader />} contentStyle={styles.content} footer={!hasLargeText && form}>
       {isAccountClosed && (
         <Banner
           variant="positive"
@@ -44,9 +43,7 @@ export default function WelcomeRoute(): ReactElement {
           message={t('auth.signedOut.accountClosed.message')}
         />
       )}
-      {(isTall || !isAccountClosed) && (
-        <SunIllustration size={hasLargeText ? 'small' : sunSize} isRising />
-      )}
+      {hasSun && <SunIllustration size={isAccountClosed ? 'medium' : 'hero'} isRising />}
       <AppText
         role="heading"
         variant={isTall ? 'display' : 'title'}
@@ -58,6 +55,7 @@ export default function WelcomeRoute(): ReactElement {
       <AppText tone="muted" align="center">
         {t('signUp.welcome.description')}
       </AppText>
+      {hasLargeText && form}
     </Screen>
   );
 }

@@ -27,7 +27,11 @@ export default function InboxRoute(): ReactElement {
       isScrollable={false}
     >
       {inbox.data && <OfflineBanner updatedAt={inbox.updatedAt} style={styles.inset} />}
-      <QueryView result={inbox} skeleton={<SkeletonRows rowCount={7} style={styles.inset} />}>
+      <QueryView
+        fillsScreen
+        result={inbox}
+        skeleton={<SkeletonRows rowCount={7} hasAmounts={false} style={styles.inset} />}
+      >
         {(list) => <InboxList list={list} />}
       </QueryView>
     </Screen>

@@ -7,7 +7,7 @@ import { spacing } from '@/constants/layout';
 import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 
 interface ActivationScreenProps {
-  heading?: { title: string; message: string };
+  heading?: { title: string; message?: string };
   headerRight?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
@@ -34,9 +34,11 @@ export function ActivationScreen({
           <AppText role="heading" variant="heading" align="center">
             {heading.title}
           </AppText>
-          <AppText variant="detail" tone="muted" align="center">
-            {heading.message}
-          </AppText>
+          {heading.message ? (
+            <AppText variant="detail" tone="muted" align="center">
+              {heading.message}
+            </AppText>
+          ) : null}
         </View>
       )}
       {children}

@@ -7,6 +7,7 @@ import { Badge, IconButton, InlineMessage, TextLink } from '@/components/common'
 import { spacing } from '@/constants/layout';
 import type { CardActivation } from '@/hooks/activation/useCardActivation';
 import { useGateways } from '@/hooks/common/useGateways';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useToast } from '@/hooks/common/useToast';
 import { ActivationScreen } from './ActivationScreen';
 import { ScanAlternatives } from './ScanAlternatives';
@@ -19,6 +20,7 @@ interface ScannerStepProps {
 
 export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const toast = useToast();
   const { Viewfinder } = useGateways().qrScanner;
   // The camera would keep running under a screen that a notification opens.
@@ -30,9 +32,32 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
     onTypeCode();
   }
 
+  const status = (
+    <View style={styles.status}>
+      {activation.isPending && (
+        <Badge isAlert tone="accent" label={t('activation.scanner.activating')} />
+      )}
+      <InlineMessage
+        align="center"
+        message={activation.disabledReason ?? activation.errorMessage}
+      />
+      {activation.isScanningPaused && (
+        <TextLink
+          variant="button"
+          label={t('activation.scanner.scanAgain')}
+          onPress={activation.reset}
+        />
+      )}
+    </View>
+  );
+
+  // In large text the status replaces the message, so that it stays visible with the viewfinder.
   return (
     <ActivationScreen
-      heading={{ title: t('activation.scanner.title'), message: t('activation.scanner.message') }}
+      heading={{
+        title: t('activation.scanner.title'),
+        message: hasLargeText ? undefined : t('activation.scanner.message'),
+      }}
       headerRight={
         <IconButton
           icon={Flashlight}
@@ -43,6 +68,7 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
       }
       footer={<ScanAlternatives onTypeCode={onTypeCode} />}
     >
+      {hasLargeText && status}
       <ViewfinderFrame isPending={activation.isPending}>
         {isFocused && (
           <Viewfinder
@@ -52,22 +78,7 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
           />
         )}
       </ViewfinderFrame>
-      <View style={styles.status}>
-        {activation.isPending && (
-          <Badge isAlert tone="accent" label={t('activation.scanner.activating')} />
-        )}
-        <InlineMessage
-          align="center"
-          message={activation.disabledReason ?? activation.errorMessage}
-        />
-        {activation.isScanningPaused && (
-          <TextLink
-            variant="button"
-            label={t('activation.scanner.scanAgain')}
-            onPress={activation.reset}
-          />
-        )}
-      </View>
+      {!hasLargeText && status}
     </ActivationScreen>
   );
 }

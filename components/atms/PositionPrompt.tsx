@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, IconCircle } from '@/components/common';
+import { spacing } from '@/constants/layout';
 import type { PositionStatus } from '@/hooks/atms/useDevicePosition';
 import { AtmListSkeleton } from './AtmListSkeleton';
 
@@ -41,4 +42,5 @@ export function PositionPrompt({ status, onRequestPosition }: PositionPromptProp
   );
 }
 
-const styles = StyleSheet.create({ prompt: { flexGrow: 1 } });
+// The margin aligns the button with the footer buttons of other screens.
+const styles = StyleSheet.create({ prompt: { flexGrow: 1, marginBottom: -spacing.md } });

@@ -79,7 +79,7 @@ export function VerificationCodeField<Values extends FieldValues>({
         />
       </View>
       <InlineMessage message={errorMessage} style={styles.error} />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.links]}>
         <View style={styles.resend}>{resendControl}</View>
         <TextLink label={t('common.paste')} onPress={pasteCode} style={styles.paste} />
       </View>
@@ -105,6 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // iOS ignores touches below an opacity of 0.01. Tiny text makes a tap put the caret at the end.
   input: { fontSize: 1, opacity: 0.02 },
   error: { marginTop: spacing.xs },
+  links: { alignItems: 'baseline' },
   resend: { alignItems: 'flex-start', flex: 1 },
   paste: { alignItems: 'flex-end' },
 }));

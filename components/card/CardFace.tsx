@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     backgroundColor: brandColors.black,
     borderRadius: radii.pill,
     justifyContent: 'center',
-    width: '18%',
+    width: '16%',
   },
 });

@@ -11,10 +11,17 @@ interface ReportLostSheetProps {
   card: Card;
   isOpen: boolean;
   onClose: () => void;
+  /** Omits the advice to lock the card and look for it. */
+  isFraudSuspected?: boolean;
 }
 
 /** Keep it mounted when `card` becomes `lost`: that snapshot can arrive before the response. */
-export function ReportLostSheet({ card, isOpen, onClose }: ReportLostSheetProps): ReactElement {
+export function ReportLostSheet({
+  card,
+  isOpen,
+  onClose,
+  isFraudSuspected = false,
+}: ReportLostSheetProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const report = useIdempotentCall('reportLost', {
@@ -49,7 +56,7 @@ export function ReportLostSheet({ card, isOpen, onClose }: ReportLostSheetProps)
       disabledReason={report.disabledReason}
       error={report.errorMessage}
     >
-      <Banner icon={Lock} message={t('card.reportLost.lockHint')} />
+      {!isFraudSuspected && <Banner icon={Lock} message={t('card.reportLost.lockHint')} />}
     </ConfirmationSheet>
   );
 }

@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
@@ -76,12 +76,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     alignItems: 'center',
     alignSelf: 'stretch',
-    borderRadius: radii.field,
+    borderRadius: radii.banner,
     columnGap: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
   // The action wraps under the text when it would leave less than `flexBasis`.
@@ -97,11 +97,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   text: { flex: 1, gap: 1 },
   // The link's touch target extends into the banner's padding.
   action: { marginVertical: -6 },
-  info: { ...getSurfaceStyle(colors), borderRadius: radii.panel, paddingHorizontal: spacing.panel },
+  info: { ...getSurfaceStyle(colors), paddingHorizontal: spacing.lg - sizes.border },
   accent: {
     backgroundColor: colors.accentTint,
-    borderRadius: radii.panel,
-    paddingHorizontal: spacing.panel,
     paddingVertical: spacing.md,
   },
   positive: { backgroundColor: colors.positiveTint },

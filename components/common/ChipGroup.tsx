@@ -40,5 +40,5 @@ export function ChipGroup<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
-  chips: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
+  chips: { columnGap: spacing.sm, rowGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
 });

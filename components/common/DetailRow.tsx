@@ -20,6 +20,8 @@ interface DetailRowProps {
   valueTone?: Tone;
   /** Drawn after the value, to show what `onPress` does. */
   valueIcon?: LucideIcon;
+  /** The same after the label, where it leaves a column of amounts aligned. */
+  labelIcon?: LucideIcon;
   /** Marks a total: a bright label and an accent value. */
   isEmphasized?: boolean;
   /** Draws a legend dot before the label. */
@@ -35,6 +37,7 @@ export function DetailRow({
   isEmphasized = false,
   valueTone = isEmphasized ? 'accent' : 'default',
   valueIcon,
+  labelIcon,
   dotColor,
   ...containerProps
 }: DetailRowProps): ReactElement {
@@ -54,6 +57,7 @@ export function DetailRow({
         >
           {label}
         </AppText>
+        {labelIcon && <Icon icon={labelIcon} size={15} tone="muted" />}
       </View>
       <View style={[styles.cell, styles.valueCell]}>
         {typeof value === 'string' || typeof value === 'number' ? (

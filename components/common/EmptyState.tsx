@@ -41,7 +41,9 @@ export function EmptyState({
           </AppText>
         ) : null}
       </View>
-      {action && <Button {...action} variant="secondary" />}
+      {action && (
+        <Button {...action} variant="secondary" style={hasLargeText && styles.stretched} />
+      )}
     </View>
   );
 }
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
   },
   inset: { paddingHorizontal: spacing.gutter },
   text: { gap: spacing.sm, width: '100%' },
+  stretched: { alignSelf: 'stretch' },
   narrow: { maxWidth: 300 },
 });

@@ -22,7 +22,7 @@ interface MenuRowProps {
   value?: string;
   badge?: string;
   onPress?: () => void;
-  /** Defaults to true for a pressable row without a `value`. */
+  /** Defaults to true for a pressable row without a `value` at its end. */
   hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -39,7 +39,7 @@ export function MenuRow({
   value,
   badge,
   onPress,
-  hasChevron = onPress !== undefined && value === undefined,
+  hasChevron,
   isDestructive = false,
   isDisabled = false,
   isPending = false,
@@ -48,6 +48,8 @@ export function MenuRow({
   const enabledTone = isDestructive ? 'negative' : 'default';
   const tone = isDisabled ? 'disabled' : enabledTone;
   const isStacked = useHasLargeText();
+  const isChevronVisible =
+    hasChevron ?? (onPress !== undefined && (isStacked || value === undefined));
   const stackedSubtitle = [value, subtitle].filter(Boolean).join('\n');
 
   return (
@@ -72,7 +74,7 @@ export function MenuRow({
         </View>
       ) : null}
       {isPending && <Spinner />}
-      {hasChevron && !isPending && (
+      {isChevronVisible && !isPending && (
         <Icon icon={ChevronRight} size={18} tone={isDisabled ? 'disabled' : 'muted'} />
       )}
     </RowContainer>

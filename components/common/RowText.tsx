@@ -11,6 +11,7 @@ interface RowTextProps {
   titleLineCount?: number;
   subtitle?: string | null;
   subtitleTone?: Tone;
+  subtitleLineCount?: number;
 }
 
 /** The title and subtitle that fill the middle of a row. */
@@ -20,6 +21,7 @@ export function RowText({
   titleLineCount,
   subtitle,
   subtitleTone = 'muted',
+  subtitleLineCount,
 }: RowTextProps): ReactElement {
   return (
     <View style={styles.column}>
@@ -27,7 +29,7 @@ export function RowText({
         {title}
       </AppText>
       {subtitle ? (
-        <AppText variant="caption" tone={subtitleTone}>
+        <AppText variant="caption" tone={subtitleTone} numberOfLines={subtitleLineCount}>
           {subtitle}
         </AppText>
       ) : null}

@@ -50,7 +50,11 @@ export function Screen({
   const keyboardOverlap = bottomInset - spacing.sm;
 
   const footerView = footer ? (
-    <Footer hasDivider={isOverflowing} onHeightChange={setFooterHeight} style={styles.footer}>
+    <Footer
+      hasDivider={isOverflowing || !isScrollable}
+      onHeightChange={setFooterHeight}
+      style={styles.footer}
+    >
       {footer}
     </Footer>
   ) : null;

@@ -47,6 +47,12 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap' },
+  row: {
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
   text: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
 });

@@ -10,11 +10,16 @@ const TITLE_WIDTHS = ['68%', '50%', '76%'] as const;
 
 interface SkeletonRowsProps {
   rowCount?: number;
+  hasAmounts?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The loading state of a list of `ListRow`s. */
-export function SkeletonRows({ rowCount = 5, style }: SkeletonRowsProps): ReactElement {
+export function SkeletonRows({
+  rowCount = 5,
+  hasAmounts = true,
+  style,
+}: SkeletonRowsProps): ReactElement {
   return (
     <SkeletonGroup style={style}>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -24,7 +29,7 @@ export function SkeletonRows({ rowCount = 5, style }: SkeletonRowsProps): ReactE
             <Skeleton width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} />
             <Skeleton width={80} height={10} />
           </View>
-          <Skeleton width={60} />
+          {hasAmounts && <Skeleton width={60} />}
         </View>
       ))}
     </SkeletonGroup>

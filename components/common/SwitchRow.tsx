@@ -33,6 +33,7 @@ export function SwitchRow({
   isPending = false,
 }: SwitchRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const tone = isDisabled ? 'disabled' : 'default';
 
   function toggleValue(): void {
     playHaptic('selection');
@@ -50,8 +51,8 @@ export function SwitchRow({
       onPress={toggleValue}
       style={menuRowStyles.row}
     >
-      {icon && !hasLargeText && <Icon icon={icon} />}
-      <RowText title={title} subtitle={subtitle} />
+      {icon && !hasLargeText && <Icon icon={icon} tone={tone} />}
+      <RowText title={title} titleTone={tone} subtitle={subtitle} />
       <View style={menuRowStyles.control}>
         <SwitchTrack isOn={isOn} isDisabled={isDisabled} isPending={isPending} />
       </View>

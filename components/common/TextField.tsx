@@ -14,9 +14,21 @@ export interface TextFieldProps extends BareTextInputProps {
   /** A translated sentence, shown instead of `hint` and announced. */
   error?: string | null;
   hint?: string;
-  /** A `TextLink`, a plain `IconButton` or a unit, at the end of the field. */
+  /** A unit before the text. */
+  prefix?: string;
+  /** A unit at the end of the text's line. */
+  suffix?: string;
+  /** A `TextLink` or a plain `IconButton`, at the end of the field. */
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
+}
+
+function Unit({ text }: { text: string }): ReactElement {
+  return (
+    <AppText aria-hidden variant="rowTitle" tone="muted">
+      {text}
+    </AppText>
+  );
 }
 
 /** A labelled input; with `multiline` and `maxLength` it also shows a length counter. */
@@ -24,6 +36,8 @@ export function TextField({
   label,
   error,
   hint,
+  prefix,
+  suffix,
   trailing,
   containerStyle,
   ref,
@@ -51,21 +65,25 @@ export function TextField({
           <AppText aria-hidden variant="caption" tone="muted">
             {label}
           </AppText>
-          <BareTextInput
-            ref={inputRef}
-            aria-label={label}
-            accessibilityHint={error ?? hint}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
-            style={[styles.input, multiline && styles.multilineInput, style]}
-            {...inputProps}
-          />
+          <View style={styles.inputRow}>
+            {prefix ? <Unit text={prefix} /> : null}
+            <BareTextInput
+              ref={inputRef}
+              aria-label={label}
+              accessibilityHint={error ?? hint}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              style={[styles.input, multiline && styles.multilineInput, style]}
+              {...inputProps}
+            />
+            {suffix ? <Unit text={suffix} /> : null}
+          </View>
           {multiline && maxLength !== undefined && (
             <AppText
               variant="caption"
@@ -106,7 +124,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.negative },
   content: { flex: 1, paddingBottom: spacing.sm, paddingTop: 10 },
-  input: { minHeight: 24 },
+  inputRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.xxs },
+  input: { flex: 1, minHeight: 24 },
   multilineInput: {
     marginTop: spacing.xs,
     maxHeight: 200,

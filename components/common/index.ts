@@ -1,4 +1,5 @@
 export { Amount } from './Amount';
+export { calculateAmountLayout } from './amountLayout';
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
@@ -15,6 +16,7 @@ export { DetailRow } from './DetailRow';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
+export { FormAmountField } from './FormAmountField';
 export { FormTextField } from './FormTextField';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

@@ -40,7 +40,12 @@ export function CardProtection({ cardLast4 }: { cardLast4?: string }): ReactElem
           <ReportLostRow onPress={() => setIsReportOpen(true)} />
         </RowGroup>
       )}
-      <ReportLostSheet card={card} isOpen={isReportOpen} onClose={() => setIsReportOpen(false)} />
+      <ReportLostSheet
+        card={card}
+        isFraudSuspected
+        isOpen={isReportOpen}
+        onClose={() => setIsReportOpen(false)}
+      />
     </>
   );
 }

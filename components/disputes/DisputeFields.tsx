@@ -62,7 +62,7 @@ export function DisputeFields({
         maxLength={MAX_DISPUTE_DETAILS_LENGTH}
         readOnly={openDispute.isPending}
       />
-      <InlineMessage tone="muted" icon={ShieldCheck} message={t('disputes.form.zeroLiability')} />
+      <InlineMessage tone="muted" icon={ShieldCheck} message={t('card.zeroLiability')} />
     </>
   );
 }

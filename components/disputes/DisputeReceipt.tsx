@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen, SunIllustration } from '@/components/common';
 import type { WalletTransaction } from '@/domain/transactions/transaction';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 import { CardProtection } from './CardProtection';
 
 /** The screen that confirms a report and offers to lock or replace the card. */
 export function DisputeReceipt({ row }: { row: WalletTransaction }): ReactElement {
   const { t } = useTranslation();
+  const isTall = useIsTallWindow();
   useAnnouncement(t('disputes.sentTitle'));
 
   function openTransaction(): void {
@@ -18,7 +20,7 @@ export function DisputeReceipt({ row }: { row: WalletTransaction }): ReactElemen
   return (
     <Screen footer={<Button label={t('common.done')} onPress={openTransaction} />}>
       <EmptyState
-        illustration={<SunIllustration size="small" isRising hasCheck />}
+        illustration={isTall ? <SunIllustration size="small" isRising hasCheck /> : null}
         title={t('disputes.sentTitle')}
         message={t('disputes.sentMessage')}
       />

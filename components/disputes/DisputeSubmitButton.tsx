@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InlineMessage } from '@/components/common';
+import { Button, InlineMessage } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import type { DisputeFormState } from '@/hooks/disputes/useDisputeForm';
@@ -16,7 +17,15 @@ export function DisputeSubmitButton({
     <>
       <UnresolvedRequestBanner name="openDispute" />
       <InlineMessage message={openDispute.errorMessage} align="center" />
-      <SubmitButton label={t('disputes.form.submit')} action={openDispute} onPress={submitForm} />
+      {openDispute.refusal?.errorCode === 'dispute_not_allowed' ? (
+        <Button
+          label={t('card.chatWithUs')}
+          variant="secondary"
+          onPress={() => router.push('/help?tab=chat')}
+        />
+      ) : (
+        <SubmitButton label={t('disputes.form.submit')} action={openDispute} onPress={submitForm} />
+      )}
     </>
   );
 }

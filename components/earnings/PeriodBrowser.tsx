@@ -34,7 +34,11 @@ export function PeriodBrowser({ summary }: { summary: PaySummary }): ReactElemen
     <>
       <Panel style={[styles.panel, !hasOverview && styles.collapsedPanel]}>
         <PeriodStepper
-          title={isCurrent || summary.today.startsWith(year) ? range : `${range} · ${year}`}
+          title={
+            isCurrent || summary.today.startsWith(year)
+              ? range
+              : t('dates.rangeAndYear', { range, year })
+          }
           hasPrevious={hasPrevious}
           hasNext={!isCurrent}
           onPrevious={selectPrevious}

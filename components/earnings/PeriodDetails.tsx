@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, SectionHeader } from '@/components/common';
+import { OverduePaydayBanner } from '@/components/pay/OverduePaydayBanner';
 import { spacing } from '@/constants/layout';
 import { listEarningsEntries, type PeriodEarnings } from '@/domain/pay/earnings';
 import type { PaySummary } from '@/domain/pay/paySummary';
@@ -25,6 +26,9 @@ export function PeriodDetails({ earnings, summary }: PeriodDetailsProps): ReactE
 
   return (
     <>
+      {earnings.period.startDate === summary.nextPaydayPeriod?.startDate && (
+        <OverduePaydayBanner summary={summary} />
+      )}
       {!isCurrent && breakdown}
       {entries.length === 0 ? (
         <EmptyState

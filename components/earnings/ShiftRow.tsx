@@ -8,6 +8,7 @@ import { calculateLimitCents } from '@/domain/pay/availability';
 import { isLateShift, isVoidedShift } from '@/domain/pay/earnings';
 import { getApprovedCents, type Shift } from '@/domain/pay/shift';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useHoursFormatter } from '@/hooks/earnings/useHoursFormatter';
 
@@ -19,6 +20,7 @@ interface ShiftRowProps {
 
 export function ShiftRow({ shift, earlyAccessPct }: ShiftRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatMoney, formatDate } = useFormatters();
   const formatHours = useHoursFormatter();
   const styles = useStyles();
@@ -35,9 +37,11 @@ export function ShiftRow({ shift, earlyAccessPct }: ShiftRowProps): ReactElement
   }
 
   const title = t('earnings.shift.title', { hours: formatHours(shift.hours) });
-  const subtitle = isLateShift(shift)
-    ? `${t('earnings.shift.late', { date: formatDate(date) })} · ${describeStatus()}`
-    : describeStatus();
+  // The date tile does not grow with the text size.
+  const subtitle =
+    isLateShift(shift) || hasLargeText
+      ? `${t('earnings.shift.late', { date: formatDate(date) })} · ${describeStatus()}`
+      : describeStatus();
   const amount = formatMoney(isVoided ? (previousGrossCents ?? 0) : grossCents);
   const caption =
     unlockedCents > 0 ? t('earnings.shift.unlocked', { amount: formatMoney(unlockedCents) }) : null;

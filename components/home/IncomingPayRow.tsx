@@ -29,7 +29,7 @@ export function IncomingPayRow({ period, summary }: IncomingPayRowProps): ReactE
       <ListRow
         isInPanel
         leading={<IconCircle icon={CalendarClock} tone={isOverdue ? 'warning' : 'positive'} />}
-        title={t('home.incomingPay.title')}
+        title={t(isOverdue ? 'home.incomingPay.overdueTitle' : 'home.incomingPay.title')}
         subtitle={t(isOverdue ? 'home.incomingPay.overdue' : 'home.incomingPay.arrival', {
           payday: formatDate(period.payday, 'weekdayMonthDay'),
         })}

@@ -5,7 +5,7 @@ import {
   Button,
   CategoryIcon,
   ChipGroup,
-  FormTextField,
+  FormAmountField,
   InlineMessage,
   ListRow,
   Sheet,
@@ -71,7 +71,7 @@ function BudgetForm({ target, isOpen, onClose }: BudgetFormProps): ReactElement 
         />
       )}
       <InlineMessage message={fieldState.error && t('insights.budget.categoryMissing')} />
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="limit"
         label={t(`insights.budget.limitLabels.${period}`)}
@@ -81,7 +81,6 @@ function BudgetForm({ target, isOpen, onClose }: BudgetFormProps): ReactElement 
           maximum: formatShortMoney(MAX_AMOUNT_CENTS),
         })}
         autoFocus={isCategoryFixed}
-        inputMode="decimal"
         maxLength={MAX_LIMIT_TEXT_LENGTH}
         selectTextOnFocus
         onSubmitEditing={submitForm}

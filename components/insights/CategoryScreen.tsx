@@ -44,7 +44,7 @@ export function CategoryScreen({ category, period }: CategoryScreenProps): React
       {result.status === 'ready' && (
         <OfflineBanner updatedAt={result.updatedAt} style={styles.inset} />
       )}
-      <QueryView result={result} skeleton={<SkeletonRows style={styles.inset} />}>
+      <QueryView fillsScreen result={result} skeleton={<SkeletonRows style={styles.inset} />}>
         {(insights) => (
           <HistoryList
             rows={insights.rows}

@@ -68,6 +68,7 @@ export function SpendingChart({
           tone="muted"
           align="center"
           maxFontSizeMultiplier={maxFontScales.heading}
+          style={styles.totalLabel}
         >
           {totalLabel}
         </AppText>
@@ -79,6 +80,7 @@ export function SpendingChart({
 
 const styles = StyleSheet.create({
   chart: { alignSelf: 'center' },
+  totalLabel: { paddingHorizontal: spacing.md },
   total: {
     justifyContent: 'center',
     paddingHorizontal: STROKE_WIDTH + spacing.md,

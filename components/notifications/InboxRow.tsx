@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, getCircleStyle, PressableScale } from '@/components/common';
+import { maxFontScales, textVariants } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import type { MemberNotification } from '@/domain/notifications/notification';
 import { getNotificationPath } from '@/domain/notifications/notificationPath';
+import { useFontScale } from '@/hooks/common/useFontScale';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useMarkRead } from '@/hooks/notifications/useInbox';
@@ -17,6 +19,7 @@ export function InboxRow({ notification }: { notification: MemberNotification })
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const getNotificationText = useNotificationText();
+  const titleLineHeight = textVariants.body.lineHeight * useFontScale(maxFontScales.body);
   const markRead = useMarkRead();
 
   const { id, event, createdAt, readAt } = notification;
@@ -48,7 +51,9 @@ export function InboxRow({ notification }: { notification: MemberNotification })
           {time}
         </AppText>
       </View>
-      <View style={[styles.dot, isUnread && styles.unreadDot]} />
+      <View style={[styles.dotLine, { height: titleLineHeight }]}>
+        <View style={[styles.dot, isUnread && styles.unreadDot]} />
+      </View>
     </PressableScale>
   );
 }
@@ -56,6 +61,7 @@ export function InboxRow({ notification }: { notification: MemberNotification })
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 10 },
   text: { flex: 1, gap: spacing.xxs, paddingTop: spacing.xxs },
-  dot: { ...getCircleStyle(8), marginTop: spacing.sm },
+  dotLine: { justifyContent: 'center', marginTop: spacing.xxs },
+  dot: getCircleStyle(8),
   unreadDot: { backgroundColor: colors.accentIndicator },
 }));

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
-import { Amount, AppText, BareTextInput, Icon } from '@/components/common';
+import { Pressable, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { Amount, AppText, BareTextInput, calculateAmountLayout, Icon } from '@/components/common';
 import { amountFontSizes, fontFamilies } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { getToneColor } from '@/constants/theme';
@@ -12,21 +12,27 @@ import type { AdvanceAmount } from '@/hooks/pay/useAdvanceAmount';
 import { TypedCurrencySymbol } from './TypedCurrencySymbol';
 
 const MAX_TEXT_LENGTH = 12;
-/** More characters than this overflow a 320-point screen at the large size. */
-const MAX_LARGE_TEXT_LENGTH = 5;
 
 /** The formatted amount, over a text input that takes its place while the member types. */
 export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatShortMoney } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   const { amountCents, error, isIncomplete, typedText } = amount;
   const isEditing = isFocused || typedText !== '';
   const formattedAmount = formatShortMoney(amountCents ?? 0);
-  const size = (typedText || formattedAmount).length > MAX_LARGE_TEXT_LENGTH ? 'medium' : 'large';
+  const { fontSize } = calculateAmountLayout({
+    // An input has wider letter spacing than `Amount`, which a second symbol allows for.
+    whole: `$$${typedText || formattedAmount}`,
+    fraction: '',
+    baseFontSize: amountFontSizes.large,
+    fontScale,
+    maxWidth: width - 2 * spacing.gutter,
+  });
   const tone = error && !isIncomplete ? 'negative' : 'default';
 
   function finishEditing(): void {
@@ -46,7 +52,7 @@ export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): React
         <View aria-hidden style={isEditing && styles.invisible}>
           <Amount cents={amountCents ?? 0} size="large" tone={tone} align="center" />
         </View>
-        <TypedCurrencySymbol typedText={typedText} fontSize={amountFontSizes[size]} tone={tone}>
+        <TypedCurrencySymbol typedText={typedText} fontSize={fontSize} tone={tone}>
           <BareTextInput
             ref={inputRef}
             aria-label={t('pay.amount.fieldLabel')}
@@ -64,7 +70,7 @@ export function AdvanceAmountField({ amount }: { amount: AdvanceAmount }): React
             style={[
               StyleSheet.absoluteFill,
               styles.input,
-              { color: getToneColor(colors, tone), fontSize: amountFontSizes[size] },
+              { color: getToneColor(colors, tone), fontSize },
             ]}
           />
         </TypedCurrencySymbol>

@@ -5,7 +5,7 @@ import { SubmitButton } from '@/components/requests/SubmitButton';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import type { ErrorCode } from '@/domain/errors';
 import { useFormatters } from '@/hooks/common/useFormatters';
-import type { AdvanceConfirmation } from '@/hooks/pay/useAdvanceConfirmation';
+import type { AdvanceConfirmation, AdvanceQuote } from '@/hooks/pay/useAdvanceConfirmation';
 import { AdvanceTerms } from './AdvanceTerms';
 
 /** After one of these refusals, the same quote would be refused again. */
@@ -26,7 +26,13 @@ export function AdvanceConfirmationSheet({
   const { quote, createAdvance, closeQuote, confirmQuote } = confirmation;
   const { isPending, isConfirming, isSuccess, refusal, errorMessage } = createAdvance;
 
-  function renderAction(amountCents: number): ReactElement {
+  function getCaption({ repaymentCents }: AdvanceQuote): string {
+    if (isConfirming) return t('pay.confirmation.confirming');
+    if (refusal) return t('pay.confirmation.refused');
+    return t(repaymentCents > 0 ? 'pay.confirmation.takingNow' : 'pay.confirmation.destination');
+  }
+
+  function renderAction({ amountCents, repaymentCents }: AdvanceQuote): ReactElement {
     if (isConfirming) {
       return (
         <Button label={t('pay.confirmation.leave')} variant="secondary" onPress={navigateHome} />
@@ -39,7 +45,10 @@ export function AdvanceConfirmationSheet({
     }
     return (
       <SubmitButton
-        label={t('pay.confirmation.submit', { amount: formatMoney(amountCents) })}
+        label={t(
+          repaymentCents > 0 ? 'pay.confirmation.submitWithRepayment' : 'pay.confirmation.submit',
+          { amount: formatMoney(amountCents) },
+        )}
         action={createAdvance}
         onPress={confirmQuote}
       />
@@ -57,12 +66,12 @@ export function AdvanceConfirmationSheet({
           <>
             <UnresolvedRequestBanner name="createAdvance" />
             <InlineMessage message={errorMessage} />
-            {renderAction(quote.amountCents)}
+            {renderAction(quote)}
           </>
         )
       }
     >
-      {quote && <AdvanceTerms quote={quote} />}
+      {quote && <AdvanceTerms quote={quote} caption={getCaption(quote)} />}
     </Sheet>
   );
 }

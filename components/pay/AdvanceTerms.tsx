@@ -4,20 +4,38 @@ import { StyleSheet, View } from 'react-native';
 import { Amount, AppText, Banner, DetailRow, RowGroup } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import type { AdvanceQuote } from '@/hooks/pay/useAdvanceConfirmation';
 import { PaydayPreview } from './PaydayPreview';
 
+interface AdvanceTermsProps {
+  quote: AdvanceQuote;
+  /** The line above the amount. */
+  caption: string;
+}
+
 /** Everything that the member agrees to by confirming `quote`. */
-export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
+export function AdvanceTerms({ quote, caption }: AdvanceTermsProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatMoney, formatDate } = useFormatters();
   const { amountCents, repaymentCents, summary } = quote;
+  // Large text would push these out of view, so they then come first.
+  const termRows = (
+    <RowGroup variant="plain" style={styles.rows}>
+      <DetailRow
+        label={t('pay.deductedOnPayday')}
+        value={formatDate(summary.currentPeriod.payday, 'weekdayMonthDay')}
+      />
+      <DetailRow label={t('pay.fee')} value={formatMoney(0)} valueTone="positive" />
+    </RowGroup>
+  );
 
   return (
     <>
       <View accessible>
         <AppText variant="label" tone="muted" align="center">
-          {t(repaymentCents > 0 ? 'pay.confirmation.takingNow' : 'pay.confirmation.destination')}
+          {caption}
         </AppText>
         <Amount cents={amountCents} align="center" />
       </View>
@@ -31,14 +49,9 @@ export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
         />
       )}
       <View>
+        {hasLargeText && termRows}
         <PaydayPreview period={summary.currentPeriod} amountCents={amountCents} />
-        <RowGroup variant="plain" style={styles.rows}>
-          <DetailRow
-            label={t('pay.deductedOnPayday')}
-            value={formatDate(summary.currentPeriod.payday, 'weekdayMonthDay')}
-          />
-          <DetailRow label={t('pay.fee')} value={formatMoney(0)} valueTone="positive" />
-        </RowGroup>
+        {!hasLargeText && termRows}
       </View>
     </>
   );

@@ -40,7 +40,7 @@ export function AvailabilityBreakdown({ summary }: { summary: PaySummary }): Rea
           <DetailRow
             label={t('pay.breakdown.personalLimit')}
             value={formatMoney(personalLimitCents)}
-            valueIcon={ChevronRight}
+            labelIcon={ChevronRight}
             onPress={() => router.navigate('/settings/personal-limit')}
           />
         )}

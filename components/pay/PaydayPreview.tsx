@@ -24,8 +24,8 @@ export function PaydayPreview({ period, amountCents }: PaydayPreviewProps): Reac
   const { creditedCents, carryoverCents } = previewSettlement(period, amountCents);
   const isGross = period.netPayCents === null;
   const segments = [
-    { name: 'takenEarlier', cents: calculateTakenCents(period), color: colors.category.dining },
-    { name: 'takingNow', cents: amountCents, color: colors.accent },
+    { name: 'takenEarlier', cents: calculateTakenCents(period), color: colors.earlierAdvance },
+    { name: 'takingNow', cents: amountCents, color: colors.accentIndicator },
     { name: 'leftForPayday', cents: creditedCents, color: colors.strongTrack },
   ] as const;
 

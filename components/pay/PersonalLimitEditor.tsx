@@ -7,7 +7,7 @@ import {
   Button,
   Chip,
   DetailRow,
-  FormTextField,
+  FormAmountField,
   navigateBack,
   RowGroup,
   Screen,
@@ -46,7 +46,7 @@ export function PersonalLimitEditor({ summary }: { summary: PaySummary }): React
           {initialLimitCents !== null && (
             <Button
               label={t('paySettings.personalLimit.remove')}
-              variant="text"
+              variant="destructiveText"
               isDisabled={isPending || disabledReason !== null}
               onPress={removeLimit}
             />
@@ -62,19 +62,16 @@ export function PersonalLimitEditor({ summary }: { summary: PaySummary }): React
           {t('paySettings.personalLimit.description')}
         </AppText>
       </View>
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="limit"
         label={t('paySettings.personalLimit.fieldLabel')}
-        placeholder={t('paySettings.personalLimit.placeholder')}
         hint={t('paySettings.personalLimit.hint')}
         invalidMessage={t('paySettings.personalLimit.invalid', {
           maximum: formatShortMoney(MAX_AMOUNT_CENTS),
         })}
         error={errorMessage}
-        autoComplete="off"
         enterKeyHint="done"
-        inputMode="decimal"
         selectTextOnFocus
         onSubmitEditing={saveLimit}
       />
@@ -92,7 +89,7 @@ export function PersonalLimitEditor({ summary }: { summary: PaySummary }): React
       {hasEarlyAccess && (
         <RowGroup>
           <DetailRow
-            label={t('paySettings.personalLimit.taken')}
+            label={t('pay.breakdown.taken')}
             value={formatMoney(calculateTakenCents(currentPeriod))}
           />
           <DetailRow

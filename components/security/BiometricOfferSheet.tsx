@@ -15,6 +15,7 @@ export function BiometricOfferSheet(): ReactElement {
   const isOnHome = usePathname() === '/' && !isCardActivationDue;
   const enrolledKind = useBiometricKind();
   const kind = enrolledKind ?? 'generic';
+  const method = t(`security.biometrics.method.${kind}`);
   const { enableUnlock, disableUnlock, passwordSheetProps } = useBiometricUnlockSetting(kind);
 
   function acceptOffer(): void {
@@ -30,10 +31,8 @@ export function BiometricOfferSheet(): ReactElement {
         onClose={disableUnlock}
         onConfirm={acceptOffer}
         icon={biometricIcons[kind]}
-        title={t('security.biometrics.offerTitle', {
-          method: t(`security.biometrics.method.${kind}`),
-        })}
-        message={t('security.biometrics.offerMessage')}
+        title={t('security.biometrics.offerTitle', { method })}
+        message={t('security.biometrics.offerMessage', { method })}
         confirmLabel={t('security.biometrics.turnOn')}
         cancelLabel={t('common.notNow')}
       />

@@ -37,7 +37,7 @@ export function MonthStatement({ month }: { month: string }): ReactElement {
     >
       <MonthStepper month={month} />
       {result.data && <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />}
-      <QueryView result={result} skeleton={<StatementSkeleton />}>
+      <QueryView fillsScreen result={result} skeleton={<StatementSkeleton />}>
         {(statement) => (
           <FlashList
             key={statement.month}

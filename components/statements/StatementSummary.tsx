@@ -38,7 +38,9 @@ export function StatementSummary({ statement }: { statement: Statement }): React
       </RowGroup>
       <SectionHeader
         title={t('statements.entries')}
-        subtitle={statement.entries.length === 0 ? t('statements.noEntries') : undefined}
+        subtitle={t(
+          statement.entries.length === 0 ? 'statements.noEntries' : 'statements.entriesNote',
+        )}
         style={styles.entriesHeading}
       />
     </View>

@@ -5,6 +5,7 @@ import { Screen, Skeleton, SkeletonGroup } from '@/components/common';
 import { OfflineBanner } from '@/components/connection/OfflineBanner';
 import { QueryView } from '@/components/queries/QueryView';
 import { spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import { useChatTimeline } from '@/hooks/support/useSupportChat';
 import { useMarkRepliesRead } from '@/hooks/support/useUnreadReplies';
@@ -24,6 +25,7 @@ function ChatSkeleton(): ReactElement {
 
 export function ChatTab(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const timeline = useChatTimeline();
   const isOffline = useIsOffline();
   const isLoaded = timeline.status === 'ready';
@@ -36,8 +38,13 @@ export function ChatTab(): ReactElement {
       footer={<MessageComposer canSend={isLive} />}
       isScrollable={false}
     >
-      {isLoaded && <OfflineBanner message={t('support.chat.offline')} style={styles.banner} />}
-      <QueryView result={timeline} skeleton={<ChatSkeleton />}>
+      {isLoaded && (
+        <OfflineBanner
+          message={hasLargeText ? undefined : t('support.chat.offline')}
+          style={styles.banner}
+        />
+      )}
+      <QueryView fillsScreen result={timeline} skeleton={<ChatSkeleton />}>
         {(list) => <ChatThread list={list} />}
       </QueryView>
     </Screen>

@@ -18,16 +18,18 @@ export function DeliveryStatus({ entry }: { entry: ChatEntry }): ReactElement | 
     return (
       <View style={styles.status}>
         <InlineMessage message={t('support.chat.failed')} />
-        <TextLink
-          label={t('support.chat.discard')}
-          tone="muted"
-          onPress={() => removeOutgoingMessages([entry.id])}
-        />
-        <TextLink
-          label={t('common.retry')}
-          isDisabled={isOffline}
-          onPress={() => retryMessage(entry)}
-        />
+        <View style={styles.actions}>
+          <TextLink
+            label={t('support.chat.discard')}
+            tone="muted"
+            onPress={() => removeOutgoingMessages([entry.id])}
+          />
+          <TextLink
+            label={t('common.retry')}
+            isDisabled={isOffline}
+            onPress={() => retryMessage(entry)}
+          />
+        </View>
       </View>
     );
   }
@@ -43,6 +45,7 @@ export function DeliveryStatus({ entry }: { entry: ChatEntry }): ReactElement | 
 }
 
 const styles = StyleSheet.create({
+  actions: { columnGap: spacing.lg, flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap' },
   status: {
     alignItems: 'center',
     columnGap: spacing.lg,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, RowGroup } from '@/components/common';
@@ -30,7 +30,7 @@ export function TransactionHelp({ row }: { row: WalletTransaction }): ReactEleme
         />
       ) : (
         <MenuRow
-          icon={MessageCircle}
+          icon={MessagesSquare}
           title={t('transactions.detail.askSupport')}
           onPress={() => router.push('/help?tab=chat')}
         />

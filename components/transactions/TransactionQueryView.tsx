@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState, IconCircle, Skeleton, SkeletonGroup } from '@/components/common';
+import { Skeleton, SkeletonGroup } from '@/components/common';
 import { QueryView } from '@/components/queries/QueryView';
 import { radii, spacing } from '@/constants/layout';
 import type { WalletTransaction } from '@/domain/transactions/transaction';
 import type { QueryResult } from '@/hooks/queries/queryResult';
+import { TransactionNotFound } from './TransactionNotFound';
 
 interface TransactionQueryViewProps {
   result: QueryResult<WalletTransaction | null>;
@@ -26,30 +25,25 @@ function TransactionSkeleton(): ReactElement {
   );
 }
 
-function TransactionNotFound(): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <EmptyState
-      illustration={<IconCircle icon={SearchX} size={72} tone="muted" />}
-      title={t('transactions.detail.notFoundTitle')}
-      message={t('transactions.detail.notFoundMessage')}
-      action={{
-        label: t('transactions.list.showAll'),
-        onPress: () => router.dismissTo('/transactions'),
-      }}
-    />
-  );
-}
-
 /** Renders one row, or its loading, offline, error or not-found state. */
 export function TransactionQueryView({
   result,
   children,
 }: TransactionQueryViewProps): ReactElement {
+  const { t } = useTranslation();
+
   return (
     <QueryView result={result} skeleton={<TransactionSkeleton />}>
-      {(row) => (row ? children(row) : <TransactionNotFound />)}
+      {(row) =>
+        row ? (
+          children(row)
+        ) : (
+          <TransactionNotFound
+            title={t('transactions.detail.notFoundTitle')}
+            message={t('transactions.detail.notFoundMessage')}
+          />
+        )
+      }
     </QueryView>
   );
 }

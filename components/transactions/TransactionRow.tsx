@@ -37,7 +37,8 @@ export function TransactionRow({
     if (row.declineReason) return t(`transactions.row.declined.${row.declineReason}`);
     if (row.type === 'card_purchase') return t(`transactions.categories.${row.category}`);
     if (row.type === 'advance' && row.payday && variant === 'grouped') {
-      return t('transactions.row.deductedOn', { date: formatDate(row.payday) });
+      const tense = row.payday > today ? 'toBeDeductedOn' : 'deductedOn';
+      return t(`transactions.row.${tense}`, { date: formatDate(row.payday) });
     }
     if (row.type === 'shortfall_cover' || row.type === 'shortfall_repayment') {
       return t('transactions.row.shortfall');

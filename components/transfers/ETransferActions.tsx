@@ -6,6 +6,7 @@ import { SubmitButton } from '@/components/requests/SubmitButton';
 import type { ETransferReceipt } from '@/domain/transfers/receipt';
 import { canRequestCancellation } from '@/domain/transfers/transfer';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import { useIdempotentCall } from '@/hooks/requests/useIdempotentCall';
 
 /** The footer of an e-Transfer's receipt. A cancellation's error outlasts the cancel button. */
@@ -14,6 +15,9 @@ export function ETransferActions({ transfer }: { transfer: ETransferReceipt }): 
   const { formatMoney } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const cancellation = useIdempotentCall('cancelETransfer');
+  const disabledReason = useIsOffline()
+    ? t('transfers.cancel.offline')
+    : cancellation.disabledReason;
   const canCancel = canRequestCancellation(transfer);
   // The response can precede the change of `transfer`.
   const isPending = cancellation.isPending || cancellation.isSuccess;
@@ -32,7 +36,7 @@ export function ETransferActions({ transfer }: { transfer: ETransferReceipt }): 
           variant="destructiveText"
           label={t('transfers.cancel.open')}
           onPress={() => setIsSheetOpen(true)}
-          action={{ ...cancellation, isPending }}
+          action={{ isPending, disabledReason }}
         />
       )}
       <ConfirmationSheet
@@ -47,7 +51,7 @@ export function ETransferActions({ transfer }: { transfer: ETransferReceipt }): 
         })}
         confirmLabel={t('transfers.cancel.confirm')}
         cancelLabel={t('transfers.cancel.keep')}
-        disabledReason={cancellation.disabledReason}
+        disabledReason={disabledReason}
         isDestructive
       />
     </>

@@ -1,10 +1,9 @@
-import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type TextInputProps } from 'react-native';
-import { Chip, FormTextField, Icon } from '@/components/common';
+import { Chip, FormAmountField, FormTextField } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { normalizeContact } from '@/domain/contact';
 import { MAX_NAME_LENGTH } from '@/domain/text';
@@ -74,10 +73,10 @@ export function ETransferFormFields({ eTransfer }: { eTransfer: ETransferForm })
         {...recipientContactProps}
         control={control}
         name="contact"
-        label={t('transfers.form.contactLabel')}
+        label={t('transfers.lookup.contactLabel')}
         invalidMessage={t('transfers.contactInvalid')}
       />
-      <FormTextField
+      <FormAmountField
         {...getReturnKeyProps('securityQuestion')}
         control={control}
         name="amountCents"
@@ -85,8 +84,6 @@ export function ETransferFormFields({ eTransfer }: { eTransfer: ETransferForm })
         hint={amountFeedback.hint}
         error={amountFeedback.error}
         invalidMessage={t('transfers.form.amountInvalid')}
-        inputMode="decimal"
-        trailing={<Icon icon={DollarSign} size={18} tone="muted" />}
       />
       <RemainingLimitsPanel limits={eTransfer.limits} />
       <FormTextField

@@ -8,11 +8,13 @@ import { radii, spacing } from '@/constants/layout';
 import type { ETransferReceipt } from '@/domain/transfers/receipt';
 import { buildTimeline, getETransferStage } from '@/domain/transfers/timeline';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useTimelineCaptions } from '@/hooks/transfers/useTimelineCaptions';
 
 export function ETransferTimeline({ transfer }: { transfer: ETransferReceipt }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const styles = useStyles();
   const captions = useTimelineCaptions(transfer);
   const steps = buildTimeline(transfer);
@@ -35,7 +37,13 @@ export function ETransferTimeline({ transfer }: { transfer: ETransferReceipt }):
                 <View style={[styles.line, nextStep.state !== 'pending' && styles.completedLine]} />
               )}
             </View>
-            <View style={[styles.text, nextStep && styles.textAboveStep]}>
+            <View
+              style={[
+                styles.text,
+                hasLargeText && styles.largeText,
+                nextStep && styles.textAboveStep,
+              ]}
+            >
               <RowText title={t(`transfers.timeline.steps.${name}`)} subtitle={captions[name]} />
             </View>
           </View>
@@ -61,5 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   completedLine: { backgroundColor: colors.accentIndicator },
   text: { flex: 1, flexDirection: 'row', paddingTop: 1 },
+  // Centres the taller first line on its marker.
+  largeText: { marginTop: -spacing.sm },
   textAboveStep: { paddingBottom: spacing.lg },
 }));

@@ -63,8 +63,8 @@ export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactE
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', flexGrow: 1, gap: spacing.sm, justifyContent: 'center' },
   compactSummary: { flexDirection: 'row' },
-  amount: { alignItems: 'center', alignSelf: 'stretch' },
-  compactAmount: { alignItems: 'flex-start', flex: 1 },
+  amount: { alignItems: 'center', alignSelf: 'stretch', gap: spacing.xs },
+  compactAmount: { alignItems: 'flex-start', flex: 1, gap: spacing.xxs },
   error: { alignSelf: 'auto' },
   // As high as the badge that replaces it, so the keys do not move.
   hint: { paddingVertical: 3 },

@@ -19,11 +19,18 @@ export function RecipientCard({
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const changeLabel = t('transfers.lookup.changeRecipient');
+  // Above the keypad the card keeps its height. The review shows the recipient in full.
+  const lineCount = onChange ? 1 : undefined;
 
   return (
-    <Panel style={styles.card}>
+    <Panel style={[styles.card, !hasLargeText && styles.withAvatar]}>
       {!hasLargeText && <Avatar name={recipientName} variant="contact" />}
-      <RowText title={recipientName} subtitle={contact && formatContact(contact)} />
+      <RowText
+        title={recipientName}
+        subtitle={contact && formatContact(contact)}
+        titleLineCount={lineCount}
+        subtitleLineCount={lineCount}
+      />
       {onChange &&
         (hasLargeText ? (
           <IconButton
@@ -45,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.md,
-    paddingLeft: spacing.md,
     paddingVertical: 10,
   },
+  withAvatar: { paddingLeft: spacing.md },
 });

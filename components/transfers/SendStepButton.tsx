@@ -8,13 +8,13 @@ import type { SendFlow } from '@/hooks/transfers/useSendFlow';
 /** The main button of the current step of Send. */
 export function SendStepButton({ flow }: { flow: SendFlow }): ReactElement {
   const { t } = useTranslation();
-  const offlineReason = useIsOffline() ? t('connection.actionDisabled') : null;
+  const isOffline = useIsOffline();
   const { kind, lookup, memberTransfer, eTransfer } = flow;
   const { recipient } = lookup;
 
   if (kind === 'etransfer') {
     const amountReason = eTransfer.amountFeedback.error && t('transfers.form.lowerAmount');
-    const disabledReason = offlineReason ?? amountReason;
+    const disabledReason = isOffline ? t('connection.actionDisabled') : amountReason;
     return (
       <Button
         label={t('transfers.review.open')}
@@ -35,15 +35,18 @@ export function SendStepButton({ flow }: { flow: SendFlow }): ReactElement {
     );
   }
 
+  // The label states the reason, because a line above the button would cover the keypad.
+  function getKeypadLabel(): string {
+    if (isOffline) return t('connection.offline');
+    return t(memberTransfer.amountCents > 0 ? 'transfers.review.open' : 'transfers.keypad.prompt');
+  }
+
   const isAmountValid = memberTransfer.amountCents > 0 && !memberTransfer.amountFeedback.error;
   return (
     <Button
-      label={t(
-        memberTransfer.amountCents > 0 ? 'transfers.review.open' : 'transfers.keypad.prompt',
-      )}
+      label={getKeypadLabel()}
       onPress={() => memberTransfer.submitForm(recipient)}
-      isDisabled={offlineReason !== null || !isAmountValid}
-      disabledReason={offlineReason}
+      isDisabled={isOffline || !isAmountValid}
     />
   );
 }

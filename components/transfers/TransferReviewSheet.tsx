@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineMessage, navigateHome, Sheet } from '@/components/common';
 import { PasswordConfirmationSheet } from '@/components/security/PasswordConfirmationSheet';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { usePasswordConfirmation } from '@/hooks/security/usePasswordConfirmation';
 import type { TransferReview } from '@/hooks/transfers/useTransferReview';
 import { TransferDraftSummary } from './TransferDraftSummary';
@@ -12,6 +13,7 @@ import { TransferReviewActions } from './TransferReviewActions';
 /** The last step before money leaves the wallet, with the password prompt if one is due. */
 export function TransferReviewSheet({ review }: { review: TransferReview }): ReactElement | null {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatMoney } = useFormatters();
   const { runAfterConfirmation, sheetProps: passwordPrompt } = usePasswordConfirmation();
   const { draft, isOpen, call, closeReview, sendDraft } = review;
@@ -20,6 +22,10 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
   const { kind, recipientName } = draft;
   const amount = formatMoney(draft.amountCents);
   const confirmLabel = t('transfers.review.confirm', { amount });
+  // Large text would push it out of view, so it then comes first.
+  const notice = !call.refusal && !call.isConfirming && (
+    <InlineMessage tone="muted" message={t(`transfers.review.notice.${kind}`)} />
+  );
 
   function getTitle(): string {
     if (call.isConfirming) return t('transfers.review.title.confirming');
@@ -48,10 +54,9 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
           />
         }
       >
+        {hasLargeText && notice}
         <TransferDraftSummary draft={draft} />
-        {!call.refusal && !call.isConfirming && (
-          <InlineMessage tone="muted" message={t(`transfers.review.notice.${kind}`)} />
-        )}
+        {!hasLargeText && notice}
       </Sheet>
       <PasswordConfirmationSheet
         {...passwordPrompt}

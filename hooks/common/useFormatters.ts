@@ -19,6 +19,8 @@ export interface Formatters {
   formatMoney: (cents: number, options?: AmountFormatOptions) => string;
   /** Omits zero cents: "$20", but "$20.50". */
   formatShortMoney: (cents: number) => string;
+  /** `formatShortMoney` without the symbol, which a `FormAmountField` draws itself. */
+  formatFieldAmount: (cents: number) => string;
   /** `style` defaults to `monthDay`: "Jan 15". */
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
   formatDateRange: (startDate: CalendarDate, endDate: CalendarDate) => string;
@@ -37,6 +39,10 @@ function preventLineBreaks(text: string): string {
 }
 
 function createFormatters(language: Language, today: CalendarDate, t: TFunction): Formatters {
+  function formatShortMoney(cents: number): string {
+    return formatCents(cents, language, { omitZeroCents: true });
+  }
+
   function formatDate(date: CalendarDate, style: DateStyle = 'monthDay'): string {
     return preventLineBreaks(formatCalendarDate(date, style, language));
   }
@@ -59,7 +65,8 @@ function createFormatters(language: Language, today: CalendarDate, t: TFunction)
     formatRelativeDate,
     formatTime,
     formatMoney: (cents, options) => formatCents(cents, language, options),
-    formatShortMoney: (cents) => formatCents(cents, language, { omitZeroCents: true }),
+    formatShortMoney,
+    formatFieldAmount: (cents) => formatShortMoney(cents).replace('$', '').trim(),
     formatDateRange: (startDate, endDate) =>
       preventLineBreaks(formatCalendarRange(startDate, endDate, language)),
     formatDateTime: (instant) =>

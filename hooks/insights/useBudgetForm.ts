@@ -36,14 +36,13 @@ export function useBudgetForm(
   const { t } = useTranslation();
   const toast = useToast();
   const { memberId } = useSession();
-  const { language, formatShortMoney } = useFormatters();
-  const limitText = budget ? formatShortMoney(budget.limitCents) : '';
+  const { language, formatFieldAmount } = useFormatters();
 
   const form = useForm<BudgetFormInput, unknown, BudgetFormOutput>({
     resolver: createFormResolver(createBudgetFormSchema(language)),
     defaultValues: {
       category: categories.length === 1 ? categories[0] : undefined,
-      limit: limitText.replace('$', '').trim(),
+      limit: budget ? formatFieldAmount(budget.limitCents) : '',
     },
   });
 

@@ -22,14 +22,14 @@ export function usePersonalLimitForm(
   onSaved: () => void,
 ): PersonalLimitForm {
   const { t } = useTranslation();
-  const { language, formatShortMoney } = useFormatters();
+  const { language, formatFieldAmount, formatShortMoney } = useFormatters();
   const toast = useToast();
   const noLimitSchema = z.literal('').transform(() => null);
   const limitSchema = noLimitSchema.or(createTypedAmountSchema(language, nonNegativeAmountSchema));
 
   const form = useForm({
     resolver: createFormResolver(z.object({ limit: limitSchema })),
-    defaultValues: { limit: savedLimitCents === null ? '' : formatShortMoney(savedLimitCents) },
+    defaultValues: { limit: savedLimitCents === null ? '' : formatFieldAmount(savedLimitCents) },
   });
   const typedText = useWatch({ control: form.control, name: 'limit' });
   const updatePreferences = useUpdatePreferences({
@@ -48,7 +48,7 @@ export function usePersonalLimitForm(
     typedLimitCents: limitSchema.safeParse(typedText).data ?? null,
     updatePreferences,
     selectPreset: (cents) =>
-      form.setValue('limit', formatShortMoney(cents), { shouldDirty: true, shouldValidate: true }),
+      form.setValue('limit', formatFieldAmount(cents), { shouldDirty: true, shouldValidate: true }),
     saveLimit: form.handleSubmit(({ limit }) =>
       updatePreferences.submit({ personalLimitCents: limit }),
     ),

@@ -30,7 +30,7 @@ export const card = {
   pending: {
     first: {
       title: 'Activate your card to spend',
-      message: 'Your employer hands it to you. Until then, you can get pay and send money.',
+      message: 'Your employer gives you the card. You can already get pay and send money.',
       action: 'Activate card',
     },
     replacement: {

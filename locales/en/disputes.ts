@@ -17,7 +17,6 @@ export const disputes = {
     reasonMissing: 'Choose what went wrong.',
     detailsLabel: 'Tell us what happened',
     detailsInvalid: 'Add a few words about what happened.',
-    zeroLiability: 'With zero liability, you don’t pay for card use that you didn’t authorize.',
     submit: 'Send report',
   },
   lockOffer: 'Could someone else have your card or its number? Lock it now.',

@@ -1,13 +1,13 @@
 import type { PaydayLine } from '@/domain/pay/paydayBreakdown';
 
 const lines = {
-  wages: 'Approved shifts',
-  lateShifts: 'Shifts from earlier periods',
+  wages: 'Wages this period',
+  lateShifts: 'Wages from earlier periods',
   deductions: 'Tax and other deductions',
   additions: 'Added by your employer',
   advances: 'Taken early',
   carriedIn: 'Carried from last payday',
-  carryover: 'Moved to next payday',
+  carryover: 'Comes off next payday',
   unrecovered: 'To settle with your employer',
 } satisfies Record<PaydayLine['kind'], string>;
 
@@ -44,8 +44,8 @@ export const earnings = {
   },
   deposit: '{{date}} · in your wallet',
   advance: {
-    pending: '{{date}} · comes off {{payday}}',
-    deducted: '{{date}} · deducted on payday',
+    pending: '{{date}} · to be deducted {{payday}}',
+    deducted: '{{date}} · deducted on {{payday}}',
   },
   activity: 'Shifts and payments',
   breakdown: {

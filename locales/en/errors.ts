@@ -36,7 +36,7 @@ const byCode = {
   pay_period_changed:
     'A new pay period has started. Check the new amount and payday, then try again.',
 
-  insufficient_funds: 'You have {{available}} in your wallet.',
+  insufficient_funds: 'You have only {{available}}.',
   self_transfer: 'That’s you. Choose someone else to send money to.',
   daily_limit_exceeded: 'That’s over your daily limit. You can send {{available}} more today.',
   monthly_limit_exceeded:
@@ -62,7 +62,7 @@ const byCode = {
 
 export const errors = {
   byCode,
-  attemptsRemaining_one: '{{count}} try left.',
-  attemptsRemaining_other: '{{count}} tries left.',
+  attemptsRemaining_one: '{{count}}\u00A0try left.',
+  attemptsRemaining_other: '{{count}}\u00A0tries left.',
   retryAt: 'Wait until {{time}} to try again.',
 };

@@ -21,6 +21,7 @@ export const home = {
   },
   incomingPay: {
     title: 'Pay on its way',
+    overdueTitle: 'Pay you’re owed',
     arrival: 'Arrives {{payday}}',
     overdue: 'Was due {{payday}}',
     beforeDeductions: 'before tax',

@@ -30,7 +30,7 @@ export const insights = {
     saved: 'Budget saved',
     removed: 'Budget removed',
     titles: { week: 'Weekly budget', month: 'Monthly budget' },
-    limitLabels: { week: 'Limit per week ($)', month: 'Limit per month ($)' },
+    limitLabels: { week: 'Limit per week', month: 'Limit per month' },
     hint: 'A budget is only a guide. It never blocks your card.',
     limitInvalid: 'Enter an amount from {{minimum}} to {{maximum}}.',
     categoryMissing: 'Choose a category.',

@@ -6,5 +6,5 @@ export const navigation = {
   settings: 'Settings',
   notFoundTitle: 'This link doesn’t work',
   notFoundMessage: 'It may be incomplete or out of date.',
-  notFoundAction: 'Go to Sunup',
+  notFoundAction: 'Go to Home',
 };

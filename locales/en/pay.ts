@@ -78,7 +78,7 @@ export const pay = {
   },
   blockers,
   seeEarnings: 'See your earnings',
-  changePersonalLimit: 'Change your limit',
+  changePersonalLimit: 'Change personal limit',
   explanation: {
     title: 'How early pay works',
     earnedTitle: 'It’s pay you’ve already earned',
@@ -93,6 +93,8 @@ export const pay = {
   confirmation: {
     title: 'Confirm early pay',
     destination: 'To your wallet, right now',
+    confirming: 'Waiting for confirmation',
+    refused: 'Nothing was taken',
     payday: 'Your {{payday}} payday',
     earned: '{{amount}} earned',
     netPay: '{{amount}} net pay',
@@ -106,6 +108,7 @@ export const pay = {
     shortfallNote: 'The first {{amount}} repays a card purchase that Sunup covered for you.',
     shortfallRemainder: 'That leaves {{amount}} for your wallet.',
     submit: 'Confirm and get {{amount}}',
+    submitWithRepayment: 'Confirm and take {{amount}}',
     review: 'See what’s available',
     leave: 'Back to Home',
   },

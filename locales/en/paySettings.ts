@@ -5,7 +5,7 @@ export const paySettings = {
     switchLabel: 'Pay me after every shift',
     notOfferedTitle: '{{employerName}} doesn’t offer this right now',
     notOfferedMessage: 'Ask your manager if you’d like to have it.',
-    suspendedMessage: 'It starts again if they do, unless you turn it off.',
+    suspendedMessage: 'If they offer it again, it restarts unless you turn it off.',
     depositTitle: '{{percentage}}% of each shift, right away',
     depositMessage:
       'When a shift is approved, everything available goes to your wallet, as long as that’s {{minimum}} or more. There’s no fee.',
@@ -19,7 +19,7 @@ export const paySettings = {
     confirmTitle: 'Get paid after every shift?',
     confirmMessage: 'You agree that everything paid early comes off your payday.',
     confirmAvailable:
-      'The {{amount}} that’s available now comes with your next approved shift this period.',
+      'You have {{amount}} available. It’s sent with your next approved shift this period.',
     confirm: 'Turn on',
     turnedOn: 'You’ll be paid after every shift',
     turnedOff: 'Pay after every shift is off',
@@ -30,10 +30,8 @@ export const paySettings = {
     description:
       'Choose the most that you can take early in one pay period. It also applies to pay after every shift, and you can change it at any time.',
     fieldLabel: 'Limit per pay period',
-    placeholder: 'No limit',
     hint: 'Enter 0 to pause early pay.',
-    invalid: 'Enter an amount like 200, up to {{maximum}}.',
-    taken: 'Taken this period',
+    invalid: 'Enter an amount like 200 or 200.50, up to {{maximum}}.',
     availableWithLimit: 'Available with this limit',
     save: 'Save limit',
     remove: 'Remove limit',

@@ -8,12 +8,12 @@ const byName = {
   },
   memberTransfer: {
     unknown: 'Checking your {{amount}} transfer to {{recipientName}}',
-    completed: 'You sent {{recipientName}} {{amount}}.',
+    completed: '{{recipientName}} got your {{amount}}.',
     cancelled: '{{recipientName}} didn’t get your {{amount}}. The money never left your wallet.',
   },
   eTransfer: {
     unknown: 'Checking your {{amount}} e-Transfer to {{recipientName}}',
-    completed: 'You sent {{recipientName}} {{amount}} by e-Transfer.',
+    completed: 'You sent {{amount}} to {{recipientName}} by e-Transfer.',
     cancelled:
       '{{recipientName}} didn’t get your {{amount}} e-Transfer. The money never left your wallet.',
   },
@@ -58,7 +58,7 @@ export const requests = {
   blockedByEarlierRequest: 'We’re still checking your last request. You can continue once we know.',
   discard: {
     title: 'Discard what you typed?',
-    message: 'It hasn’t been sent, and it won’t be here when you come back.',
+    message: 'It won’t be here when you come back.',
     confirm: 'Discard',
     keepEditing: 'Keep editing',
   },

@@ -4,7 +4,8 @@ export const security = {
     method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'fingerprint or face' },
     notEnrolled: 'Set it up on your phone first',
     offerTitle: 'Unlock with {{method}}?',
-    offerMessage: 'Sunup locks while you’re away, and you can send money without your password.',
+    offerMessage:
+      'Sunup locks while you’re away. Open it with {{method}}, and send money without typing your password.',
     turnOn: 'Turn on',
     turnOnPrompt: 'Confirm it’s you',
     turnedOn: 'Sunup now unlocks with {{method}}',

@@ -107,15 +107,15 @@ export const transactionExplanations = {
   },
   wages: {
     title: 'Your payday deposit',
-    message: 'Your wages for the pay period, minus any early pay you took.',
+    message: 'Your wages for the pay period, minus any deductions and early pay.',
   },
   advance: {
-    title: 'Deducted from your {{payday}} pay',
+    title: 'Part of your {{payday}} pay',
     message:
       'You had already earned this money. That payday is lower by {{amount}}, with no fee or interest.',
   },
   etransfer_pending: {
-    title: 'Waiting to be deposited',
+    title: 'Waiting for deposit',
     message:
       'The money has left your wallet. It comes back if you cancel, or if nobody deposits it within {{expiryDays}} days.',
   },

@@ -56,6 +56,7 @@ export const transactions = {
       card_replaced: 'Declined · old card',
     },
     dispute: { open: 'Under review', approved: 'Report approved', declined: 'Report declined' },
+    toBeDeductedOn: 'To be deducted {{date}}',
     deductedOn: 'Deducted on {{date}}',
     cashback: '{{amount}} back',
     shortfall: 'Charge above your balance',

@@ -1,5 +1,8 @@
 import type { FailureReason } from '@/domain/transfers/transfer';
 
+/** For titles: the word joiner prevents a line break after the hyphen. */
+const E_TRANSFER = 'e-\u2060Transfer';
+
 const failureReasons = {
   recipient_declined: 'The recipient declined it',
   recipient_unreachable: 'We couldn’t reach {{contact}}. Check it before you send again.',
@@ -45,7 +48,6 @@ export const transfers = {
   form: {
     nameLabel: 'Recipient’s name',
     nameInvalid: 'Enter the recipient’s name.',
-    contactLabel: 'Their email or mobile number',
     amountLabel: 'Amount',
     amountInvalid: 'Enter an amount, like 25 or 25.50.',
     questionLabel: 'Security question',
@@ -94,7 +96,6 @@ export const transfers = {
     share: 'Share receipt',
     notFoundTitle: 'We couldn’t find this transfer',
     notFoundMessage: 'Everything you’ve sent is in your transactions.',
-    seeTransactions: 'See transactions',
   },
   shared: {
     title: { member: 'Sunup transfer', etransfer: 'Interac e-Transfer from Sunup' },
@@ -107,8 +108,8 @@ export const transfers = {
   timeline: {
     steps: {
       submitted: 'Submitted',
-      sending: 'Sending by Interac e-Transfer',
-      sent: 'Sent by Interac e-Transfer',
+      sending: `Sending by Interac ${E_TRANSFER}`,
+      sent: `Sent by Interac ${E_TRANSFER}`,
       waiting: 'Waiting for deposit',
       cancelling: 'Cancelling',
       expiring: 'Expiring',
@@ -126,10 +127,11 @@ export const transfers = {
   },
   cancel: {
     open: 'Cancel e-Transfer',
-    title: 'Cancel this e-Transfer?',
+    title: `Cancel this ${E_TRANSFER}?`,
     message:
       'If {{name}} hasn’t deposited it yet, {{amount}} comes back to your wallet. There’s no fee.',
     confirm: 'Yes, cancel it',
     keep: 'Keep it',
+    offline: 'Reconnect to cancel this e-Transfer.',
   },
 };

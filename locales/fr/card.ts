@@ -36,13 +36,13 @@ export const card: Translation<typeof english> = {
     first: {
       title: 'Activez votre carte pour payer',
       message:
-        'Votre employeur vous la remet. D’ici là, vous pouvez obtenir votre paie et envoyer de l’argent.',
+        'Votre employeur vous la remet. Vous pouvez déjà obtenir votre paie et envoyer de l’argent.',
       action: 'Activer la carte',
     },
     replacement: {
       title: 'Votre nouvelle carte est en route',
       message:
-        'Activez-la dès sa réception. D’ici là, vous pouvez obtenir votre paie et envoyer de l’argent.',
+        'Activez-la dès sa réception. D’ici là, vous pouvez toujours obtenir votre paie et envoyer de l’argent.',
       action: 'Activer la nouvelle carte',
     },
     newCard: 'Nouvelle carte',

@@ -5,4 +5,5 @@ export const dates: Translation<typeof english> = {
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   dayAndTime: '{{day}} à {{time}}',
+  rangeAndYear: '{{range}} {{year}}',
 };

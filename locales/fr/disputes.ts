@@ -16,8 +16,6 @@ export const disputes: Translation<typeof english> = {
     reasonMissing: 'Choisissez le problème.',
     detailsLabel: 'Dites-nous ce qui s’est passé',
     detailsInvalid: 'Décrivez en quelques mots ce qui s’est passé.',
-    zeroLiability:
-      'Grâce à la responsabilité zéro, vous ne payez pas les opérations que vous n’avez pas autorisées.',
     submit: 'Envoyer le signalement',
   },
   lockOffer: 'Quelqu’un a peut-être votre carte ou son numéro? Verrouillez-la maintenant.',

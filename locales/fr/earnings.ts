@@ -15,7 +15,7 @@ export const earnings: Translation<typeof english> = {
     deposits: 'Pourboires, extras',
     taken: 'Déjà obtenu',
     left: 'Reste à recevoir',
-    paid: 'Paie versée',
+    paid: 'Paie nette versée',
   },
   chart: {
     label: 'Salaire par jour. {{days}}',
@@ -35,19 +35,19 @@ export const earnings: Translation<typeof english> = {
   deposit: '{{date}} · dans le portefeuille',
   advance: {
     pending: '{{date}} · à déduire le {{payday}}',
-    deducted: '{{date}} · déduite de la paie',
+    deducted: '{{date}} · déduite le {{payday}}',
   },
   activity: 'Quarts et versements',
   breakdown: {
     title: 'Votre paie du {{payday}}',
     lines: {
-      wages: 'Quarts approuvés',
-      lateShifts: 'Quarts antérieurs',
+      wages: 'Salaire de la période',
+      lateShifts: 'Salaire antérieur',
       deductions: 'Impôts et autres retenues',
       additions: 'Ajout de votre employeur',
       advances: 'Paie anticipée',
       carriedIn: 'Report de la dernière paie',
-      carryover: 'Reporté à la paie suivante',
+      carryover: 'À déduire de la paie suivante',
       unrecovered: 'À régler avec l’employeur',
     },
     notes: {

@@ -42,7 +42,7 @@ export const errors: Translation<typeof english> = {
     pay_period_changed:
       'Une nouvelle période de paie a commencé. Vérifiez le montant et le jour de paie, puis réessayez.',
 
-    insufficient_funds: 'Vous avez {{available}} dans votre portefeuille.',
+    insufficient_funds: 'Vous n’avez que {{available}}.',
     self_transfer: 'C’est votre propre compte. Choisissez une autre personne.',
     daily_limit_exceeded:
       'Ce montant dépasse votre limite quotidienne. Vous pouvez encore envoyer {{available}} aujourd’hui.',

@@ -24,6 +24,7 @@ export const home: Translation<typeof english> = {
   },
   incomingPay: {
     title: 'Paie en route',
+    overdueTitle: 'Paie à recevoir',
     arrival: 'Arrive le {{payday}}',
     overdue: 'Était prévue le {{payday}}',
     beforeDeductions: 'avant retenues',

@@ -9,5 +9,5 @@ export const navigation: Translation<typeof english> = {
   settings: 'Réglages',
   notFoundTitle: 'Ce lien ne fonctionne pas',
   notFoundMessage: 'Il est peut-être incomplet ou périmé.',
-  notFoundAction: 'Ouvrir Sunup',
+  notFoundAction: 'Aller à l’accueil',
 };

@@ -88,7 +88,7 @@ export const notifications: Translation<typeof english> = {
     },
     cashback: {
       title: 'Vous avez reçu une remise de {{amount}}',
-      body: 'Pour votre achat chez {{name}}',
+      body: 'Votre achat chez {{name}} y donnait droit.',
     },
     supportReply: {
       title: 'Le soutien Sunup vous a répondu',

@@ -17,8 +17,9 @@ export const pay: Translation<typeof english> = {
       below_minimum: 'Le montant minimal est de {{minimum}}',
       exceeds_available: 'Vous pouvez obtenir jusqu’à {{available}}',
     },
-    leavesGross: 'Il restera <strong>{{amount}}</strong> le {{payday}}, avant\u00A0retenues',
-    leavesNet: 'Il restera <strong>{{amount}}</strong> le {{payday}}',
+    leavesGross:
+      'Il restera <strong>{{amount}}</strong> sur la paie du {{payday}}, avant\u00A0retenues',
+    leavesNet: 'Il restera <strong>{{amount}}</strong> sur la paie du {{payday}}',
   },
   breakdown: {
     earned: 'Gains, {{range}}',
@@ -59,7 +60,7 @@ export const pay: Translation<typeof english> = {
     carried_over: {
       title: 'Il reste un montant à déduire',
       message:
-        'Il manquait {{carriedIn}} à votre dernière paie pour couvrir la paie anticipée. Il faut encore {{requiredWages}} de salaire approuvé pour en obtenir de nouveau.',
+        'Il manquait {{carriedIn}} à votre dernière paie pour couvrir la paie anticipée. Il faut encore {{requiredWages}} de salaire approuvé pour faire une autre demande.',
     },
     no_approved_shifts: {
       title: 'Aucun quart approuvé pour cette période',
@@ -74,7 +75,7 @@ export const pay: Translation<typeof english> = {
     limit_reached: {
       title: 'Vous avez obtenu tout le montant disponible',
       message:
-        'Il faut encore {{requiredWages}} de salaire approuvé pour en obtenir plus. Le {{nextPeriodStart}}, une nouvelle période commence.',
+        'Il faut encore {{requiredWages}} de salaire approuvé pour faire une autre demande. Le {{nextPeriodStart}}, une nouvelle période commence.',
     },
   },
   seeEarnings: 'Voir mes revenus',
@@ -95,6 +96,8 @@ export const pay: Translation<typeof english> = {
   confirmation: {
     title: 'Confirmer la paie anticipée',
     destination: 'Dans votre portefeuille, tout de suite',
+    confirming: 'Confirmation en attente',
+    refused: 'Rien n’a été versé',
     payday: 'Votre paie du {{payday}}',
     earned: '{{amount}} gagnés',
     netPay: 'Paie nette de {{amount}}',
@@ -107,19 +110,20 @@ export const pay: Translation<typeof english> = {
     shortfallNote: 'Une part de {{amount}} rembourse d’abord un achat que Sunup a couvert.',
     shortfallRemainder: 'Il reste {{amount}} pour votre portefeuille.',
     submit: 'Obtenir {{amount}}',
+    submitWithRepayment: 'Demander {{amount}}',
     review: 'Voir le montant disponible',
     leave: 'Retour à l’accueil',
   },
   receipt: {
     title: 'Paie anticipée',
     inWallet: 'sont dans votre portefeuille',
-    sources: { request: 'Versement sur demande', auto_pay: 'Versement après un quart' },
+    sources: { request: 'Paie anticipée versée', auto_pay: 'Paie versée après un quart' },
     date: 'Date',
     newBalance: 'Nouveau solde',
     balanceAfter: 'Solde après le versement',
     status: 'État',
-    deducted: 'Déduit',
-    notDeducted: 'Pas encore déduit',
+    deducted: 'Déduite',
+    notDeducted: 'Pas encore déduite',
     reference: 'Référence',
     share: 'Partager le reçu',
     shareText:

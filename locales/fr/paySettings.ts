@@ -17,7 +17,7 @@ export const paySettings: Translation<typeof english> = {
       'Pour un quart de {{wages}}, vous recevez {{early}} tout de suite et {{remainder}} le jour de paie, avant retenues.',
     controlTitle: 'C’est vous qui décidez',
     controlMessage:
-      'Désactivez l’option en tout temps, ou fixez une limite personnelle pour en garder plus pour la paie.',
+      'Désactivez l’option en tout temps, ou fixez une limite personnelle pour en garder plus pour le jour de paie.',
     controlWithLimitMessage:
       'Désactivez l’option en tout temps. Elle s’arrête à votre limite personnelle de {{limit}} par période.',
     confirmTitle: 'Recevoir votre paie après chaque quart?',
@@ -30,17 +30,15 @@ export const paySettings: Translation<typeof english> = {
   },
   personalLimit: {
     title: 'Limite personnelle',
-    headline: 'Gardez-en plus pour la paie',
+    headline: 'Gardez-en plus pour le jour de paie',
     description:
       'Choisissez le maximum que vous pouvez obtenir à l’avance par période. Il s’applique aussi à la paie après chaque quart et se modifie en tout temps.',
     fieldLabel: 'Limite par période de paie',
-    placeholder: 'Aucune limite',
     hint: 'Entrez 0 pour mettre la paie anticipée en pause.',
-    invalid: 'Entrez un montant comme 200, jusqu’à {{maximum}}.',
-    taken: 'Obtenu cette période',
+    invalid: 'Entrez un montant comme 200 ou 200,50, jusqu’à {{maximum}}.',
     availableWithLimit: 'Disponible avec cette limite',
     save: 'Enregistrer la limite',
-    remove: 'Enlever la limite',
+    remove: 'Supprimer la limite',
     saved: 'Votre limite est de {{amount}} par période',
     removed: 'Vous n’avez pas de limite personnelle',
   },

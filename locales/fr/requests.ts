@@ -62,7 +62,7 @@ export const requests: Translation<typeof english> = {
     'Nous vérifions encore votre dernière demande. Vous pourrez continuer ensuite.',
   discard: {
     title: 'Effacer ce que vous avez écrit?',
-    message: 'Rien n’a été envoyé, et rien ne sera conservé.',
+    message: 'Vos modifications ne seront pas conservées.',
     confirm: 'Effacer et quitter',
     keepEditing: 'Continuer à écrire',
   },

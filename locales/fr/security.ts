@@ -8,17 +8,17 @@ export const security: Translation<typeof english> = {
     notEnrolled: 'À configurer sur le téléphone',
     offerTitle: 'Ouvrir avec {{method}}?',
     offerMessage:
-      'L’appli se verrouille en votre absence, et vous envoyez de l’argent sans mot de passe.',
+      'L’appli se verrouille en votre absence. Utilisez {{method}} au lieu du mot de passe pour l’ouvrir et faire vos envois.',
     turnOn: 'Activer',
     turnOnPrompt: 'Confirmez votre identité',
-    turnedOn: 'Sunup se déverrouille maintenant avec {{method}}',
+    turnedOn: 'Sunup s’ouvre maintenant avec {{method}}',
     notTurnedOn: 'Votre identité n’a pas été confirmée. Vous pouvez réessayer dans Réglages.',
   },
   lock: {
     title: 'Rebonjour, {{name}}',
     description: 'L’appli s’est verrouillée en votre absence.',
     unlockWith: 'Ouvrir avec {{method}}',
-    unlock: 'Déverrouiller Sunup',
+    unlock: 'Ouvrir Sunup',
     usePassword: 'Utiliser le mot de passe',
     notRecognized: 'L’appli reste verrouillée. Réessayez.',
     forgotPassword:

@@ -63,7 +63,7 @@ export const settings: Translation<typeof english> = {
     description:
       'La fermeture est gratuite. Votre portefeuille doit être vide, sans rien en attente.',
     cardTitle: 'Votre carte sera désactivée',
-    cardMessage: 'Portez vos abonnements à une autre carte',
+    cardMessage: 'Transférez vos abonnements sur une autre carte',
     payTitle: 'Votre paie n’arrivera plus ici',
     payMessage: 'Dites à votre employeur où la verser',
     historyTitle: 'Conservez vos relevés',

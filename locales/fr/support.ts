@@ -69,7 +69,7 @@ export const support: Translation<typeof english> = {
     holds: {
       question: 'Pourquoi un achat est-il en attente ou plus élevé que prévu?',
       answer:
-        'Les stations-service, les hôtels et certains commerces retiennent d’abord un montant estimé. Le montant final remplace ensuite cette retenue, et l’excédent vous revient. S’il n’arrive jamais, la retenue prend fin après {{holdDays}}\u00A0jours, ou {{longHoldDays}} pour un hôtel ou une location d’auto.',
+        'Les stations-service, les hôtels et certains commerces retiennent d’abord un montant estimé. Le montant final remplace ensuite cette retenue, et l’excédent vous revient. Sans montant final, la retenue prend fin après {{holdDays}}\u00A0jours, ou {{longHoldDays}} pour un hôtel ou une location d’auto.',
       action: 'Voir mes opérations',
     },
     limits: {

@@ -41,7 +41,7 @@ export const transactionExplanations: Translation<typeof english> = {
       'Le commerçant ne l’a pas confirmée à temps\u00A0: le montant de {{amount}} est retourné dans votre portefeuille. Il pourrait encore vous être facturé.',
   },
   captured_more: {
-    title: 'Plus que la retenue de {{authorized}}',
+    title: 'Total supérieur à la retenue de {{authorized}}',
     message:
       'Le commerçant a confirmé {{amount}}, souvent parce qu’un pourboire s’est ajouté. Vous n’avez payé qu’une fois.',
   },
@@ -109,12 +109,12 @@ export const transactionExplanations: Translation<typeof english> = {
   },
   wages: {
     title: 'Votre dépôt de paie',
-    message: 'Votre salaire de la période, moins la paie anticipée déjà obtenue.',
+    message: 'Votre salaire de la période, moins les retenues et la paie anticipée, s’il y a lieu.',
   },
   advance: {
-    title: 'Déduite de votre paie du {{payday}}',
+    title: 'Une partie de votre paie du {{payday}}',
     message:
-      'Vous aviez déjà gagné cet argent. Cette paie est réduite de {{amount}}, sans frais ni intérêts.',
+      'Vous aviez déjà gagné cet argent. Votre paie habituelle est réduite de {{amount}}, sans frais ni intérêts.',
   },
   etransfer_pending: {
     title: 'En attente du dépôt',

@@ -52,6 +52,7 @@ export const transactions: Translation<typeof english> = {
       card_replaced: 'Refusée · ancienne carte',
     },
     dispute: { open: 'À l’étude', approved: 'Signalement accepté', declined: 'Signalement refusé' },
+    toBeDeductedOn: 'À déduire le {{date}}',
     deductedOn: 'Déduite le {{date}}',
     cashback: 'Remise de {{amount}}',
     shortfall: 'Prélèvement supérieur au solde',

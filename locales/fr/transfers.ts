@@ -3,7 +3,7 @@ import type { Translation } from '@/locales/translation';
 
 export const transfers: Translation<typeof english> = {
   title: 'Envoyer',
-  tabs: { member: 'Membre Sunup', etransfer: 'Virement' },
+  tabs: { member: 'Membre Sunup', etransfer: 'Virement Interac' },
   walletBalance: '{{amount}} dans votre portefeuille',
   fromWallet: 'À partir de votre portefeuille',
   contactInvalid: 'Entrez un numéro de cellulaire à 10\u00A0chiffres ou un courriel.',
@@ -39,7 +39,6 @@ export const transfers: Translation<typeof english> = {
   form: {
     nameLabel: 'Nom du destinataire',
     nameInvalid: 'Entrez le nom du destinataire.',
-    contactLabel: 'Son courriel ou son cellulaire',
     amountLabel: 'Montant',
     amountInvalid: 'Entrez un montant, comme 25 ou 25,50.',
     questionLabel: 'Question de sécurité',
@@ -88,7 +87,6 @@ export const transfers: Translation<typeof english> = {
     share: 'Partager le reçu',
     notFoundTitle: 'Cet envoi est introuvable',
     notFoundMessage: 'Tous vos envois se trouvent dans vos opérations.',
-    seeTransactions: 'Voir mes opérations',
   },
   shared: {
     title: { member: 'Envoi Sunup', etransfer: 'Virement Interac fait avec Sunup' },
@@ -132,5 +130,6 @@ export const transfers: Translation<typeof english> = {
       'Si {{name}} ne l’a pas encore déposé, le montant de {{amount}} reviendra dans votre portefeuille, sans frais.',
     confirm: 'Oui, l’annuler',
     keep: 'Le conserver',
+    offline: 'Il faut Internet pour annuler ce virement.',
   },
 };

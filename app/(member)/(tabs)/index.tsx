@@ -10,7 +10,7 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeSkeleton } from '@/components/home/HomeSkeleton';
 import { IncomingPayRow } from '@/components/home/IncomingPayRow';
 import { LatestTransactions } from '@/components/home/LatestTransactions';
-import { OverduePaydayBanner } from '@/components/home/OverduePaydayBanner';
+import { OverduePaydayBanner } from '@/components/pay/OverduePaydayBanner';
 import { QueryView } from '@/components/queries/QueryView';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import { useWallet } from '@/hooks/account/useAccount';

@@ -18,7 +18,7 @@ export default function RewardsRoute(): ReactElement {
       {result.status === 'ready' && (
         <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />
       )}
-      <QueryView result={result} skeleton={<RewardsSkeleton />}>
+      <QueryView fillsScreen result={result} skeleton={<RewardsSkeleton />}>
         {(summary) => <RewardsOverview summary={summary} />}
       </QueryView>
     </Screen>

@@ -1,18 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  navigateBack,
-  Screen,
-  ScreenHeader,
-} from '@/components/common';
+import { Button, IconButton, navigateBack, Screen, ScreenHeader } from '@/components/common';
 import { OfflineBanner } from '@/components/connection/OfflineBanner';
 import { QueryView } from '@/components/queries/QueryView';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
+import { TransactionNotFound } from '@/components/transactions/TransactionNotFound';
 import { ETransferActions } from '@/components/transfers/ETransferActions';
 import { ETransferDetails } from '@/components/transfers/ETransferDetails';
 import { MemberTransferDetails } from '@/components/transfers/MemberTransferDetails';
@@ -54,13 +48,9 @@ export default function TransferRoute(): ReactElement {
           if (transfer?.kind === 'member') return <MemberTransferDetails transfer={transfer} />;
           if (transfer?.kind === 'etransfer') return <ETransferDetails transfer={transfer} />;
           return (
-            <EmptyState
+            <TransactionNotFound
               title={t('transfers.receipt.notFoundTitle')}
               message={t('transfers.receipt.notFoundMessage')}
-              action={{
-                label: t('transfers.receipt.seeTransactions'),
-                onPress: () => router.dismissTo('/transactions'),
-              }}
             />
           );
         }}

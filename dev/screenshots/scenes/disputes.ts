@@ -32,6 +32,11 @@ export const scenes: Scenes = {
     await capture('dispute-refused');
     await stopFailing();
 
+    await page.getByRole('button', { name: t('common.back') }).click();
+    await page.getByRole('button', { name: t('requests.discard.confirm') }).click();
+    await page.getByRole('button', { name: t('disputes.title') }).click();
+    await page.getByRole('radio', { name: t('disputes.reasons.unauthorized') }).click();
+    await page.getByLabel(t('disputes.form.detailsLabel')).fill('I was at work at that time.');
     const releaseCall = await delayCallable(page, 'openDispute');
     await submitButton.click();
     await capture('dispute-pending');

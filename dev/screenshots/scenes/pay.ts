@@ -98,7 +98,7 @@ export const scenes: Scenes = {
     await clickButtonContaining(page, t('common.continue'));
     await capture('pay-confirmation-shortfall');
 
-    await clickButtonContaining(page, t('pay.confirmation.submit', { amount: '' }));
+    await clickButtonContaining(page, t('pay.confirmation.submitWithRepayment', { amount: '' }));
     await page.getByText(t('pay.receipt.newBalance')).waitFor();
     await capture('pay-receipt-shortfall');
   },

@@ -148,7 +148,7 @@ export const scenes: Scenes = {
     await clickButton(page, t('requests.discard.keepEditing'));
 
     const reconnect = await disconnectNetwork(page);
-    await waitForText(page, t('connection.actionDisabled'));
+    await waitForText(page, t('connection.offline'));
     await capture('send-offline');
     await reconnect();
 

@@ -83,7 +83,7 @@ test('an unknown link leads back to the open app, not to a second copy of it', a
   await screen.findByText('$50.00');
   await openDeepLink('sunup://unknown');
 
-  await pressControl('Go to Sunup');
+  await pressControl('Go to Home');
 
   await screen.findByText('$50.00');
   expect(screen.getAllByText('$50.00', { includeHiddenElements: true })).toHaveLength(1);

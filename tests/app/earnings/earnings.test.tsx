@@ -58,7 +58,7 @@ test('a late shift has its own line in the payday that pays it', async () => {
 
   await renderApp({ member, url: '/earnings' });
 
-  expect(await findRow('Shifts from earlier periods')).toHaveTextContent(/\+\$120\.00$/);
+  expect(await findRow('Wages from earlier periods')).toHaveTextContent(/\+\$120\.00$/);
 });
 
 test('a link to a paid period shows its deductions and carry-over', async () => {
@@ -67,7 +67,7 @@ test('a link to a paid period shows its deductions and carry-over', async () => 
   await renderApp({ member, url: `/earnings?periodStart=${member.employer.openPeriodStart}` });
 
   expect(await findRow('Tax and other deductions')).toHaveTextContent(/−\$130\.00$/);
-  expect(await findRow('Moved to next payday')).toHaveTextContent(/\+\$30\.00$/);
+  expect(await findRow('Comes off next payday')).toHaveTextContent(/\+\$30\.00$/);
 });
 
 test('an advance opens its receipt', async () => {
@@ -76,7 +76,7 @@ test('an advance opens its receipt', async () => {
     url: '/earnings',
   });
 
-  await pressControl(/^Early pay, .* comes off/);
+  await pressControl(/^Early pay, .* to be deducted/);
 
   expect(await screen.findByText('Not deducted yet')).toBeOnTheScreen();
 });

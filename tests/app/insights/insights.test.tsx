@@ -69,7 +69,7 @@ describe('a budget', () => {
 
     await pressControl('Add a budget');
     await pressControl('Travel');
-    await typeInField('Limit per week ($)', '80.60');
+    await typeInField('Limit per week', '80.60');
     await pressControl('Save budget');
 
     expect(await screen.findByText('$80.60 left of $80.60 budget')).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe('a budget', () => {
 
     await pressControl(/^Dining,/);
     await pressControl('Edit budget');
-    await typeInField('Limit per week ($)', '150');
+    await typeInField('Limit per week', '150');
     await pressControl('Save budget');
 
     expect(await screen.findByText('$105.00 left of $150 budget')).toBeOnTheScreen();

@@ -99,6 +99,7 @@ describe('the confirmation', () => {
     await pressControl('Confirm and get $30.00');
 
     expect(await screen.findByText(/^A new pay period has started/)).toBeOnTheScreen();
+    expect(screen.getByText('Nothing was taken')).toBeOnTheScreen();
     expect(await getBalanceCents(sharedServer, member)).toBe(20_000);
   });
 

@@ -9,5 +9,5 @@ export async function openConfirmation(amountText) {
 
 export async function confirmAdvance(amountText) {
   await openConfirmation(amountText);
-  await pressControl(/^Confirm and get/);
+  await pressControl(/^Confirm and /);
 }

@@ -56,7 +56,7 @@ describe('the personal limit', () => {
     await setPreferences(sharedServer, member, { personalLimitCents: 0 });
     await renderApp({ member, url: '/get-pay' });
 
-    await pressControl('Change your limit');
+    await pressControl('Change personal limit');
     await pressControl('Remove limit');
 
     expect(await screen.findByRole('button', { name: 'Max, $100.00' })).toBeOnTheScreen();
@@ -69,7 +69,7 @@ describe('the personal limit', () => {
     await pressControl('Save limit');
 
     expect(
-      await screen.findByText('Enter an amount like 200, up to $1,000,000.'),
+      await screen.findByText('Enter an amount like 200 or 200.50, up to $1,000,000.'),
     ).toBeOnTheScreen();
   });
 });

@@ -91,7 +91,7 @@ test('after a lost response and a restart, the app says that the money was sent'
 
   await app.restart();
 
-  expect(await screen.findByText('You sent Daniel O. $20.00.')).toBeOnTheScreen();
+  expect(await screen.findByText('Daniel O. got your $20.00.')).toBeOnTheScreen();
   expect(app.network.calls).toEqual(['findMember', 'memberTransfer', 'cancelUncommittedRequest']);
   await pressControl('Done');
   expect(await screen.findByText('$30.00')).toBeOnTheScreen();
@@ -130,7 +130,7 @@ test('a member who leaves while the outcome is unknown is told on reconnecting',
 
   app.goOnline();
 
-  expect(await screen.findByText('You sent Daniel O. $20.00.')).toBeOnTheScreen();
+  expect(await screen.findByText('Daniel O. got your $20.00.')).toBeOnTheScreen();
 });
 
 test('an outcome that arrived in the background is still reported after a restart', async () => {
@@ -144,7 +144,7 @@ test('an outcome that arrived in the background is still reported after a restar
   setAppState('active');
   await app.restart();
 
-  expect(await screen.findByText('You sent Daniel O. $20.00.')).toBeOnTheScreen();
+  expect(await screen.findByText('Daniel O. got your $20.00.')).toBeOnTheScreen();
 });
 
 test('an outcome that arrives under another screen is reported there', async () => {
@@ -154,7 +154,7 @@ test('an outcome that arrives under another screen is reported there', async () 
 
   app.network.interceptCalls('cancelUncommittedRequest', 'forward');
 
-  expect(await screen.findByText('You sent Daniel O. $20.00.')).toBeOnTheScreen();
+  expect(await screen.findByText('Daniel O. got your $20.00.')).toBeOnTheScreen();
   expect(app.view.getPathname()).toBe('/notifications');
 });
 

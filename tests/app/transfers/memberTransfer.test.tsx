@@ -36,7 +36,8 @@ test('a contact who is not a member carries over to an e-Transfer', async () => 
 
   await pressControl('Use e-Transfer');
 
-  expect(await screen.findByLabelText('Their email or mobile number')).toHaveDisplayValue(contact);
+  await screen.findByLabelText('Security question');
+  expect(await screen.findByLabelText('Their mobile number or email')).toHaveDisplayValue(contact);
 });
 
 test('an amount above the balance cannot be reviewed', async () => {
@@ -44,7 +45,7 @@ test('an amount above the balance cannot be reviewed', async () => {
 
   await pressDigits('31');
 
-  expect(await screen.findByText('You have $30.00 in your wallet.')).toBeOnTheScreen();
+  expect(await screen.findByText('You have only $30.00.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Review' })).toBeDisabled();
 });
 
@@ -111,7 +112,7 @@ test('a balance that dropped during the review is refused with the new amount', 
 
   await pressControl('Send $20.00');
 
-  expect(await screen.findByText('You have $5.00 in your wallet.')).toBeOnTheScreen();
+  expect(await screen.findByText('You have only $5.00.')).toBeOnTheScreen();
 });
 
 test('with biometric unlock off, the transfer waits for the password', async () => {

@@ -26,7 +26,7 @@ export async function renderMemberTransferReview() {
 export async function fillETransferForm(textByLabel = {}) {
   const fields = {
     'Recipient’s name': 'Priya Nair',
-    'Their email or mobile number': 'priya@example.com',
+    'Their mobile number or email': 'priya@example.com',
     Amount: '250',
     'Security question': 'Name of our street?',
     Answer: 'Marquette',
