@@ -5,7 +5,8 @@ import { AMOUNT_FRACTION_SCALE, AMOUNT_LINE_HEIGHT_EM } from '@/constants/fonts'
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/common/useFormatters';
 
-const SYMBOL_WIDTH_EM = 0.7;
+/** The suffix includes the space before it. */
+const symbolWidthsEm = { prefix: 0.7, suffix: 0.9 };
 
 interface TypedCurrencySymbolProps {
   typedText: string;
@@ -30,7 +31,7 @@ export function TypedCurrencySymbol({
   const symbolFontSize = isSuffix ? fontSize * AMOUNT_FRACTION_SCALE : fontSize;
   const lineHeight = fontSize * AMOUNT_LINE_HEIGHT_EM;
   // The inset centres the text and the symbol together.
-  const inset = hasSymbol ? symbolFontSize * SYMBOL_WIDTH_EM : 0;
+  const inset = hasSymbol ? symbolFontSize * symbolWidthsEm[isSuffix ? 'suffix' : 'prefix'] : 0;
 
   return (
     <View style={[styles.container, isSuffix ? { right: inset } : { left: inset }]}>
@@ -39,7 +40,7 @@ export function TypedCurrencySymbol({
           <View style={[styles.side, !isSuffix && styles.reversed]}>
             <AppText
               allowFontScaling={false}
-              align="center"
+              align="right"
               tone={isSuffix && tone === 'default' ? 'muted' : tone}
               weight="semibold"
               style={{ fontSize: symbolFontSize, lineHeight, width: inset }}

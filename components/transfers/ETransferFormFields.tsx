@@ -73,7 +73,7 @@ export function ETransferFormFields({ eTransfer }: { eTransfer: ETransferForm })
         {...recipientContactProps}
         control={control}
         name="contact"
-        label={t('transfers.lookup.contactLabel')}
+        label={t('transfers.form.contactLabel')}
         invalidMessage={t('transfers.contactInvalid')}
       />
       <FormAmountField

@@ -43,7 +43,11 @@ export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactE
               style={styles.error}
             />
           ) : (
-            <AppText variant={isStacked ? 'label' : 'caption'} tone="muted" style={styles.hint}>
+            <AppText
+              variant={isStacked ? 'label' : 'caption'}
+              tone="muted"
+              style={isStacked ? styles.hint : styles.compactHint}
+            >
               {amountFeedback.hint}
             </AppText>
           )}
@@ -68,4 +72,5 @@ const styles = StyleSheet.create({
   error: { alignSelf: 'auto' },
   // As high as the badge that replaces it, so the keys do not move.
   hint: { paddingVertical: 3 },
+  compactHint: { paddingVertical: spacing.xs },
 });

@@ -38,7 +38,7 @@ export function RecipientLookupForm({
         {...recipientContactProps}
         control={form.control}
         name="contact"
-        label={t('transfers.lookup.contactLabel')}
+        label={t('transfers.form.contactLabel')}
         hint={t('transfers.lookup.hint')}
         invalidMessage={t('transfers.contactInvalid')}
         error={search.errorMessage}

@@ -24,7 +24,6 @@ export const transfers = {
     emptyMessage: 'Find a coworker by their number or email. Next time, they’ll be one tap away.',
   },
   lookup: {
-    contactLabel: 'Their mobile number or email',
     hint: 'You’ll see their name before you send.',
     submit: 'Find member',
     notMemberTitle: 'Not on Sunup?',
@@ -48,6 +47,7 @@ export const transfers = {
   form: {
     nameLabel: 'Recipient’s name',
     nameInvalid: 'Enter the recipient’s name.',
+    contactLabel: 'Their mobile number or email',
     amountLabel: 'Amount',
     amountInvalid: 'Enter an amount, like 25 or 25.50.',
     questionLabel: 'Security question',

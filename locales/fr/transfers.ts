@@ -3,7 +3,7 @@ import type { Translation } from '@/locales/translation';
 
 export const transfers: Translation<typeof english> = {
   title: 'Envoyer',
-  tabs: { member: 'Membre Sunup', etransfer: 'Virement Interac' },
+  tabs: { member: 'Membre Sunup', etransfer: 'Interac' },
   walletBalance: '{{amount}} dans votre portefeuille',
   fromWallet: 'À partir de votre portefeuille',
   contactInvalid: 'Entrez un numéro de cellulaire à 10\u00A0chiffres ou un courriel.',
@@ -15,7 +15,6 @@ export const transfers: Translation<typeof english> = {
       'Trouvez vos collègues par leur numéro ou leur courriel. La prochaine fois, leur nom sera ici.',
   },
   lookup: {
-    contactLabel: 'Son cellulaire ou son courriel',
     hint: 'Vous verrez son nom avant d’envoyer.',
     submit: 'Trouver le membre',
     notMemberTitle: 'Pas membre de Sunup?',
@@ -39,6 +38,7 @@ export const transfers: Translation<typeof english> = {
   form: {
     nameLabel: 'Nom du destinataire',
     nameInvalid: 'Entrez le nom du destinataire.',
+    contactLabel: 'Son cellulaire ou son courriel',
     amountLabel: 'Montant',
     amountInvalid: 'Entrez un montant, comme 25 ou 25,50.',
     questionLabel: 'Question de sécurité',

@@ -23,7 +23,7 @@ export const scenes: Scenes = {
     await capture('activation-intro');
 
     await page.getByRole('button', { name: t('activation.intro.scan') }).click();
-    await page.getByText(t('activation.scanner.message')).waitFor();
+    await page.getByRole('button', { name: t('activation.scanner.torchOn') }).waitFor();
     await capture('activation-scanner');
 
     await page.getByRole('button', { name: t('activation.scanner.torchOn') }).click();

@@ -83,7 +83,7 @@ export const scenes: Scenes = {
     const { pendingCardId } = await sharedServer.database.getDocument(members, member.id);
     const { activationCode } = await issueCard(sharedServer, member, pendingCardId);
     await clickButton(page, t('home.activateCard.action'));
-    await page.getByText(t('activation.scanner.message')).waitFor();
+    await page.getByRole('button', { name: t('activation.scanner.torchOn') }).waitFor();
     await capture('stolen-card-scanner');
     await scanCode(page, activationCode);
     await page.getByText(t('activation.success.title')).waitFor();

@@ -9,7 +9,7 @@ export const scenes: Scenes = {
   async periods({ page, t, capture }) {
     await signIn(page, await createWorkerWithPayHistory());
     await page.getByRole('tab', { name: t('navigation.earnings') }).click();
-    await page.getByText(t('earnings.shift.unapproved'), { exact: true }).waitFor();
+    await page.getByText(t('earnings.shift.unapproved')).first().waitFor();
     await capture('earnings');
 
     await page.getByText(t('earnings.breakdown.notes.deposits')).scrollIntoViewIfNeeded();

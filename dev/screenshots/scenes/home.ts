@@ -66,10 +66,10 @@ export const scenes: Scenes = {
     const member = await createWorkerWithOverduePay();
     await recordShift(sharedServer, member);
     await signIn(page, member);
-    await page.getByText(t('home.incomingPay.title')).waitFor();
+    await page.getByText(t('home.incomingPay.overdueTitle')).waitFor();
     await capture('home-overdue-pay');
 
-    await page.getByText(t('home.incomingPay.title')).click();
+    await page.getByText(t('home.incomingPay.overdueTitle')).click();
     await page.getByText(t('earnings.activity')).waitFor();
     await capture('earnings-overdue-pay');
   },

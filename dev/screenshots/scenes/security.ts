@@ -13,7 +13,7 @@ export const scenes: Scenes = {
       biometrics: { enrolledKind: 'faceId', isOwnerRecognized: false },
     });
     await signIn(page, member);
-    await page.getByText(t('security.biometrics.offerMessage')).waitFor();
+    await page.getByRole('button', { name: t('common.notNow') }).waitFor();
     await page.getByText('Maya', { exact: true }).waitFor();
     await capture('security-offer');
 

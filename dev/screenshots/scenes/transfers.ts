@@ -47,7 +47,7 @@ export const scenes: Scenes = {
     await openSendWithHistory(context);
     await capture('send-recent');
 
-    await page.getByLabel(t('transfers.lookup.contactLabel')).fill('nobody@example.com');
+    await page.getByLabel(t('transfers.form.contactLabel')).fill('nobody@example.com');
     await clickButton(page, t('transfers.lookup.submit'));
     await waitForText(page, t('transfers.lookup.notMemberTitle'));
     await capture('send-not-found');
@@ -125,7 +125,7 @@ export const scenes: Scenes = {
     await waitForText(page, t('transfers.recent.emptyTitle'));
     await capture('send-empty');
 
-    await page.getByLabel(t('transfers.lookup.contactLabel')).fill(recipient.contact);
+    await page.getByLabel(t('transfers.form.contactLabel')).fill(recipient.contact);
     await clickButton(page, t('transfers.lookup.submit'));
     await clickKeys(page, [...'123456', t('transfers.keypad.decimal'), ...'78']);
     await capture('send-amount-large');
