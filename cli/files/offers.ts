@@ -1,3 +1,4 @@
+import { z } from 'zod/v3';
 import { createCell, createChoiceCell, createNumberCell, createTextCell } from '@/cli/csv/cells';
 import { requireUniqueRows } from '@/cli/csv/duplicates';
 import { parseCsv } from '@/cli/csv/parseCsv';
@@ -50,7 +51,15 @@ export const offerColumns: Columns<OfferRow> = {
       String(DEFAULT_SETTLEMENT_WINDOW_DAYS),
     ),
   },
-  icon: { headers: ['Icon', 'Icône'], schema: iconCell.optional() },
+  icon: {
+    headers: ['Icon', 'Icône'],
+    // An empty cell keeps the category's icon.
+    schema: z
+      .string()
+      .optional()
+      .transform((text) => text || undefined)
+      .pipe(iconCell.optional()),
+  },
   active: activeColumn,
 };
 
