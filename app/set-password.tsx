@@ -43,6 +43,7 @@ export default function SetPasswordRoute(): ReactElement {
         onSubmitEditing={submitForm}
       />
       <ConfirmationSheet
+        isDestructive
         isOpen={isLeaveSheetOpen}
         onClose={() => setIsLeaveSheetOpen(false)}
         onConfirm={() => signOut('signUpCancelled')}

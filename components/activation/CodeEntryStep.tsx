@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, FormTextField, navigateBack, TextLink } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
-import { maxFontScales } from '@/constants/fonts';
 import type { ActivationRequest } from '@/hooks/activation/useCardActivation';
 import { usePasteText } from '@/hooks/common/usePasteText';
 import type { ActionForm } from '@/hooks/requests/useActionForm';
 import { ActivationScreen } from './ActivationScreen';
 import { formatActivationCode } from './formatActivationCode';
+
+/** The largest scale at which the whole code fits in its field. */
+const MAX_CODE_FONT_SCALE = 1.7;
 
 interface CodeEntryStepProps {
   codeForm: ActionForm<ActivationRequest>;
@@ -48,11 +50,12 @@ export function CodeEntryStep({
         onChange={action.reset}
         onSubmitEditing={submitForm}
         trailing={<TextLink label={t('common.paste')} onPress={pasteCode} />}
+        isTrailingWide
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        maxFontSizeMultiplier={maxFontScales.heading}
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         keyboardType="ascii-capable"
         enterKeyHint="done"
       />

@@ -32,26 +32,9 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
     onTypeCode();
   }
 
-  const status = (
-    <View style={styles.status}>
-      {activation.isPending && (
-        <Badge isAlert tone="accent" label={t('activation.scanner.activating')} />
-      )}
-      <InlineMessage
-        align="center"
-        message={activation.disabledReason ?? activation.errorMessage}
-      />
-      {activation.isScanningPaused && (
-        <TextLink
-          variant="button"
-          label={t('activation.scanner.scanAgain')}
-          onPress={activation.reset}
-        />
-      )}
-    </View>
-  );
+  const alternatives = <ScanAlternatives onTypeCode={onTypeCode} />;
 
-  // In large text the status replaces the message, so that it stays visible with the viewfinder.
+  // Large text leaves room for the viewfinder and its status only without a message or a footer.
   return (
     <ActivationScreen
       heading={{
@@ -66,9 +49,8 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       }
-      footer={<ScanAlternatives onTypeCode={onTypeCode} />}
+      footer={!hasLargeText && alternatives}
     >
-      {hasLargeText && status}
       <ViewfinderFrame isPending={activation.isPending}>
         {isFocused && (
           <Viewfinder
@@ -78,7 +60,23 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
           />
         )}
       </ViewfinderFrame>
-      {!hasLargeText && status}
+      <View style={styles.status}>
+        {activation.isPending && (
+          <Badge isAlert tone="accent" label={t('activation.scanner.activating')} />
+        )}
+        <InlineMessage
+          align="center"
+          message={activation.disabledReason ?? activation.errorMessage}
+        />
+        {activation.isScanningPaused && (
+          <TextLink
+            variant="button"
+            label={t('activation.scanner.scanAgain')}
+            onPress={activation.reset}
+          />
+        )}
+      </View>
+      {hasLargeText && alternatives}
     </ActivationScreen>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField, TextLink } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
-import { maxFontScales } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { formatInvitationCode } from '@/domain/auth/invitationCode';
 import { useInvitationForm } from '@/hooks/auth/useSignUp';
@@ -28,10 +27,10 @@ export function InvitationForm({ initialCode }: { initialCode: string }): ReactE
         error={isUsed ? t('signUp.welcome.codeUsed') : action.errorMessage}
         formatText={formatInvitationCode}
         trailing={<TextLink label={t('common.paste')} onPress={pasteCode} />}
+        isTrailingWide
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        maxFontSizeMultiplier={maxFontScales.heading}
         enterKeyHint="go"
         onChange={action.reset}
         onSubmitEditing={submitForm}

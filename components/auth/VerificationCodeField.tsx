@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, BareTextInput, InlineMessage, TextLink } from '@/components/common';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { VERIFICATION_CODE_LENGTH } from '@/domain/auth/verificationCode';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { usePasteText } from '@/hooks/common/usePasteText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { parseCodeInput } from './codeInput';
@@ -29,6 +30,7 @@ export function VerificationCodeField<Values extends FieldValues>({
   onComplete,
 }: VerificationCodeFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const styles = useStyles();
   const {
     field: { ref, value: code, onChange: setCode },
@@ -79,8 +81,8 @@ export function VerificationCodeField<Values extends FieldValues>({
         />
       </View>
       <InlineMessage message={errorMessage} style={styles.error} />
-      <View style={[styles.row, styles.links]}>
-        <View style={styles.resend}>{resendControl}</View>
+      <View style={hasLargeText ? styles.stackedLinks : styles.links}>
+        <View style={[styles.resend, !hasLargeText && styles.flexible]}>{resendControl}</View>
         <TextLink label={t('common.paste')} onPress={pasteCode} style={styles.paste} />
       </View>
     </View>
@@ -105,7 +107,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // iOS ignores touches below an opacity of 0.01. Tiny text makes a tap put the caret at the end.
   input: { fontSize: 1, opacity: 0.02 },
   error: { marginTop: spacing.xs },
-  links: { alignItems: 'baseline' },
-  resend: { alignItems: 'flex-start', flex: 1 },
+  links: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.sm },
+  stackedLinks: { flexDirection: 'column-reverse' },
+  resend: { alignItems: 'flex-start' },
+  flexible: { flex: 1 },
   paste: { alignItems: 'flex-end' },
 }));

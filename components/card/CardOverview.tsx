@@ -1,9 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Icon } from '@/components/common';
-import { spacing } from '@/constants/layout';
 import type { MemberCards } from '@/hooks/card/useMemberCards';
 import { CardControls } from './CardControls';
 import { CardFace } from './CardFace';
@@ -12,6 +7,7 @@ import { CardStatusBadge } from './CardStatusBadge';
 import { NoCardState } from './NoCardState';
 import { PendingCardPanel } from './PendingCardPanel';
 import { ReportLostSheet } from './ReportLostSheet';
+import { ZeroLiabilityNote } from './ZeroLiabilityNote';
 
 interface CardOverviewProps extends MemberCards {
   cardholderName: string;
@@ -22,7 +18,6 @@ export function CardOverview({
   pendingCard,
   cardholderName,
 }: CardOverviewProps): ReactElement {
-  const { t } = useTranslation();
   const [isReportOpen, setIsReportOpen] = useState(false);
   const card = currentCard ?? pendingCard;
 
@@ -40,24 +35,8 @@ export function CardOverview({
       ) : (
         <CardHelpRows isCardLost={card.status === 'lost'} />
       )}
-      <View style={styles.note}>
-        <Icon icon={ShieldCheck} tone="accent" />
-        <AppText variant="caption" tone="muted" style={styles.noteText}>
-          {t('card.zeroLiability')}
-        </AppText>
-      </View>
+      <ZeroLiabilityNote />
       <ReportLostSheet card={card} isOpen={isReportOpen} onClose={() => setIsReportOpen(false)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.panel,
-    paddingTop: spacing.xs,
-  },
-  noteText: { flex: 1 },
-});

@@ -25,6 +25,8 @@ interface AmountProps {
   align?: 'left' | 'center';
   /** Adds a plus sign to a positive amount. */
   isSigned?: boolean;
+  /** For money that did not move. */
+  isStruck?: boolean;
   isHidden?: boolean;
   /** Drawn instead of the formatted `cents`, for an amount that is being typed. */
   parts?: { whole: string; fraction: string };
@@ -37,6 +39,7 @@ export function Amount({
   tone = 'default',
   align = 'left',
   isSigned = false,
+  isStruck = false,
   isHidden = false,
   parts,
 }: AmountProps): ReactElement {
@@ -81,6 +84,7 @@ export function Amount({
         numberOfLines={1}
         style={[
           styles.text,
+          isStruck && styles.struck,
           {
             color: getToneColor(colors, tone),
             fontSize,
@@ -106,6 +110,7 @@ export function Amount({
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 1, justifyContent: 'center', maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
   centered: { alignSelf: 'center' },
   text: { fontFamily: fontFamilies.semibold, includeFontPadding: false },
 });

@@ -53,7 +53,9 @@ export function Banner({
         role={isAlert ? 'alert' : undefined}
         style={[styles.content, hasLargeText && styles.fullWidth]}
       >
-        <Icon icon={icon ?? defaultIcon} tone={tone} />
+        <View style={hasLargeText && styles.firstLineIcon}>
+          <Icon icon={icon ?? defaultIcon} tone={tone} />
+        </View>
         <View style={styles.text}>
           {title ? (
             <AppText variant={variant === 'accent' ? 'body' : 'label'} weight="medium">
@@ -93,6 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
+  firstLineIcon: { alignSelf: 'flex-start', paddingTop: 6 },
   fullWidth: { flexBasis: '100%' },
   text: { flex: 1, gap: 1 },
   // The link's touch target extends into the banner's padding.

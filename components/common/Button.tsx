@@ -50,6 +50,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shown above the button while `isDisabled` is true. */
   disabledReason?: string | null;
+  /** Keeps a disabled label readable, because it states the reason. */
+  isLabelReason?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -63,6 +65,7 @@ export function Button({
   isPending = false,
   isDisabled = false,
   disabledReason,
+  isLabelReason = false,
   'aria-label': ariaLabel = label,
   style,
 }: ButtonProps): ReactElement {
@@ -91,7 +94,12 @@ export function Button({
       >
         {isPending && <ActivityIndicator aria-hidden color={getToneColor(colors, tone)} />}
         {!isPending && !hasLargeText && icon && <Icon icon={icon} tone={tone} />}
-        <AppText variant="button" tone={tone} align="center" style={styles.label}>
+        <AppText
+          variant="button"
+          tone={isDisabled && isLabelReason ? 'muted' : tone}
+          align="center"
+          style={styles.label}
+        >
           {label}
         </AppText>
       </PressableScale>
@@ -112,6 +120,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   compact: { minHeight: 48, paddingHorizontal: 22 },
-  largeText: { borderRadius: radii.hero, paddingHorizontal: spacing.md },
+  largeText: { borderRadius: radii.hero, flexDirection: 'column', paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

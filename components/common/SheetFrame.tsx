@@ -45,7 +45,7 @@ export function SheetFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const topInset = insets.top + spacing.xxl;
+  const topInset = insets.top + spacing.sm;
   const maxBodyHeight = useWindowDimensions().height - topInset - HANDLE_HEIGHT - 2 * HANDLE_MARGIN;
   const bottomInset = Math.max(insets.bottom, spacing.lg);
   const registerSheet = useContext(RegisterSheetContext);

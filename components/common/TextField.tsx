@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
@@ -20,6 +21,8 @@ export interface TextFieldProps extends BareTextInputProps {
   suffix?: string;
   /** A `TextLink` or a plain `IconButton`, at the end of the field. */
   trailing?: ReactNode;
+  /** Moves `trailing` under the text in large text, for a link that would leave it too little width. */
+  isTrailingWide?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -39,6 +42,7 @@ export function TextField({
   prefix,
   suffix,
   trailing,
+  isTrailingWide = false,
   containerStyle,
   ref,
   style,
@@ -47,9 +51,11 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const isStacked = hasLargeText && isTrailingWide;
   const { multiline, maxLength, value = '' } = inputProps;
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
 
@@ -59,9 +65,14 @@ export function TextField({
         accessible={false}
         tabIndex={-1}
         onPress={() => inputRef.current?.focus()}
-        style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+        style={[
+          styles.frame,
+          isStacked && styles.stackedFrame,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
       >
-        <View style={styles.content}>
+        <View style={[styles.content, isStacked && styles.fullWidth]}>
           <AppText aria-hidden variant="caption" tone="muted">
             {label}
           </AppText>
@@ -121,6 +132,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
+  stackedFrame: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  fullWidth: { flexBasis: '100%', paddingBottom: 0 },
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.negative },
   content: { flex: 1, paddingBottom: spacing.sm, paddingTop: 10 },

@@ -1,7 +1,7 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ZeroLiabilityNote } from '@/components/card/ZeroLiabilityNote';
 import {
   FormTextField,
   InlineMessage,
@@ -62,7 +62,7 @@ export function DisputeFields({
         maxLength={MAX_DISPUTE_DETAILS_LENGTH}
         readOnly={openDispute.isPending}
       />
-      <InlineMessage tone="muted" icon={ShieldCheck} message={t('card.zeroLiability')} />
+      <ZeroLiabilityNote />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Amount, AppText } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import type { CalendarDate } from '@/domain/calendar';
 import type { PayPeriod } from '@/domain/pay/payPeriod';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useHoursFormatter } from '@/hooks/earnings/useHoursFormatter';
 import { PeriodStatusBadge } from './PeriodStatusBadge';
 
@@ -17,11 +18,12 @@ interface PeriodWagesProps {
 
 export function PeriodWages({ period, today, approvedHours }: PeriodWagesProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const formatHours = useHoursFormatter();
 
   return (
     <View style={styles.wages}>
-      <View accessible style={styles.amount}>
+      <View accessible style={[styles.amount, isNarrow && styles.fullWidth]}>
         <AppText variant="caption" tone="muted">
           {t('earnings.approvedWages')}
           {approvedHours !== undefined && ` · ${formatHours(approvedHours)}`}
@@ -36,10 +38,11 @@ export function PeriodWages({ period, today, approvedHours }: PeriodWagesProps):
 const styles = StyleSheet.create({
   wages: {
     alignItems: 'center',
-    columnGap: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: spacing.sm,
     justifyContent: 'space-between',
   },
   amount: { maxWidth: '100%' },
+  fullWidth: { width: '100%' },
 });

@@ -37,11 +37,14 @@ export function ShiftRow({ shift, earlyAccessPct }: ShiftRowProps): ReactElement
   }
 
   const title = t('earnings.shift.title', { hours: formatHours(shift.hours) });
-  // The date tile does not grow with the text size.
-  const subtitle =
-    isLateShift(shift) || hasLargeText
-      ? `${t('earnings.shift.late', { date: formatDate(date) })} · ${describeStatus()}`
-      : describeStatus();
+  const subtitle = [
+    // The date tile does not grow with the text size.
+    hasLargeText && formatDate(date),
+    isLateShift(shift) && t('earnings.shift.late'),
+    describeStatus(),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const amount = formatMoney(isVoided ? (previousGrossCents ?? 0) : grossCents);
   const caption =
     unlockedCents > 0 ? t('earnings.shift.unlocked', { amount: formatMoney(unlockedCents) }) : null;

@@ -21,7 +21,7 @@ export function CrashScreen({ error }: { error: Error }): ReactElement {
   useAnnouncement(t('support.crash.title'));
 
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView edges={{ top: 'additive', bottom: 'maximum' }} style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>
           <SunIllustration />
@@ -53,8 +53,8 @@ export function CrashScreen({ error }: { error: Error }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { backgroundColor: colors.background, flex: 1 },
-  content: { flexGrow: 1, gap: spacing.xl, padding: spacing.gutter },
+  screen: { backgroundColor: colors.background, flex: 1, paddingBottom: spacing.md },
+  content: { flexGrow: 1, gap: spacing.xl, padding: spacing.gutter, paddingBottom: spacing.xs },
   summary: { flexGrow: 1, gap: spacing.sm, justifyContent: 'center' },
   title: { marginTop: spacing.xl },
   contacts: { gap: spacing.xs },

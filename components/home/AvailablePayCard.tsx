@@ -16,6 +16,8 @@ export function AvailablePayCard({ summary }: { summary: PaySummary }): ReactEle
   const hasLargeText = useHasLargeText();
   const isHidden = usePreferencesStore((state) => state.isBalanceHidden);
   const { availableCents, blocker, nextPaydayPeriod, today } = summary;
+  // An overdue payday has its own banner and row.
+  const hasCountdown = nextPaydayPeriod !== null && nextPaydayPeriod.payday >= today;
 
   return (
     <BrandGradient style={styles.card}>
@@ -39,7 +41,7 @@ export function AvailablePayCard({ summary }: { summary: PaySummary }): ReactEle
           {t(`pay.blockers.${blocker}.title`)}
         </AppText>
       )}
-      {nextPaydayPeriod && <PaydayCountdown period={nextPaydayPeriod} today={today} />}
+      {hasCountdown && <PaydayCountdown period={nextPaydayPeriod} today={today} />}
     </BrandGradient>
   );
 }

@@ -10,6 +10,7 @@ import { useFormatters } from '@/hooks/common/useFormatters';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
 interface PaydayCountdownProps {
+  /** Its payday is `today` or later. */
   period: PeriodDates;
   today: CalendarDate;
 }
@@ -25,7 +26,6 @@ export function PaydayCountdown({ period, today }: PaydayCountdownProps): ReactE
   );
 
   function formatRemainingTime(): string {
-    if (remainingDayCount < 0) return t('home.payday.overdue');
     if (remainingDayCount === 0) return t('home.payday.today');
     if (remainingDayCount === 1) return t('home.payday.tomorrow');
     return t('home.payday.inDays', { dayCount: remainingDayCount });

@@ -52,7 +52,7 @@ export function InboxList({ list }: { list: PagedList<MemberNotification> }): Re
           <InboxRow notification={item} />
         )
       }
-      ListHeaderComponent={<AlertPermissionBanner />}
+      ListHeaderComponent={<AlertPermissionBanner style={styles.banner} />}
       ListFooterComponent={<PagedListFooter list={list} />}
       onEndReached={list.loadNextPage}
       // By default, a new notification would be inserted above the visible area.
@@ -65,5 +65,6 @@ export function InboxList({ list }: { list: PagedList<MemberNotification> }): Re
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   empty: { flexGrow: 1 },
+  banner: { marginBottom: spacing.sm },
   heading: { minHeight: sizes.touchTarget },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, InlineMessage, navigateHome, Sheet } from '@/components/common';
+import { Amount, Button, InlineMessage, navigateHome, Sheet } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
 import type { ErrorCode } from '@/domain/errors';
@@ -25,11 +25,11 @@ export function AdvanceConfirmationSheet({
   const { formatMoney } = useFormatters();
   const { quote, createAdvance, closeQuote, confirmQuote } = confirmation;
   const { isPending, isConfirming, isSuccess, refusal, errorMessage } = createAdvance;
+  const isQuoteStale = refusal !== null && STALE_QUOTE_ERROR_CODES.includes(refusal.errorCode);
 
-  function getCaption({ repaymentCents }: AdvanceQuote): string {
+  function getOutcomeTitle(): string | undefined {
     if (isConfirming) return t('pay.confirmation.confirming');
-    if (refusal) return t('pay.confirmation.refused');
-    return t(repaymentCents > 0 ? 'pay.confirmation.takingNow' : 'pay.confirmation.destination');
+    return isQuoteStale ? t('pay.confirmation.refused') : undefined;
   }
 
   function renderAction({ amountCents, repaymentCents }: AdvanceQuote): ReactElement {
@@ -38,11 +38,7 @@ export function AdvanceConfirmationSheet({
         <Button label={t('pay.confirmation.leave')} variant="secondary" onPress={navigateHome} />
       );
     }
-    if (refusal && STALE_QUOTE_ERROR_CODES.includes(refusal.errorCode)) {
-      return (
-        <Button label={t('pay.confirmation.review')} variant="secondary" onPress={closeQuote} />
-      );
-    }
+    if (isQuoteStale) return <Button label={t('pay.confirmation.review')} onPress={closeQuote} />;
     return (
       <SubmitButton
         label={t(
@@ -60,6 +56,7 @@ export function AdvanceConfirmationSheet({
       isOpen={quote !== null && !isSuccess}
       isDismissable={!isPending || isConfirming}
       onClose={isConfirming ? navigateHome : closeQuote}
+      title={getOutcomeTitle()}
       aria-label={t('pay.confirmation.title')}
       footer={
         quote && (
@@ -71,7 +68,12 @@ export function AdvanceConfirmationSheet({
         )
       }
     >
-      {quote && <AdvanceTerms quote={quote} caption={getCaption(quote)} />}
+      {quote &&
+        (isConfirming || isQuoteStale ? (
+          <Amount cents={quote.amountCents} align="center" />
+        ) : (
+          <AdvanceTerms quote={quote} />
+        ))}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, DetailRow, InlineMessage, Panel, RowGroup } from '@/components/common';
+import { AppText, DetailRow, Panel, RowGroup } from '@/components/common';
 import { radii, spacing } from '@/constants/layout';
 import { previewSettlement } from '@/domain/pay/advanceRequest';
 import { calculateTakenCents } from '@/domain/pay/availability';
@@ -21,7 +21,7 @@ export function PaydayPreview({ period, amountCents }: PaydayPreviewProps): Reac
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney, formatDate } = useFormatters();
-  const { creditedCents, carryoverCents } = previewSettlement(period, amountCents);
+  const { creditedCents } = previewSettlement(period, amountCents);
   const isGross = period.netPayCents === null;
   const segments = [
     { name: 'takenEarlier', cents: calculateTakenCents(period), color: colors.earlierAdvance },
@@ -60,16 +60,9 @@ export function PaydayPreview({ period, amountCents }: PaydayPreviewProps): Reac
             />
           ))}
       </RowGroup>
-      {carryoverCents > 0 ? (
-        <InlineMessage
-          tone="warning"
-          message={t('pay.confirmation.carryoverNote', { amount: formatMoney(carryoverCents) })}
-        />
-      ) : (
-        <AppText variant="caption" tone="muted">
-          {t(isGross ? 'pay.confirmation.grossNote' : 'pay.confirmation.netNote')}
-        </AppText>
-      )}
+      <AppText variant="caption" tone="muted">
+        {t(isGross ? 'pay.confirmation.grossNote' : 'pay.confirmation.netNote')}
+      </AppText>
     </Panel>
   );
 }

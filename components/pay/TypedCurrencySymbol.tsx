@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { AppText } from '@/components/common';
 import { AMOUNT_FRACTION_SCALE, AMOUNT_LINE_HEIGHT_EM } from '@/constants/fonts';
 import type { Tone } from '@/constants/theme';
@@ -16,6 +16,10 @@ interface TypedCurrencySymbolProps {
   children: ReactNode;
 }
 
+function getSizeStyle(fontSize: number): TextStyle {
+  return { fontSize, lineHeight: fontSize * AMOUNT_LINE_HEIGHT_EM };
+}
+
 /**
  * Draws "$" beside the text of an input. A hidden copy of the text positions it, so the symbol is
  * never part of what the member edits.
@@ -29,7 +33,6 @@ export function TypedCurrencySymbol({
   const isSuffix = useFormatters().language === 'fr';
   const hasSymbol = typedText !== '' && !typedText.includes('$');
   const symbolFontSize = isSuffix ? fontSize * AMOUNT_FRACTION_SCALE : fontSize;
-  const lineHeight = fontSize * AMOUNT_LINE_HEIGHT_EM;
   // The inset centres the text and the symbol together.
   const inset = hasSymbol ? symbolFontSize * symbolWidthsEm[isSuffix ? 'suffix' : 'prefix'] : 0;
 
@@ -43,7 +46,7 @@ export function TypedCurrencySymbol({
               align="right"
               tone={isSuffix && tone === 'default' ? 'muted' : tone}
               weight="semibold"
-              style={{ fontSize: symbolFontSize, lineHeight, width: inset }}
+              style={[getSizeStyle(symbolFontSize), { width: inset }]}
             >
               $
             </AppText>
@@ -51,7 +54,7 @@ export function TypedCurrencySymbol({
           <AppText
             allowFontScaling={false}
             weight="semibold"
-            style={[styles.hidden, { fontSize, lineHeight }]}
+            style={[styles.hidden, getSizeStyle(fontSize)]}
           >
             {typedText}
           </AppText>

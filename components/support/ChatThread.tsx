@@ -63,7 +63,7 @@ export function ChatThread({ list }: { list: PagedList<ChatEntry> }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
+  empty: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',

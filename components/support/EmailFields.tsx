@@ -52,7 +52,7 @@ export function EmailFields({
         name="subject"
         label={t('support.email.subjectLabel')}
         hint={length >= SUBJECT_COUNTER_START_LENGTH ? subjectCounter : undefined}
-        invalidMessage={t('support.email.subjectInvalid', { maxLength: MAX_EMAIL_SUBJECT_LENGTH })}
+        invalidMessage={t('support.email.subjectInvalid')}
         editable={isEditable}
         maxLength={MAX_EMAIL_SUBJECT_LENGTH}
         enterKeyHint="next"

@@ -19,7 +19,7 @@ export function TransactionSummary({ row }: { row: WalletTransaction }): ReactEl
         {getTitle(row).title}
       </AppText>
       {isVoided(row) ? (
-        <Amount cents={Math.abs(row.amountCents)} align="center" tone="muted" />
+        <Amount cents={Math.abs(row.amountCents)} align="center" tone="muted" isStruck />
       ) : (
         <Amount
           cents={row.amountCents}

@@ -9,6 +9,7 @@ import { getEntryParts } from '@/domain/transfers/amountEntry';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
+import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import type { MemberTransferForm } from '@/hooks/transfers/useMemberTransferForm';
 import { Keypad } from './Keypad';
 import { NoteSheet } from './NoteSheet';
@@ -18,6 +19,7 @@ export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactE
   const { language, formatMoney } = useFormatters();
   // In a short window the note moves beside the amount, so that the whole keypad stays visible.
   const isStacked = useIsTallWindow();
+  const isOffline = useIsOffline();
   const { amountEntry, amountCents, amountFeedback, note } = form;
   const noteLabel = note ? t('transfers.note.edit', { note }) : t('transfers.note.add');
   const noteProps = { icon: MessageSquareText, onPress: () => form.setIsNoteOpen(true) };
@@ -48,7 +50,7 @@ export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactE
               tone="muted"
               style={isStacked ? styles.hint : styles.compactHint}
             >
-              {amountFeedback.hint}
+              {isOffline ? t('connection.offline') : amountFeedback.hint}
             </AppText>
           )}
         </View>

@@ -37,7 +37,7 @@ export function SendStepButton({ flow }: { flow: SendFlow }): ReactElement {
 
   // The label states the reason, because a line above the button would cover the keypad.
   function getKeypadLabel(): string {
-    if (isOffline) return t('connection.offline');
+    if (isOffline) return t('transfers.keypad.offline');
     return t(memberTransfer.amountCents > 0 ? 'transfers.review.open' : 'transfers.keypad.prompt');
   }
 
@@ -45,6 +45,7 @@ export function SendStepButton({ flow }: { flow: SendFlow }): ReactElement {
   return (
     <Button
       label={getKeypadLabel()}
+      isLabelReason
       onPress={() => memberTransfer.submitForm(recipient)}
       isDisabled={isOffline || !isAmountValid}
     />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, InlineMessage } from '@/components/common';
 import { SubmitButton } from '@/components/requests/SubmitButton';
 import { UnresolvedRequestBanner } from '@/components/requests/UnresolvedRequestBanner';
@@ -35,17 +34,13 @@ export function TransferReviewActions({
   return (
     <>
       <InlineMessage message={call.errorMessage} />
-      <View>
-        {!isAmountRefused && (
-          <SubmitButton label={confirmLabel} action={call} onPress={onConfirm} />
-        )}
-        <Button
-          variant={isAmountRefused ? 'primary' : 'text'}
-          label={t('common.edit')}
-          onPress={closeReview}
-          isDisabled={call.isPending}
-        />
-      </View>
+      {!isAmountRefused && <SubmitButton label={confirmLabel} action={call} onPress={onConfirm} />}
+      <Button
+        variant={isAmountRefused ? 'primary' : 'text'}
+        label={t('common.edit')}
+        onPress={closeReview}
+        isDisabled={call.isPending}
+      />
     </>
   );
 }

@@ -33,9 +33,9 @@ export interface Formatters {
   formatAbsoluteDateTime: (instant: Date) => string;
 }
 
-/** Keeps each date or time in `text` on one line. A range can still break after its dash. */
+/** Uses no-break spaces, and a word joiner after the dash of a range. */
 function preventLineBreaks(text: string): string {
-  return text.replaceAll(/([^–]) /g, '$1\u00A0');
+  return text.replaceAll(' ', '\u00A0').replace('–', '–\u2060');
 }
 
 function createFormatters(language: Language, today: CalendarDate, t: TFunction): Formatters {

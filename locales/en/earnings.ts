@@ -7,7 +7,7 @@ const lines = {
   additions: 'Added by your employer',
   advances: 'Taken early',
   carriedIn: 'Carried from last payday',
-  carryover: 'Comes off next payday',
+  carryover: 'Carried to next payday',
   unrecovered: 'To settle with your employer',
 } satisfies Record<PaydayLine['kind'], string>;
 
@@ -39,7 +39,7 @@ export const earnings = {
     unapproved: 'Waiting for approval',
     voided: 'Cancelled by your employer',
     corrected: 'Corrected from {{amount}}',
-    late: 'Worked {{date}}',
+    late: 'Earlier period',
     unlocked: '{{amount}} unlocked',
   },
   deposit: '{{date}} · in your wallet',

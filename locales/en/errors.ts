@@ -42,7 +42,7 @@ const byCode = {
   monthly_limit_exceeded:
     'That’s over your monthly limit. You can send {{available}} more this month.',
   transfer_not_found: 'We couldn’t find that transfer.',
-  transfer_final: 'This e-Transfer was already deposited or returned, so it can’t be cancelled.',
+  transfer_final: 'It’s too late to cancel this e-Transfer.',
 
   transaction_not_found: 'We couldn’t find that transaction.',
   dispute_not_allowed: 'This transaction can’t be reported. Chat with us if something looks wrong.',

@@ -17,7 +17,6 @@ export const home = {
     today: 'today',
     tomorrow: 'tomorrow',
     inDays: 'in {{dayCount}} days',
-    overdue: 'delayed',
   },
   incomingPay: {
     title: 'Pay on its way',

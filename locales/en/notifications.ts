@@ -83,7 +83,7 @@ export const notifications = {
     },
     cashback: {
       title: 'You got {{amount}} in cash back',
-      body: 'Your {{name}} purchase earned it.',
+      body: 'From {{name}}.',
     },
     supportReply: { title: 'Sunup support replied', body: 'Open the chat to read the message.' },
     dispute: {

@@ -115,7 +115,7 @@ export const pay = {
   receipt: {
     title: 'Early pay',
     inWallet: 'is in your wallet',
-    sources: { request: 'Taken early', auto_pay: 'Paid after your shift' },
+    sources: { request: 'taken early', auto_pay: 'paid after your shift' },
     date: 'Date',
     newBalance: 'New balance',
     balanceAfter: 'Balance after',

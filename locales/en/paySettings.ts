@@ -5,7 +5,8 @@ export const paySettings = {
     switchLabel: 'Pay me after every shift',
     notOfferedTitle: '{{employerName}} doesn’t offer this right now',
     notOfferedMessage: 'Ask your manager if you’d like to have it.',
-    suspendedMessage: 'If they offer it again, it restarts unless you turn it off.',
+    suspendedMessage:
+      'If they offer it again, you’ll be paid after every shift unless you turn this off.',
     depositTitle: '{{percentage}}% of each shift, right away',
     depositMessage:
       'When a shift is approved, everything available goes to your wallet, as long as that’s {{minimum}} or more. There’s no fee.',
@@ -28,7 +29,7 @@ export const paySettings = {
     title: 'Personal limit',
     headline: 'Keep more for payday',
     description:
-      'Choose the most that you can take early in one pay period. It also applies to pay after every shift, and you can change it at any time.',
+      'Choose the most that you can take early in one pay period. It also applies to “Pay me after every shift”, and you can change it at any time.',
     fieldLabel: 'Limit per pay period',
     hint: 'Enter 0 to pause early pay.',
     invalid: 'Enter an amount like 200 or 200.50, up to {{maximum}}.',

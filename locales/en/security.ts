@@ -1,7 +1,7 @@
 export const security = {
   biometrics: {
     settingTitle: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'Fingerprint or face' },
-    method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'fingerprint or face' },
+    method: { faceId: 'Face\u00A0ID', touchId: 'Touch\u00A0ID', generic: 'fingerprint or face' },
     notEnrolled: 'Set it up on your phone first',
     offerTitle: 'Unlock with {{method}}?',
     offerMessage:

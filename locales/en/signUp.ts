@@ -11,7 +11,7 @@ export const signUp = {
     title: 'You’re already signed in',
     message:
       'This phone is signed in as {{contact}}. If the invitation is for someone else, sign out first.',
-    signOut: 'Switch accounts',
+    signOut: 'Sign out and continue',
     stay: 'Stay signed in',
   },
   invitedBy: 'Invited by',

@@ -25,7 +25,7 @@ export const statements = {
   incomeTotal: 'Total income',
   incomeKinds,
   entries: 'Transactions',
-  entriesNote: 'Each shows the balance after it.',
+  entriesNote: 'Your balance is under each amount.',
   noEntries: 'No transactions for this month.',
   adjustments: { credit: 'Amount returned', debit: 'Rest of the final amount' },
   share: 'Share PDF',

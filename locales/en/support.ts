@@ -32,7 +32,7 @@ export const support = {
     replyToInvalid: 'Enter the email address where you want our reply.',
     replyToAccount: 'We’ll reply to {{email}}.',
     subjectLabel: 'Subject',
-    subjectInvalid: 'Enter a subject of up to {{maxLength}} characters.',
+    subjectInvalid: 'Enter a subject.',
     bodyLabel: 'Message',
     bodyPlaceholder: 'Tell us what happened. Never include your password.',
     bodyInvalid: 'Tell us how we can help.',

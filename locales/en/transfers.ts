@@ -32,6 +32,7 @@ export const transfers = {
     changeRecipient: 'Change recipient',
   },
   keypad: {
+    offline: 'Reconnect to send',
     prompt: 'Enter an amount',
     decimalSeparator: '.',
     decimal: 'Decimal point',
@@ -91,7 +92,7 @@ export const transfers = {
     date: 'Date',
     question: 'Question',
     fee: 'Fee',
-    balanceAfter: 'Balance after',
+    balanceAfter: 'Balance after sending',
     reference: 'Reference',
     share: 'Share receipt',
     notFoundTitle: 'We couldn’t find this transfer',

@@ -65,7 +65,7 @@ export const card: Translation<typeof english> = {
     manualSteps: {
       open: 'Ouvrez l’appli Portefeuille de votre téléphone.',
       add: 'Touchez le bouton d’ajout et choisissez une carte de débit ou de crédit.',
-      scan: 'Numérisez votre carte Sunup et suivez les étapes.',
+      scan: 'Balayez votre carte Sunup et suivez les étapes.',
     },
   },
 };

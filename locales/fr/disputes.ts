@@ -24,7 +24,7 @@ export const disputes: Translation<typeof english> = {
   cardBlocked: 'La carte se terminant par {{last4}} est bloquée',
   sentTitle: 'Signalement reçu',
   sentMessage:
-    'Nous allons l’examiner et vous aviser. S’il est accepté, l’argent retourne dans votre portefeuille.',
+    'Nous allons l’examiner et vous aviser. Si nous l’acceptons, l’argent reviendra dans votre portefeuille.',
   unavailable: {
     reportedTitle: 'Opération déjà signalée',
     reportedMessage: 'Vous pouvez suivre votre signalement dans le détail de l’opération.',

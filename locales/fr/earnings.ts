@@ -29,7 +29,7 @@ export const earnings: Translation<typeof english> = {
     unapproved: 'En attente d’approbation',
     voided: 'Annulé par votre employeur',
     corrected: 'Corrigé, auparavant {{amount}}',
-    late: 'Travaillé le {{date}}',
+    late: 'Période antérieure',
     unlocked: '{{amount}} débloqués',
   },
   deposit: '{{date}} · dans le portefeuille',
@@ -47,11 +47,11 @@ export const earnings: Translation<typeof english> = {
       additions: 'Ajout de votre employeur',
       advances: 'Paie anticipée',
       carriedIn: 'Report de la dernière paie',
-      carryover: 'À déduire de la paie suivante',
+      carryover: 'Reporté à la paie suivante',
       unrecovered: 'À régler avec l’employeur',
     },
     notes: {
-      gross: 'À ce jour, avant impôts et autres retenues.',
+      gross: 'À ce jour, avant impôts et retenues.',
       netPay:
         'Votre employeur a déclaré une paie nette de {{amount}}. Le détail figure sur votre talon de paie.',
       carriedIn:

@@ -49,7 +49,7 @@ export const errors: Translation<typeof english> = {
     monthly_limit_exceeded:
       'Ce montant dépasse votre limite mensuelle. Vous pouvez encore envoyer {{available}} ce mois-ci.',
     transfer_not_found: 'Ce virement est introuvable.',
-    transfer_final: 'Ce virement a déjà été déposé ou remboursé. Il ne peut plus être annulé.',
+    transfer_final: 'Il est trop tard pour annuler ce virement.',
 
     transaction_not_found: 'Cette opération est introuvable.',
     dispute_not_allowed:

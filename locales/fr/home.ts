@@ -20,7 +20,6 @@ export const home: Translation<typeof english> = {
     today: 'aujourd’hui',
     tomorrow: 'demain',
     inDays: 'dans {{dayCount}}\u00A0jours',
-    overdue: 'en retard',
   },
   incomingPay: {
     title: 'Paie en route',

@@ -19,7 +19,7 @@ export const notifications: Translation<typeof english> = {
     deniedMessage: 'Tout s’affiche quand même sous la cloche, à l’accueil.',
   },
   settings: {
-    title: 'Mes alertes',
+    title: 'Alertes',
     groups: { pay: 'Paie', card: 'Carte', transfers: 'Virements', support: 'Aide' },
     kinds: {
       pay_available: { title: 'Paie disponible', hint: 'Quand un quart est approuvé' },
@@ -88,7 +88,7 @@ export const notifications: Translation<typeof english> = {
     },
     cashback: {
       title: 'Vous avez reçu une remise de {{amount}}',
-      body: 'Votre achat chez {{name}} y donnait droit.',
+      body: 'Pour votre achat chez {{name}}.',
     },
     supportReply: {
       title: 'Le soutien Sunup vous a répondu',

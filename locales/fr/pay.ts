@@ -22,7 +22,7 @@ export const pay: Translation<typeof english> = {
     leavesNet: 'Il restera <strong>{{amount}}</strong> sur la paie du {{payday}}',
   },
   breakdown: {
-    earned: 'Gains, {{range}}',
+    earned: 'Salaire, {{range}}',
     employerLimit: 'Limite de l’employeur ({{percentage}}\u00A0%)',
     limit: 'Votre limite ({{percentage}}\u00A0%)',
     personalLimit: 'Votre limite personnelle',
@@ -65,7 +65,7 @@ export const pay: Translation<typeof english> = {
     no_approved_shifts: {
       title: 'Aucun quart approuvé pour cette période',
       message:
-        'Dès qu’un quart est approuvé par {{employerName}}, vous pouvez en obtenir {{percentage}}\u00A0% à l’avance.',
+        'Dès qu’un quart est approuvé par {{employerName}}, vous pouvez obtenir {{percentage}}\u00A0% de ce salaire à l’avance.',
     },
     below_minimum: {
       title: 'Le minimum n’est pas encore atteint',
@@ -117,7 +117,7 @@ export const pay: Translation<typeof english> = {
   receipt: {
     title: 'Paie anticipée',
     inWallet: 'sont dans votre portefeuille',
-    sources: { request: 'Paie anticipée versée', auto_pay: 'Paie versée après un quart' },
+    sources: { request: 'versés à l’avance', auto_pay: 'versés après votre quart' },
     date: 'Date',
     newBalance: 'Nouveau solde',
     balanceAfter: 'Solde après le versement',

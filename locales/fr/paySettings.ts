@@ -8,7 +8,8 @@ export const paySettings: Translation<typeof english> = {
     switchLabel: 'Me payer après chaque quart',
     notOfferedTitle: '{{employerName}} n’offre pas cette option pour le moment',
     notOfferedMessage: 'Parlez-en à votre gestionnaire si elle vous intéresse.',
-    suspendedMessage: 'Elle reprendra dès qu’elle sera offerte, sauf si vous la désactivez.',
+    suspendedMessage:
+      'Si l’option revient, les versements reprendront, à moins que vous la désactiviez.',
     depositTitle: '{{percentage}}\u00A0% de chaque quart, sans attendre',
     depositMessage:
       'Dès qu’un quart est approuvé, tout le montant disponible va dans votre portefeuille, s’il atteint {{minimum}}. C’est sans frais.',
@@ -23,7 +24,7 @@ export const paySettings: Translation<typeof english> = {
     confirmTitle: 'Recevoir votre paie après chaque quart?',
     confirmMessage: 'Vous acceptez que tout montant versé à l’avance soit déduit de votre paie.',
     confirmAvailable:
-      'Le montant de {{amount}} déjà disponible sera versé au prochain quart approuvé de cette période.',
+      'Le montant de {{amount}} déjà disponible sera versé avec le prochain quart approuvé de cette période.',
     confirm: 'Activer',
     turnedOn: 'La paie après chaque quart est activée',
     turnedOff: 'La paie après chaque quart est désactivée',

@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const security: Translation<typeof english> = {
   biometrics: {
     settingTitle: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'Empreinte ou visage' },
-    method: { faceId: 'Face ID', touchId: 'Touch ID', generic: 'la biométrie' },
+    method: { faceId: 'Face\u00A0ID', touchId: 'Touch\u00A0ID', generic: 'la biométrie' },
     notEnrolled: 'À configurer sur le téléphone',
     offerTitle: 'Ouvrir avec {{method}}?',
     offerMessage:

@@ -12,7 +12,7 @@ export const settings: Translation<typeof english> = {
   security: { title: 'Sécurité' },
   app: {
     title: 'Appli',
-    notifications: 'Notifications',
+    notifications: 'Alertes',
     language: 'Langue',
     languageNote: 'Nos textos et nos courriels vous seront aussi envoyés dans cette langue.',
     languages: { en: 'English', fr: 'Français' },

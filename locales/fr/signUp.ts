@@ -14,7 +14,7 @@ export const signUp: Translation<typeof english> = {
     title: 'Une session est déjà ouverte',
     message:
       'Ce téléphone utilise le compte {{contact}}. Si l’invitation est pour une autre personne, déconnectez-vous d’abord.',
-    signOut: 'Changer de compte',
+    signOut: 'Se déconnecter',
     stay: 'Garder ma session',
   },
   invitedBy: 'Invitation de',

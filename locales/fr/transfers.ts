@@ -23,6 +23,7 @@ export const transfers: Translation<typeof english> = {
     changeRecipient: 'Changer de destinataire',
   },
   keypad: {
+    offline: 'Internet est requis',
     prompt: 'Entrez un montant',
     decimalSeparator: ',',
     decimal: 'Virgule',
@@ -76,7 +77,7 @@ export const transfers: Translation<typeof english> = {
   receipt: {
     sendingTo: 'en cours d’envoi à {{name}}',
     sentTo: 'envoyés à {{name}}',
-    depositedBy: 'déposés par {{name}}',
+    depositedBy: 'encaissés par {{name}}',
     refunded: 'de retour dans votre portefeuille',
     recipient: 'Destinataire',
     date: 'Date',

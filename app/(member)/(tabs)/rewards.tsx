@@ -26,5 +26,5 @@ export default function RewardsRoute(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
+  banner: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter, marginTop: spacing.xs },
 });

@@ -51,7 +51,7 @@ describe('Welcome', () => {
     await screen.findByText('Maya Tremblay');
 
     await openDeepLink('sunup://welcome?code=7KQ4M-2XH9P');
-    await pressControl('Switch accounts');
+    await pressControl('Sign out and continue');
 
     expect(await screen.findByDisplayValue('7KQ4M-2XH9P')).toBeOnTheScreen();
   });

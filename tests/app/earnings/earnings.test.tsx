@@ -67,7 +67,7 @@ test('a link to a paid period shows its deductions and carry-over', async () => 
   await renderApp({ member, url: `/earnings?periodStart=${member.employer.openPeriodStart}` });
 
   expect(await findRow('Tax and other deductions')).toHaveTextContent(/−\$130\.00$/);
-  expect(await findRow('Comes off next payday')).toHaveTextContent(/\+\$30\.00$/);
+  expect(await findRow('Carried to next payday')).toHaveTextContent(/\+\$30\.00$/);
 });
 
 test('an advance opens its receipt', async () => {

@@ -161,6 +161,6 @@ describe('the status', () => {
     app.goOffline();
 
     expect(screen.getByRole('button', { name: 'Cancel e-Transfer' })).toBeDisabled();
-    expect(screen.getByText('You’re offline. Reconnect to continue.')).toBeOnTheScreen();
+    expect(screen.getByText('Reconnect to cancel this e-Transfer.')).toBeOnTheScreen();
   });
 });
