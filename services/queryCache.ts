@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import superjson from 'superjson';
+
+/** Saved data is not parsed again, so a new shape needs a migration in `deserialize`. Another value discards it. */
+const CACHE_FORMAT_VERSION = '1.0.0';
 
 /** Query options that keep the data on the phone, without expiry, until sign-out. */
 export const savedQueryOptions = { meta: { isSaved: true }, gcTime: Infinity };
@@ -32,8 +34,7 @@ export function createCachePersistence(): Omit<PersistQueryClientOptions, 'query
       deserialize: superjson.parse,
     }),
     maxAge: Infinity,
-    // Saved data is not parsed again, and another version of the app may have saved another shape.
-    buster: Constants.expoConfig?.version,
+    buster: CACHE_FORMAT_VERSION,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.isSaved === true && state.data !== undefined,
       shouldDehydrateMutation: () => false,
