@@ -3,7 +3,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, IconButton, InlineMessage, TextLink } from '@/components/common';
+import { AppText, Badge, IconButton, InlineMessage, TextLink } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import type { CardActivation } from '@/hooks/activation/useCardActivation';
 import { useGateways } from '@/hooks/common/useGateways';
@@ -34,7 +34,7 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
 
   const alternatives = <ScanAlternatives onTypeCode={onTypeCode} />;
 
-  // Large text leaves room for the viewfinder and its status only without a message or a footer.
+  // In large text, the message and the footer move under the viewfinder, so that it stays in view.
   return (
     <ActivationScreen
       heading={{
@@ -76,7 +76,14 @@ export function ScannerStep({ activation, onTypeCode }: ScannerStepProps): React
           />
         )}
       </View>
-      {hasLargeText && alternatives}
+      {hasLargeText && (
+        <>
+          <AppText variant="detail" tone="muted" align="center">
+            {t('activation.scanner.message')}
+          </AppText>
+          {alternatives}
+        </>
+      )}
     </ActivationScreen>
   );
 }

@@ -49,7 +49,11 @@ export function Amount({
   const windowDimensions = useWindowDimensions();
   const [parentWidth, setParentWidth] = useState(Infinity);
 
-  const { whole, fraction } = parts ?? getAmountParts(cents, language, { showPlusSign: isSigned });
+  const amountParts = parts ?? getAmountParts(cents, language, { showPlusSign: isSigned });
+  // A line through two font sizes would have a step, so a struck amount has one size.
+  const { whole, fraction } = isStruck
+    ? { whole: amountParts.whole + amountParts.fraction, fraction: '' }
+    : amountParts;
   const { preferredWidth, height, fontSize } = calculateAmountLayout({
     whole,
     fraction,

@@ -72,6 +72,8 @@ export function Button({
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   const { tone, fill } = (isDisabled ? disabledAppearances : enabledAppearances)[variant];
+  // Beside a label in large text, the spinner would make it wrap and move the screen.
+  const isLabelCovered = isPending && hasLargeText;
 
   return (
     <View style={[styles.container, style]}>
@@ -92,13 +94,19 @@ export function Button({
           fill && { backgroundColor: colors[fill] },
         ]}
       >
-        {isPending && <ActivityIndicator aria-hidden color={getToneColor(colors, tone)} />}
+        {isPending && (
+          <ActivityIndicator
+            aria-hidden
+            color={getToneColor(colors, tone)}
+            style={isLabelCovered && StyleSheet.absoluteFill}
+          />
+        )}
         {!isPending && !hasLargeText && icon && <Icon icon={icon} tone={tone} />}
         <AppText
           variant="button"
           tone={isDisabled && isLabelReason ? 'muted' : tone}
           align="center"
-          style={styles.label}
+          style={[styles.label, isLabelCovered && styles.covered]}
         >
           {label}
         </AppText>
@@ -120,6 +128,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   compact: { minHeight: 48, paddingHorizontal: 22 },
-  largeText: { borderRadius: radii.hero, flexDirection: 'column', paddingHorizontal: spacing.md },
+  largeText: { borderRadius: radii.hero, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
+  covered: { opacity: 0 },
 });

@@ -26,6 +26,8 @@ interface ScreenProps {
   hasGlow?: boolean;
   /** Pass false when `children` is a list; the body then fills the screen and has no padding. */
   isScrollable?: boolean;
+  /** Whether that list continues under the footer; see `useScrollOverflow`. */
+  isListOverflowing?: boolean;
   /** Leaves the bottom inset to the tab bar. */
   isTabScreen?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -38,6 +40,7 @@ export function Screen({
   footer,
   hasGlow = false,
   isScrollable = true,
+  isListOverflowing = false,
   isTabScreen = false,
   contentStyle,
 }: ScreenProps): ReactElement {
@@ -51,7 +54,7 @@ export function Screen({
 
   const footerView = footer ? (
     <Footer
-      hasDivider={isOverflowing || !isScrollable}
+      hasDivider={isOverflowing || isListOverflowing}
       onHeightChange={setFooterHeight}
       style={styles.footer}
     >

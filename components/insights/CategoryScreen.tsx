@@ -7,6 +7,7 @@ import { QueryView } from '@/components/queries/QueryView';
 import { HistoryList } from '@/components/transactions/HistoryList';
 import { spacing } from '@/constants/layout';
 import type { InsightPeriod } from '@/domain/insights/period';
+import { useScrollOverflow } from '@/hooks/common/useScrollOverflow';
 import type { BudgetTarget } from '@/hooks/insights/useBudgetForm';
 import { useCategoryInsights, type InsightCategory } from '@/hooks/insights/useInsights';
 import { BudgetSheet } from './BudgetSheet';
@@ -22,6 +23,7 @@ export function CategoryScreen({ category, period }: CategoryScreenProps): React
   const { t } = useTranslation();
   const result = useCategoryInsights(period, category);
   const [budgetTarget, setBudgetTarget] = useState<BudgetTarget | null>(null);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const budget = result.data?.budget;
   const isTransfer = category === 'transfer';
   const title = t(isTransfer ? 'insights.transfers.title' : `transactions.categories.${category}`);
@@ -40,13 +42,19 @@ export function CategoryScreen({ category, period }: CategoryScreenProps): React
   );
 
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title={title} />} footer={budgetButton}>
+    <Screen
+      isScrollable={false}
+      isListOverflowing={isOverflowing}
+      header={<ScreenHeader title={title} />}
+      footer={budgetButton}
+    >
       {result.status === 'ready' && (
         <OfflineBanner updatedAt={result.updatedAt} style={styles.inset} />
       )}
       <QueryView fillsScreen result={result} skeleton={<SkeletonRows style={styles.inset} />}>
         {(insights) => (
           <HistoryList
+            {...scrollViewProps}
             rows={insights.rows}
             header={<CategorySummary category={category} period={period} insights={insights} />}
             footer={insights.rows.length === 0 ? emptyMessage : undefined}

@@ -6,6 +6,7 @@ import { Screen, ScreenHeader, Skeleton, SkeletonGroup } from '@/components/comm
 import { OfflineBanner } from '@/components/connection/OfflineBanner';
 import { QueryView } from '@/components/queries/QueryView';
 import { spacing } from '@/constants/layout';
+import { useScrollOverflow } from '@/hooks/common/useScrollOverflow';
 import { useStatement } from '@/hooks/statements/useStatements';
 import { MonthStepper } from './MonthStepper';
 import { ShareStatementButton } from './ShareStatementButton';
@@ -24,6 +25,7 @@ function StatementSkeleton(): ReactElement {
 export function MonthStatement({ month }: { month: string }): ReactElement {
   const { t } = useTranslation();
   const result = useStatement(month);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
 
   return (
     <Screen
@@ -34,6 +36,7 @@ export function MonthStatement({ month }: { month: string }): ReactElement {
         )
       }
       isScrollable={false}
+      isListOverflowing={isOverflowing}
     >
       <MonthStepper month={month} />
       {result.data && <OfflineBanner updatedAt={result.updatedAt} style={styles.banner} />}
@@ -41,6 +44,7 @@ export function MonthStatement({ month }: { month: string }): ReactElement {
         {(statement) => (
           <FlashList
             key={statement.month}
+            {...scrollViewProps}
             data={statement.entries}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <StatementEntryRow entry={item} />}

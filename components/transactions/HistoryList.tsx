@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { SectionHeader } from '@/components/common';
 import { sizes, spacing } from '@/constants/layout';
 import type { CalendarDate } from '@/domain/calendar';
@@ -14,7 +14,7 @@ type HistoryItem = CalendarDate | WalletTransaction;
 // A new row scrolls into view at the top of the list, and moves nothing further down.
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.listRow };
 
-interface HistoryListProps {
+interface HistoryListProps extends Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange'> {
   rows: WalletTransaction[];
   /** Pass false for rows that are not sorted by time. Each then shows its own date. */
   isGroupedByDay?: boolean;
@@ -40,6 +40,7 @@ export function HistoryList({
   header,
   footer,
   onEndReached,
+  ...scrollViewProps
 }: HistoryListProps): ReactElement {
   const items = useMemo(
     () => (isGroupedByDay ? insertDayHeadings(rows) : rows),
@@ -48,6 +49,7 @@ export function HistoryList({
 
   return (
     <FlashList<HistoryItem>
+      {...scrollViewProps}
       data={items}
       renderItem={({ item }) => renderHistoryItem(item, isGroupedByDay)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

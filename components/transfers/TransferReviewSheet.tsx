@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineMessage, navigateHome, Sheet } from '@/components/common';
 import { PasswordConfirmationSheet } from '@/components/security/PasswordConfirmationSheet';
 import { useFormatters } from '@/hooks/common/useFormatters';
-import { useHasLargeText } from '@/hooks/common/useHasLargeText';
+import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 import { usePasswordConfirmation } from '@/hooks/security/usePasswordConfirmation';
 import type { TransferReview } from '@/hooks/transfers/useTransferReview';
 import { TransferDraftSummary } from './TransferDraftSummary';
@@ -13,7 +13,7 @@ import { TransferReviewActions } from './TransferReviewActions';
 /** The last step before money leaves the wallet, with the password prompt if one is due. */
 export function TransferReviewSheet({ review }: { review: TransferReview }): ReactElement | null {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const isTall = useIsTallWindow();
   const { formatMoney } = useFormatters();
   const { runAfterConfirmation, sheetProps: passwordPrompt } = usePasswordConfirmation();
   const { draft, isOpen, call, closeReview, sendDraft } = review;
@@ -22,7 +22,7 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
   const { kind, recipientName } = draft;
   const amount = formatMoney(draft.amountCents);
   const confirmLabel = t('transfers.review.confirm', { amount });
-  // Large text would push it out of view, so it then comes first.
+  // A short window or large text would push it out of view, so it then comes first.
   const notice = !call.refusal && !call.isConfirming && (
     <InlineMessage tone="muted" message={t(`transfers.review.notice.${kind}`)} />
   );
@@ -54,9 +54,9 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
           />
         }
       >
-        {hasLargeText && notice}
+        {!isTall && notice}
         <TransferDraftSummary draft={draft} />
-        {!hasLargeText && notice}
+        {isTall && notice}
       </Sheet>
       <PasswordConfirmationSheet
         {...passwordPrompt}

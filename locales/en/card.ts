@@ -5,7 +5,7 @@ export const card = {
     inactive: 'Not activated yet',
     active: 'Active',
     locked: 'Locked · purchases are declined',
-    lost: 'Reported lost · purchases are declined',
+    lost: 'Blocked · purchases are declined',
     replaced: 'Replaced',
   },
   lock: { title: 'Lock card', subtitle: 'Unlock it again at any time' },

@@ -23,7 +23,7 @@ export const home = {
     overdueTitle: 'Pay you’re owed',
     arrival: 'Arrives {{payday}}',
     overdue: 'Was due {{payday}}',
-    beforeDeductions: 'before tax',
+    beforeDeductions: 'before deductions',
   },
   overduePayday: {
     title: 'Your {{payday}} pay is delayed',

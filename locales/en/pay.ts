@@ -118,7 +118,7 @@ export const pay = {
     sources: { request: 'taken early', auto_pay: 'paid after your shift' },
     date: 'Date',
     newBalance: 'New balance',
-    balanceAfter: 'Balance after',
+    balanceAfter: 'Balance after deposit',
     status: 'Status',
     deducted: 'Deducted',
     notDeducted: 'Not deducted yet',

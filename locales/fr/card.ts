@@ -8,7 +8,7 @@ export const card: Translation<typeof english> = {
     inactive: 'Pas encore activée',
     active: 'Active',
     locked: 'Verrouillée · achats refusés',
-    lost: 'Déclarée perdue · achats refusés',
+    lost: 'Bloquée · achats refusés',
     replaced: 'Remplacée',
   },
   lock: { title: 'Verrouiller la carte', subtitle: 'Déverrouillez-la en tout temps' },
@@ -65,7 +65,7 @@ export const card: Translation<typeof english> = {
     manualSteps: {
       open: 'Ouvrez l’appli Portefeuille de votre téléphone.',
       add: 'Touchez le bouton d’ajout et choisissez une carte de débit ou de crédit.',
-      scan: 'Balayez votre carte Sunup et suivez les étapes.',
+      scan: 'Photographiez votre carte Sunup et suivez les étapes.',
     },
   },
 };

@@ -15,7 +15,7 @@ export const earnings: Translation<typeof english> = {
     deposits: 'Pourboires, extras',
     taken: 'Déjà obtenu',
     left: 'Reste à recevoir',
-    paid: 'Paie nette versée',
+    paid: 'Montant versé',
   },
   chart: {
     label: 'Salaire par jour. {{days}}',
@@ -45,7 +45,7 @@ export const earnings: Translation<typeof english> = {
       lateShifts: 'Salaire antérieur',
       deductions: 'Impôts et autres retenues',
       additions: 'Ajout de votre employeur',
-      advances: 'Paie anticipée',
+      advances: 'Déjà obtenu',
       carriedIn: 'Report de la dernière paie',
       carryover: 'Reporté à la paie suivante',
       unrecovered: 'À régler avec l’employeur',
@@ -55,7 +55,7 @@ export const earnings: Translation<typeof english> = {
       netPay:
         'Votre employeur a déclaré une paie nette de {{amount}}. Le détail figure sur votre talon de paie.',
       carriedIn:
-        'Il manquait {{amount}} à votre dernière paie pour couvrir la paie anticipée. Ce montant est déduit de celle-ci.',
+        'Il manquait {{amount}} à votre dernière paie pour couvrir la paie anticipée. Ce montant est déduit de la paie de cette période.',
       carryover:
         'Vous avez obtenu {{amount}} de plus que cette paie. L’écart est déduit de la suivante, jamais de votre portefeuille.',
       unrecovered:

@@ -68,7 +68,7 @@ export const transfers: Translation<typeof english> = {
     },
     notice: {
       member: 'L’envoi est immédiat et ne peut pas être annulé.',
-      etransfer: 'Notez la réponse pour la lui donner.',
+      etransfer: 'Donnez-lui la réponse vous-même. Elle ne sera plus affichée.',
     },
     confirm: 'Envoyer {{amount}}',
     passwordMessage: 'Pour envoyer {{amount}} à {{name}}, confirmez que c’est bien vous.',
@@ -77,7 +77,7 @@ export const transfers: Translation<typeof english> = {
   receipt: {
     sendingTo: 'en cours d’envoi à {{name}}',
     sentTo: 'envoyés à {{name}}',
-    depositedBy: 'encaissés par {{name}}',
+    depositedBy: 'reçus par {{name}}',
     refunded: 'de retour dans votre portefeuille',
     recipient: 'Destinataire',
     date: 'Date',
