@@ -4,7 +4,10 @@ import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import superjson from 'superjson';
 
-/** Saved data is not parsed again, so a new shape needs a migration in `deserialize`. Another value discards it. */
+/**
+ * A cache saved under another format version is discarded. Saved data is not parsed again, so a
+ * change of its shape needs a migration in `deserialize`.
+ */
 const CACHE_FORMAT_VERSION = '1.0.0';
 
 /** Query options that keep the data on the phone, without expiry, until sign-out. */

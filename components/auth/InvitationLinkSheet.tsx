@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText, Button, Sheet } from '@/components/common';
+import { spacing } from '@/constants/layout';
 import { formatContact } from '@/domain/contact';
 import { useSignedInInvitationLink } from '@/hooks/auth/useSignedInInvitationLink';
 import { useSignOut } from '@/hooks/auth/useSignOut';
@@ -32,9 +34,11 @@ export function InvitationLinkSheet(): ReactElement | null {
         </>
       }
     >
-      <AppText variant="detail" tone="muted" align="center">
+      <AppText variant="detail" tone="muted" align="center" style={styles.message}>
         {t('signUp.signedIn.message', { contact: formatContact(contact) })}
       </AppText>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { paddingBottom: spacing.sm } });

@@ -47,6 +47,7 @@ export function VerificationCodeField<Values extends FieldValues>({
     if (nextCode.length === VERIFICATION_CODE_LENGTH) onComplete();
   }
   const pasteCode = usePasteText((text) => changeCode(parseCodeInput('', text)));
+  const pasteLink = <TextLink label={t('common.paste')} onPress={pasteCode} style={styles.paste} />;
 
   return (
     <View style={styles.field}>
@@ -81,9 +82,10 @@ export function VerificationCodeField<Values extends FieldValues>({
         />
       </View>
       <InlineMessage message={errorMessage} style={styles.error} />
-      <View style={hasLargeText ? styles.stackedLinks : styles.links}>
-        <View style={[styles.resend, !hasLargeText && styles.flexible]}>{resendControl}</View>
-        <TextLink label={t('common.paste')} onPress={pasteCode} style={styles.paste} />
+      {hasLargeText && pasteLink}
+      <View style={styles.row}>
+        <View style={styles.resend}>{resendControl}</View>
+        {!hasLargeText && pasteLink}
       </View>
     </View>
   );
@@ -107,9 +109,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // iOS ignores touches below an opacity of 0.01. Tiny text makes a tap put the caret at the end.
   input: { fontSize: 1, opacity: 0.02 },
   error: { marginTop: spacing.xs },
-  links: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.sm },
-  stackedLinks: { flexDirection: 'column-reverse' },
-  resend: { alignItems: 'flex-start' },
-  flexible: { flex: 1 },
+  resend: { alignItems: 'flex-start', flex: 1 },
   paste: { alignItems: 'flex-end' },
 }));

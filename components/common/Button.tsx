@@ -73,7 +73,7 @@ export function Button({
   const hasLargeText = useHasLargeText();
   const { tone, fill } = (isDisabled ? disabledAppearances : enabledAppearances)[variant];
   // Beside a label in large text, the spinner would make it wrap and move the screen.
-  const isLabelCovered = isPending && hasLargeText;
+  const isLabelCovered = isPending && hasLargeText && fill !== undefined;
 
   return (
     <View style={[styles.container, style]}>

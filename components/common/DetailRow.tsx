@@ -20,7 +20,7 @@ interface DetailRowProps {
   valueTone?: Tone;
   /** Drawn after the value, to show what `onPress` does. */
   valueIcon?: LucideIcon;
-  /** The same after the label, where it leaves a column of amounts aligned. */
+  /** Like `valueIcon`, but drawn after the label, so that a column of amounts stays aligned. */
   labelIcon?: LucideIcon;
   /** Marks a total: a bright label and an accent value. */
   isEmphasized?: boolean;

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { maxFontScales } from '@/constants/fonts';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -41,6 +43,7 @@ export function PeriodStepper({
         variant="detail"
         weight="medium"
         align="center"
+        maxFontSizeMultiplier={maxFontScales.heading}
         style={styles.title}
       >
         {title}

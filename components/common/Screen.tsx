@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useScrollOverflow } from '@/hooks/common/useScrollOverflow';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
@@ -16,6 +17,8 @@ import { ScreenGlow } from './ScreenGlow';
 
 /** Space kept under the caret for the rest of the field and its error. */
 const FOCUSED_FIELD_CLEARANCE = 56;
+/** The clearance of a large-text form whose button follows its field instead of being in a footer. */
+const FIELD_AND_BUTTON_CLEARANCE = 150;
 
 interface ScreenProps {
   children: ReactNode;
@@ -48,6 +51,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
+  const fieldClearance =
+    useHasLargeText() && !footer ? FIELD_AND_BUTTON_CLEARANCE : FOCUSED_FIELD_CLEARANCE;
   const bottomInset = isTabScreen ? 0 : Math.max(insets.bottom, spacing.md);
   // The keyboard covers the bottom inset, so the footer rises by that much less.
   const keyboardOverlap = bottomInset - spacing.sm;
@@ -75,7 +80,7 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             {...scrollViewProps}
-            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
+            bottomOffset={(footer ? footerHeight : 0) + fieldClearance}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
             keyboardShouldPersistTaps="handled"
             style={styles.body}

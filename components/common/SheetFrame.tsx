@@ -6,9 +6,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { timings } from '@/constants/motion';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 import { useIsBehindLockScreen } from '@/hooks/security/useIsBehindLockScreen';
 
@@ -45,7 +46,8 @@ export function SheetFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const topInset = insets.top + spacing.sm;
+  // Large text often fills the sheet's height, and the backdrop must remain a touch target.
+  const topInset = insets.top + (useHasLargeText() ? sizes.touchTarget : spacing.sm);
   const maxBodyHeight = useWindowDimensions().height - topInset - HANDLE_HEIGHT - 2 * HANDLE_MARGIN;
   const bottomInset = Math.max(insets.bottom, spacing.lg);
   const registerSheet = useContext(RegisterSheetContext);

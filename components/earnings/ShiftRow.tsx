@@ -37,21 +37,18 @@ export function ShiftRow({ shift, earlyAccessPct }: ShiftRowProps): ReactElement
   }
 
   const title = t('earnings.shift.title', { hours: formatHours(shift.hours) });
-  const subtitle = [
-    // The date tile does not grow with the text size.
-    hasLargeText && formatDate(date),
-    isLateShift(shift) && t('earnings.shift.late'),
-    describeStatus(),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const status = isLateShift(shift)
+    ? `${t('earnings.shift.late')} · ${describeStatus()}`
+    : describeStatus();
+  // The date tile does not grow with the text size.
+  const subtitle = hasLargeText ? `${formatDate(date)} · ${status}` : status;
   const amount = formatMoney(isVoided ? (previousGrossCents ?? 0) : grossCents);
   const caption =
     unlockedCents > 0 ? t('earnings.shift.unlocked', { amount: formatMoney(unlockedCents) }) : null;
 
   return (
     <ListRow
-      aria-label={[formatDate(date, 'weekdayMonthDay'), title, subtitle, amount, caption]
+      aria-label={[formatDate(date, 'weekdayMonthDay'), title, status, amount, caption]
         .filter(Boolean)
         .join(', ')}
       leading={

@@ -18,7 +18,7 @@ export function AdvanceTerms({ quote }: { quote: AdvanceQuote }): ReactElement {
   const { formatMoney, formatDate } = useFormatters();
   const { amountCents, repaymentCents, summary } = quote;
   const { carryoverCents } = previewSettlement(summary.currentPeriod, amountCents);
-  // Large text would push these out of view, so they then come first.
+  // Large text would push `termRows` out of view, so they then precede the preview.
   const termRows = (
     <RowGroup variant="plain" style={styles.rows}>
       <DetailRow label={t('pay.fee')} value={formatMoney(0)} valueTone="positive" />

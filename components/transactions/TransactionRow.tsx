@@ -37,8 +37,7 @@ export function TransactionRow({
     if (row.declineReason) return t(`transactions.row.declined.${row.declineReason}`);
     if (row.type === 'card_purchase') return t(`transactions.categories.${row.category}`);
     if (row.type === 'advance' && row.payday && variant === 'grouped') {
-      const tense = row.payday > today ? 'toBeDeductedOn' : 'deductedOn';
-      return t(`transactions.row.${tense}`, { date: formatDate(row.payday) });
+      return t('transactions.row.fromPayday', { date: formatDate(row.payday) });
     }
     if (row.type === 'shortfall_cover' || row.type === 'shortfall_repayment') {
       return t('transactions.row.shortfall');

@@ -45,7 +45,7 @@ export function SendStepButton({ flow }: { flow: SendFlow }): ReactElement {
   return (
     <Button
       label={getKeypadLabel()}
-      isLabelReason
+      isLabelReason={isOffline || memberTransfer.amountCents === 0}
       onPress={() => memberTransfer.submitForm(recipient)}
       isDisabled={isOffline || !isAmountValid}
     />

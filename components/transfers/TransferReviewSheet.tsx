@@ -22,7 +22,7 @@ export function TransferReviewSheet({ review }: { review: TransferReview }): Rea
   const { kind, recipientName } = draft;
   const amount = formatMoney(draft.amountCents);
   const confirmLabel = t('transfers.review.confirm', { amount });
-  // A short window or large text would push it out of view, so it then comes first.
+  // A short window or large text would push `notice` out of view, so it then precedes the summary.
   const notice = !call.refusal && !call.isConfirming && (
     <InlineMessage tone="muted" message={t(`transfers.review.notice.${kind}`)} />
   );

@@ -1,3 +1,4 @@
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { useTranslation } from 'react-i18next';
 import type { RefusalError } from '@/domain/errors';
 import { MIN_ADVANCE_CENTS } from '@/domain/pay/availability';
@@ -17,7 +18,10 @@ export function useErrorMessage(): (refusal: RefusalError) => string {
     ];
     if (attemptsRemaining)
       sentences.push(t('errors.attemptsRemaining', { count: attemptsRemaining }));
-    if (retryAt) sentences.push(t('errors.retryAt', { time: formatTime(new Date(retryAt)) }));
+    if (retryAt) {
+      const retryMinute = roundToNearestMinutes(retryAt, { roundingMethod: 'ceil' });
+      sentences.push(t('errors.retryAt', { time: formatTime(retryMinute) }));
+    }
     return sentences.join(' ');
   };
 }

@@ -18,7 +18,7 @@ export const security = {
     unlock: 'Unlock Sunup',
     usePassword: 'Use password',
     notRecognized: 'Still locked. Try again, or use your password.',
-    forgotPassword: 'Sign out, then tap “Forgot your password?” to choose a new one.',
+    forgotPassword: 'Sign out, then tap “Forgot your password?” to choose a new password.',
   },
   passwordPrompt: {
     title: 'Enter your password',

@@ -1,3 +1,5 @@
+import { E_TRANSFER } from './transfers';
+
 export const settings = {
   pay: {
     title: 'Pay',
@@ -71,7 +73,7 @@ export const settings = {
     blockers: {
       balance: {
         title: 'You still have {{amount}}',
-        message: 'Spend it, or send it to your bank by e-Transfer. Then come back here.',
+        message: `Spend it, or send it to your bank by ${E_TRANSFER}. Then come back here.`,
         action: 'Send money',
       },
       shortfall: {

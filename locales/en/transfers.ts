@@ -1,7 +1,7 @@
 import type { FailureReason } from '@/domain/transfers/transfer';
 
-/** For titles: the word joiner prevents a line break after the hyphen. */
-const E_TRANSFER = 'e-\u2060Transfer';
+/** The word joiner prevents a line break after the hyphen. */
+export const E_TRANSFER = 'e-\u2060Transfer';
 
 const failureReasons = {
   recipient_declined: 'The recipient declined it',

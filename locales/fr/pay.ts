@@ -38,7 +38,7 @@ export const pay: Translation<typeof english> = {
         'Votre emploi chez {{employerName}} est terminé. Tout salaire dû sera versé le jour de paie, et vous pouvez toujours dépenser et envoyer votre solde.',
     },
     agreement_inactive: {
-      title: 'La paie anticipée n’est plus offerte',
+      title: 'La paie anticipée n’est pas offerte pour le moment',
       message:
         'Elle reviendra si {{employerName}} offre Sunup de nouveau. Tout salaire dû sera versé le jour de paie, et votre portefeuille fonctionne comme d’habitude.',
     },
@@ -105,7 +105,7 @@ export const pay: Translation<typeof english> = {
     takingNow: 'Cette demande',
     leftForPayday: 'Reste à recevoir',
     grossNote: 'À ce jour, avant impôts et retenues.',
-    netNote: 'Après impôts et autres retenues.',
+    netNote: 'Après impôts et retenues.',
     carryoverNote: 'C’est {{amount}} de plus que cette paie. L’écart sera déduit de la suivante.',
     shortfallNote: 'Une part de {{amount}} rembourse d’abord un achat que Sunup a couvert.',
     shortfallRemainder: 'Il reste {{amount}} pour votre portefeuille.',

@@ -12,7 +12,7 @@ export const paySettings: Translation<typeof english> = {
       'Si l’option revient, les versements reprendront, à moins que vous la désactiviez.',
     depositTitle: '{{percentage}}\u00A0% de chaque quart, sans attendre',
     depositMessage:
-      'Dès qu’un quart est approuvé, tout le montant disponible va dans votre portefeuille, s’il atteint {{minimum}}. C’est sans frais.',
+      'Dès qu’un quart est approuvé, tout le montant disponible, s’il atteint {{minimum}}, va dans votre portefeuille. C’est sans frais.',
     paydayTitle: 'Il en reste moins le jour de paie',
     paydayMessage:
       'Pour un quart de {{wages}}, vous recevez {{early}} tout de suite et {{remainder}} le jour de paie, avant retenues.',

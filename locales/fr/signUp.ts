@@ -45,12 +45,13 @@ export const signUp: Translation<typeof english> = {
   },
   password: {
     title: 'Créez un mot de passe',
-    description: 'Il servira à vous connecter avec <strong>{{contact}}</strong>.',
+    description:
+      'Il servira à vous connecter. Votre identifiant\u00A0: <strong>{{contact}}</strong>.',
     submit: 'Créer le mot de passe',
     leaveTitle: 'Terminer plus tard?',
     leaveMessage:
       'Votre compte n’a pas encore de mot de passe. Pour reprendre, entrez le même code d’invitation.',
     leave: 'Terminer plus tard',
-    stay: 'Poursuivre',
+    stay: 'Continuer l’inscription',
   },
 };
