@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, getCircleStyle, RowGroup, Sheet } from '@/components/common';
+import { maxFontScales } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/common/useTheme';
 
@@ -31,7 +32,12 @@ export function ManualWalletSheet({ isOpen, onClose }: ManualWalletSheetProps): 
         {STEP_NAMES.map((stepName, index) => (
           <View key={stepName} accessible style={styles.step}>
             <View style={styles.stepNumber}>
-              <AppText allowFontScaling={false} variant="label" weight="semibold" tone="accent">
+              <AppText
+                maxFontSizeMultiplier={maxFontScales.heading}
+                variant="label"
+                weight="semibold"
+                tone="accent"
+              >
                 {index + 1}
               </AppText>
             </View>

@@ -6,6 +6,7 @@ import { sizes, spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
 import type { CategorySpending } from '@/domain/insights/spending';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useBudgetProgress } from '@/hooks/insights/useBudgetProgress';
 import { useInsightLabels } from '@/hooks/insights/useInsightLabels';
 
@@ -19,9 +20,12 @@ export function CategorySpendingRow({
   onPress,
 }: CategorySpendingRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatMoney } = useFormatters();
   const { getShareLabel } = useInsightLabels();
   const progress = useBudgetProgress(spentCents, budget);
+  // In large text the share would sit on the budget's bar, and read as its label.
+  const isShareVisible = share > 0 && !(hasLargeText && progress);
 
   function getSubtitle(): { subtitle: string; subtitleTone?: Tone } {
     if (spentCents < 0) return { subtitle: t('insights.netRefund') };
@@ -36,7 +40,7 @@ export function CategorySpendingRow({
         title={t(`transactions.categories.${category}`)}
         {...getSubtitle()}
         amount={formatMoney(spentCents)}
-        caption={share > 0 ? getShareLabel(share) : null}
+        caption={isShareVisible ? getShareLabel(share) : null}
         onPress={onPress}
       />
       {progress && <ProgressBar {...progress.barProps} style={styles.bar} />}

@@ -8,6 +8,7 @@ import { calculateTakenCents } from '@/domain/pay/availability';
 import type { PayPeriod } from '@/domain/pay/payPeriod';
 import { getWagesCents } from '@/domain/pay/settlement';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useTheme } from '@/hooks/common/useTheme';
 
 interface PaydayPreviewProps {
@@ -19,6 +20,7 @@ interface PaydayPreviewProps {
 /** Splits the wages of a period into earlier advances, the new advance and the payday credit. */
 export function PaydayPreview({ period, amountCents }: PaydayPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { colors } = useTheme();
   const { formatMoney, formatDate } = useFormatters();
   const { creditedCents } = previewSettlement(period, amountCents);
@@ -28,6 +30,8 @@ export function PaydayPreview({ period, amountCents }: PaydayPreviewProps): Reac
     { name: 'takingNow', cents: amountCents, color: colors.accentIndicator },
     { name: 'leftForPayday', cents: creditedCents, color: colors.strongTrack },
   ] as const;
+  // Large text shows only the first rows without scrolling, so `leftForPayday` then comes first.
+  const legendSegments = hasLargeText ? [...segments].reverse() : segments;
 
   return (
     <Panel>
@@ -49,7 +53,7 @@ export function PaydayPreview({ period, amountCents }: PaydayPreviewProps): Reac
           ))}
       </View>
       <RowGroup variant="plain">
-        {segments
+        {legendSegments
           .filter(({ name, cents }) => name !== 'takenEarlier' || cents > 0)
           .map(({ name, cents, color }) => (
             <DetailRow

@@ -8,6 +8,7 @@ import { spacing } from '@/constants/layout';
 import { getEntryParts } from '@/domain/transfers/amountEntry';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useFormatters } from '@/hooks/common/useFormatters';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useIsTallWindow } from '@/hooks/common/useIsTallWindow';
 import { useIsOffline } from '@/hooks/connection/useIsOffline';
 import type { MemberTransferForm } from '@/hooks/transfers/useMemberTransferForm';
@@ -16,9 +17,12 @@ import { NoteSheet } from './NoteSheet';
 
 export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { language, formatMoney } = useFormatters();
+  const isTall = useIsTallWindow();
   // In a short window the note moves beside the amount, so that the whole keypad stays visible.
-  const isStacked = useIsTallWindow();
+  // Large text keeps the note's label instead.
+  const isStacked = isTall || hasLargeText;
   const isOffline = useIsOffline();
   const { amountEntry, amountCents, amountFeedback, note } = form;
   const noteLabel = note ? t('transfers.note.edit', { note }) : t('transfers.note.add');
@@ -32,7 +36,7 @@ export function MemberAmountForm({ form }: { form: MemberTransferForm }): ReactE
           <Amount
             cents={amountCents}
             parts={getEntryParts(amountEntry, language)}
-            size={isStacked ? 'large' : 'small'}
+            size={isTall ? 'large' : 'small'}
             align={isStacked ? 'center' : 'left'}
             tone={amountFeedback.error ? 'negative' : 'default'}
           />

@@ -43,7 +43,7 @@ export function RemainingLimitsPanel({
     <View style={styles.panel}>
       <View accessible style={styles.row}>
         <AppText variant="label">{t('transfers.limits.today')}</AppText>
-        <AppText variant="label" weight="semibold">
+        <AppText variant="label" weight="semibold" style={styles.value}>
           {formatMoney(todayCents)}
         </AppText>
       </View>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
   },
+  value: { marginLeft: 'auto' },
 });
