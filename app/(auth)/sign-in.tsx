@@ -24,6 +24,7 @@ export default function SignInRoute(): ReactElement {
     router.push({ pathname: '/forgot-password', params: { contact: form.getValues('contact') } });
   }
 
+  const resetAction = { label: t('auth.signIn.resetPassword'), onPress: openPasswordReset };
   const invitationLink = (
     <QuestionLink
       question={t('auth.signIn.newMemberQuestion')}
@@ -49,6 +50,7 @@ export default function SignInRoute(): ReactElement {
           variant="warning"
           title={t(`auth.signedOut.${signOutReason}.title`)}
           message={t(`auth.signedOut.${signOutReason}.message`)}
+          action={signOutReason === 'revoked' ? resetAction : undefined}
         />
       )}
       <ContactField

@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fullWidth: { flexBasis: '100%' },
   text: { flex: 1, gap: 1 },
   // The link's touch target extends into the banner's padding.
-  action: { marginVertical: -6 },
+  action: { alignItems: 'flex-end', marginVertical: -6 },
   info: { ...getSurfaceStyle(colors), paddingHorizontal: spacing.lg - sizes.border },
   accent: {
     backgroundColor: colors.accentTint,

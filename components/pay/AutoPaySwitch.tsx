@@ -64,7 +64,6 @@ export function AutoPaySwitch({ summary }: { summary: PaySummary }): ReactElemen
                 ? t('settings.pay.noLimit')
                 : formatMoney(personalLimitCents)
             }
-            hasChevron
             onPress={() => router.navigate('/settings/personal-limit')}
           />
         )}

@@ -8,6 +8,7 @@ export const auth = {
     passwordMissing: 'Enter your password.',
     tooManyAttempts: 'That’s too many tries. Wait a few minutes, or reset your password.',
     submit: 'Sign in',
+    resetPassword: 'Reset',
     forgotPassword: 'Forgot your password?',
     newMemberQuestion: 'New to Sunup?',
     enterInvitation: 'Use your invitation',

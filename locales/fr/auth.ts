@@ -12,6 +12,7 @@ export const auth: Translation<typeof english> = {
     tooManyAttempts:
       'Trop d’essais. Attendez quelques minutes ou réinitialisez votre mot de passe.',
     submit: 'Se connecter',
+    resetPassword: 'Réinitialiser',
     forgotPassword: 'Mot de passe oublié?',
     newMemberQuestion: 'Pas de compte?',
     enterInvitation: 'S’inscrire',

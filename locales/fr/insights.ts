@@ -35,7 +35,7 @@ export const insights: Translation<typeof english> = {
     titles: { week: 'Budget hebdomadaire', month: 'Budget mensuel' },
     limitLabels: { week: 'Limite par semaine', month: 'Limite par mois' },
     hint: 'Un budget sert de repère. Il ne bloque jamais votre carte.',
-    limitInvalid: 'Montant permis\u00A0: {{minimum}} à {{maximum}}.',
+    limitInvalid: 'Entrez un montant de {{minimum}} à {{maximum}}.',
     categoryMissing: 'Choisissez une catégorie.',
     progressLabel: 'Part utilisée du budget {{category}}',
     statuses: {

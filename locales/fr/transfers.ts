@@ -68,7 +68,7 @@ export const transfers: Translation<typeof english> = {
     },
     notice: {
       member: 'L’envoi est immédiat et ne peut pas être annulé.',
-      etransfer: 'Donnez-lui la réponse vous-même. Elle ne sera plus affichée.',
+      etransfer: 'Donnez vous-même la réponse au destinataire. Elle ne sera plus affichée.',
     },
     confirm: 'Envoyer {{amount}}',
     passwordMessage: 'Pour envoyer {{amount}} à {{name}}, confirmez que c’est bien vous.',
