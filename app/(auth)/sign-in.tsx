@@ -50,7 +50,7 @@ export default function SignInRoute(): ReactElement {
           variant="warning"
           title={t(`auth.signedOut.${signOutReason}.title`)}
           message={t(`auth.signedOut.${signOutReason}.message`)}
-          action={signOutReason === 'revoked' ? resetAction : undefined}
+          action={signOutReason === 'passwordChanged' ? resetAction : undefined}
         />
       )}
       <ContactField

@@ -35,7 +35,7 @@ export const insights: Translation<typeof english> = {
     titles: { week: 'Budget hebdomadaire', month: 'Budget mensuel' },
     limitLabels: { week: 'Limite par semaine', month: 'Limite par mois' },
     hint: 'Un budget sert de repère. Il ne bloque jamais votre carte.',
-    limitInvalid: 'Entrez un montant de {{minimum}} à {{maximum}}.',
+    limitInvalid: 'Indiquez entre {{minimum}} et {{maximum}}.',
     categoryMissing: 'Choisissez une catégorie.',
     progressLabel: 'Part utilisée du budget {{category}}',
     statuses: {
