@@ -49,6 +49,13 @@ export function setPendingRequestStatus(
   );
 }
 
+/** Changes only a `sending` request, so that a late failure cannot replace a known outcome. */
+export async function markRequestConfirming(idempotencyKey: string): Promise<void> {
+  const { requests } = usePendingRequestStore.getState();
+  const request = requests.find((candidate) => candidate.idempotencyKey === idempotencyKey);
+  if (request?.status === 'sending') await setPendingRequestStatus(idempotencyKey, 'confirming');
+}
+
 export function removePendingRequest(idempotencyKey: string): Promise<void> {
   return saveRequests((requests) =>
     requests.filter((request) => request.idempotencyKey !== idempotencyKey),

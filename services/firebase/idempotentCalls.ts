@@ -1,6 +1,6 @@
 import type { IdempotentCallableName, InputOf, ResponseOf } from '@/domain/api';
 import { parseRefusal, RefusalError } from '@/domain/errors';
-import { setPendingRequestStatus, usePendingRequestStore } from '@/stores/pendingRequestStore';
+import { markRequestConfirming, usePendingRequestStore } from '@/stores/pendingRequestStore';
 import { callFunction } from './callables';
 import type { FirebaseClient } from './client';
 
@@ -51,7 +51,7 @@ async function sendAttempt<Name extends IdempotentCallableName>(
   input: InputOf<Name>,
 ): Promise<ResponseOf<Name>> {
   const timeout = setTimeout(
-    () => void setPendingRequestStatus(input.idempotencyKey, 'confirming'),
+    () => void markRequestConfirming(input.idempotencyKey),
     firebase.callTimeoutMs / 2,
   );
   try {
@@ -90,7 +90,7 @@ export async function sendIdempotentRequest<Name extends IdempotentCallableName>
         break;
       }
     }
-    void setPendingRequestStatus(idempotencyKey, 'confirming');
+    void markRequestConfirming(idempotencyKey);
     await waitMilliseconds(RETRY_DELAY_MS);
   }
 
