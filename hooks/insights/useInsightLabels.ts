@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getYearMonth } from '@/domain/calendar';
 import type { InsightPeriod } from '@/domain/insights/period';
 import { formatMonthTitle } from '@/domain/statements/months';
 import { useFormatters } from '@/hooks/common/useFormatters';
@@ -18,7 +19,7 @@ export function useInsightLabels(): InsightLabels {
   return {
     getPeriodLabel: (period) =>
       period.unit === 'month'
-        ? formatMonthTitle(period.startDate.slice(0, 'YYYY-MM'.length), language)
+        ? formatMonthTitle(getYearMonth(period.startDate), language)
         : getRangeLabel(period),
     getShareLabel(share) {
       const percent = share === 1 ? 100 : Math.min(99, Math.round(share * 100));
