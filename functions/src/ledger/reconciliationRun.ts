@@ -19,7 +19,7 @@ const reconciliationRunSchema = z.object({
   isComplete: z.boolean(),
   walletCount: z.number().int(),
   mismatchCount: z.number().int(),
-  skippedDocumentCount: z.number().int().default(0),
+  skippedDocumentCount: z.number().int(),
   walletTotalCents: centsSchema,
   shortfallTotalCents: centsSchema,
   accountTotals: z.array(z.object({ account: z.string(), totalCents: centsSchema })),
